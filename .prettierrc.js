@@ -1,0 +1,6 @@
+module.exports = {
+  bracketSpacing: false,
+  printWidth: 120,
+  singleQuote: true,
+  trailingComma: 'all',
+};

@@ -1,0 +1,10 @@
+// A zone with daylight saving, so that time rules meet both changes on any machine.
+process.env.TZ = 'Europe/London';
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/js'],
+  testMatch: ['**/*.test.js'],
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@notifee|@dr\\.pogodin|@?expo))'],
+};
