@@ -1,0 +1,49 @@
+const statuses = {granted: 'allowed', denied: 'denied', default: 'unasked'};
+
+let timeout;
+let dismiss;
+
+const readStatus = () => (window.isSecureContext && statuses[window.Notification?.permission]) || 'unavailable';
+
+async function show({title, body, sound}) {
+  if (!document.hidden || readStatus() !== 'allowed') {
+    return;
+  }
+  const options = {body, tag: 'timer', renotify: true, silent: !sound};
+  // Phones and tablets show notifications only through a service worker.
+  const worker = await navigator.serviceWorker?.getRegistration();
+  if (worker?.active) {
+    await worker.showNotification(title, options);
+    dismiss = async () => (await worker.getNotifications({tag: options.tag})).forEach((shown) => shown.close());
+  } else {
+    const shown = new Notification(title, options);
+    shown.onclick = () => window.focus();
+    dismiss = async () => shown.close();
+  }
+}
+
+/** Resolves 'allowed', 'unasked', 'denied' or 'unavailable' (plain http, or no such feature). Never prompts. */
+export const alertStatus = async () => readStatus();
+
+/** Prompts if the browser still allows that, and resolves the new status. */
+export async function requestAlerts() {
+  if (readStatus() === 'unasked') {
+    await Notification.requestPermission();
+  }
+  return readStatus();
+}
+
+/** Withdraws the alert, whether waiting or shown. */
+export function cancelAlert() {
+  clearTimeout(timeout);
+  dismiss?.().catch(() => {});
+  dismiss = undefined;
+}
+
+/** Replaces the one alert with `{at, title, body, sound}`, shown at `at` (ms) if the tab is then hidden. */
+export function scheduleAlert(alert) {
+  cancelAlert();
+  if (alert.at > Date.now()) {
+    timeout = setTimeout(() => show(alert).catch(() => {}), alert.at - Date.now());
+  }
+}
