@@ -1,0 +1,111 @@
+import {readClaim, writeClaim} from './Claim.web';
+import {announce, answer, ask, isOpen, thisTab} from './Peers.web';
+
+const finishWritesMs = 2000;
+const takeOverMs = finishWritesMs + 500;
+const watchMs = 1000;
+
+let listeners;
+let role = 'starting';
+// The tab that the stored claim named once this one had claimed: itself, unless the browser refused the write.
+let claimedAs;
+let watchTimer;
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+function otherHolder() {
+  const {tab, left} = readClaim();
+  return left || tab === thisTab ? undefined : tab;
+}
+
+async function isVacant() {
+  const holder = otherHolder();
+  return !holder || (!(await isOpen(holder)) && otherHolder() === holder);
+}
+
+function becomeWriter() {
+  if (role !== 'writer') {
+    clearTimeout(watchTimer);
+    writeClaim({tab: thisTab});
+    claimedAs = readClaim().tab;
+    role = 'writer';
+    listeners.onGranted();
+  }
+}
+
+// Only a tab in view claims by itself, and only on a second look, so that a writer that reloads keeps its place.
+function watchForVacancy(wasVacant) {
+  clearTimeout(watchTimer);
+  watchTimer = setTimeout(async () => {
+    const vacant = !document.hidden && (await isVacant());
+    if (vacant && wasVacant) {
+      becomeWriter();
+    } else if (role === 'waiting') {
+      watchForVacancy(vacant);
+    }
+  }, watchMs);
+}
+
+function standAside() {
+  if (role !== 'waiting') {
+    role = 'waiting';
+    watchForVacancy(false);
+    listeners.onRefused();
+  }
+}
+
+function noticeLoss() {
+  if (role === 'writer' && !isWriter()) {
+    standAside();
+  }
+}
+
+function markLeft(left) {
+  if (isWriter()) {
+    writeClaim({tab: thisTab, left});
+    claimedAs = readClaim().tab;
+  }
+  noticeLoss();
+}
+
+async function yieldToAsker() {
+  if (isWriter()) {
+    await Promise.race([Promise.allSettled([listeners.beforeYield()]), pause(finishWritesMs)]);
+    standAside();
+  }
+}
+
+/**
+ * Called once, at launch. `onGranted()` runs each time this tab becomes the only writer (before this returns, when no
+ * other tab has a claim); what was read before then is stale. `onRefused()` runs when another tab is or becomes the
+ * writer. `beforeYield()` is awaited, for two seconds at most, before this tab gives way to a take-over.
+ */
+export function claimWriter({onGranted, onRefused, beforeYield}) {
+  listeners = {onGranted, onRefused, beforeYield};
+  announce();
+  answer('yield', yieldToAsker);
+  window.addEventListener('storage', noticeLoss);
+  document.addEventListener('visibilitychange', noticeLoss);
+  document.addEventListener('resume', noticeLoss);
+  window.addEventListener('pagehide', () => markLeft(true));
+  window.addEventListener('pageshow', () => markLeft(false));
+  if (otherHolder()) {
+    isVacant().then((vacant) => (vacant ? becomeWriter() : standAside()));
+  } else {
+    becomeWriter();
+  }
+}
+
+/** Makes this tab the writer, once the present one has finished its writes or has failed to answer. */
+export async function takeOver() {
+  const holder = otherHolder();
+  if (holder) {
+    await ask(holder, 'yield', takeOverMs);
+  }
+  becomeWriter();
+}
+
+/** Whether this tab may write now. It reads the stored claim, so it is right even in a tab that slept through a take-over. */
+export function isWriter() {
+  return role === 'writer' && readClaim().tab === claimedAs;
+}

@@ -1,0 +1,68 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data:; media-src 'self' data: blob:; object-src 'none'; base-uri 'none'; form-action 'none'"
+    />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="only light" />
+    <meta name="theme-color" content="#147b7b" />
+    <meta name="format-detection" content="telephone=no" />
+    <meta name="referrer" content="no-referrer" />
+    <title>Cardiac Arrest Record</title>
+    <%= htmlWebpackPlugin.tags.headTags %> <%= require('!!./FontLoader.js!../js/catalog/Icons.js') %>
+    <style>
+      html,
+      body {
+        height: 100%;
+        height: 100dvh;
+        margin: 0;
+        overflow: hidden;
+        background: #fff;
+        font-family: Roboto-Regular, sans-serif;
+        -webkit-tap-highlight-color: transparent;
+        -webkit-text-size-adjust: 100%;
+      }
+      /* No pull to refresh, swipe to go back or double-tap zoom. Pinch zoom stays. */
+      html,
+      body {
+        overscroll-behavior: none;
+      }
+      * {
+        touch-action: manipulation;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      /* Two tones, so that the ring shows on white and on teal. */
+      :focus-visible {
+        outline: 3px solid #1c1b1f;
+        outline-offset: 1px;
+        box-shadow: 0 0 0 6px #fff !important;
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+        box-shadow: none !important;
+      }
+      [data-icon] {
+        display: inline-block;
+        flex: none;
+        width: 1em;
+        height: 1em;
+        font-family: Icons;
+        line-height: 1;
+        pointer-events: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Cardiac Arrest Record needs JavaScript. Turn it on for this page, then reload.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
