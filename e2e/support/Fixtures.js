@@ -1,0 +1,44 @@
+import {test as base, expect} from '@playwright/test';
+import {startServer} from './Server';
+
+export {expect};
+
+/** Playwright's `test`, with the production build at `baseURL`. An uncaught error or a policy violation fails the test. */
+export const test = base.extend({
+  sharedServer: [
+    // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  baseURL: ({sharedServer}, provide) => provide(sharedServer.url),
+
+  // `await serve({dir, base})` starts a server of the test's own, which is stopped when the test ends.
+  // eslint-disable-next-line no-empty-pattern
+  serve: async ({}, provide) => {
+    const servers = [];
+    await provide(async (options) => {
+      const server = await startServer(options);
+      servers.push(server);
+      return server;
+    });
+    await Promise.all(servers.map((server) => server.stop()));
+  },
+
+  // The messages so far, from every tab. A test that expects one takes it out with `pageErrors.splice(0)`.
+  pageErrors: [
+    async ({context}, provide) => {
+      const errors = [];
+      context.on('weberror', (failure) => errors.push(failure.error().stack || failure.error().message));
+      context.on('console', (message) => /Content Security Policy/.test(message.text()) && errors.push(message.text()));
+      await provide(errors);
+      expect(errors, 'errors in the page').toEqual([]);
+    },
+    {auto: true},
+  ],
+});
