@@ -9,7 +9,7 @@ const copiedFiles = {
   'icon-192.png': 'assets/icon-192.png',
   'icon-512.png': 'assets/icon-512.png',
   'licences/Roboto.txt': 'node_modules/@expo-google-fonts/roboto/LICENSE_FONT',
-  'licences/Icons.txt': 'node_modules/@react-native-vector-icons/material-design-icons/LICENSE',
+  'licences/Icons.txt': 'web/IconLicence.txt',
 };
 
 /** A webpack plugin that adds the files which go into the build as they are, under fixed names. */

@@ -14,7 +14,15 @@
     <meta name="theme-color" content="#147b7b" />
     <meta name="format-detection" content="telephone=no" />
     <meta name="referrer" content="no-referrer" />
+    <meta
+      name="later-scripts"
+      content="<%= Object.keys(compilation.assets).filter((name) => name.endsWith('.js') && !htmlWebpackPlugin.files.js.includes(name)).join(' ') %>"
+    />
     <title>Cardiac Arrest Record</title>
+    <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="icon" href="icon-192.png" />
+    <link rel="apple-touch-icon" href="icon-180.png" />
+    <meta name="apple-mobile-web-app-title" content="Arrest Record" />
     <%= htmlWebpackPlugin.tags.headTags %> <%= require('!!./FontLoader.js!../js/catalog/Icons.js') %>
     <style>
       html,
@@ -23,16 +31,14 @@
         height: 100dvh;
         margin: 0;
         overflow: hidden;
+        /* No pull to refresh. */
+        overscroll-behavior: none;
         background: #fff;
         font-family: Roboto-Regular, sans-serif;
         -webkit-tap-highlight-color: transparent;
         -webkit-text-size-adjust: 100%;
       }
-      /* No pull to refresh, swipe to go back or double-tap zoom. Pinch zoom stays. */
-      html,
-      body {
-        overscroll-behavior: none;
-      }
+      /* No double-tap zoom. Pinch zoom stays. */
       * {
         touch-action: manipulation;
       }

@@ -2,6 +2,8 @@ const {createHash} = require('node:crypto');
 const path = require('node:path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
+const {GenerateSW} = require('workbox-webpack-plugin');
+const {copyFiles} = require('./CopiedFiles');
 const {distDir, rootDir} = require('./Paths');
 
 const inRoot = (...parts) => path.join(rootDir, ...parts);
@@ -16,6 +18,17 @@ const babel = (include, ...plugins) => ({
 });
 const jsx = ['@babel/plugin-transform-react-jsx', {runtime: 'automatic'}];
 const worklets = ['react-native-worklets/plugin', {omitNativeOnlyData: true, substituteWebPlatformChecks: true}];
+
+// Without skipWaiting, a new version leaves the old one's files alone until its last page has closed.
+const serviceWorker = () =>
+  new GenerateSW({
+    clientsClaim: true,
+    exclude: [/\.txt$/],
+    ignoreURLParametersMatching: [/./],
+    inlineWorkboxRuntime: true,
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+    babelPresetEnvTargets: ['safari >= 16'],
+  });
 
 module.exports = (env, {mode}) => {
   const production = mode === 'production';
@@ -58,7 +71,7 @@ module.exports = (env, {mode}) => {
           worklets,
         ),
         babel(packages('react-native-toast-message'), jsx),
-        {test: /\.(png|wav|mp3|m4a)$/, type: 'asset/resource'},
+        {test: /\.png$/, type: 'asset/resource'},
       ],
     },
     plugins: [
@@ -69,6 +82,8 @@ module.exports = (env, {mode}) => {
       }),
       new webpack.IgnorePlugin({resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/}),
       new HtmlWebpackPlugin({template: 'web/index.html', inject: false}),
+      copyFiles,
+      production && serviceWorker(),
     ],
     performance: false,
     stats: {preset: 'errors-warnings', assets: true, assetsSpace: 40, cachedAssets: true, timings: true},
