@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+import {limits} from '../../catalog/Limits';
+import {differencesBetween, laterStamps} from '../merge/Versions';
+import {fileSchema} from '../Schema';
+import {problemFromIssue} from './SchemaProblems';
+
+/** Takes a file's size in bytes. Returns the problem that forbids reading it, or null. */
+export const sizeProblem = (bytes) =>
+  bytes > limits.fileBytes ? {code: 'tooLarge', maxBytes: limits.fileBytes} : null;
+
+function attempt(work) {
+  try {
+    return work();
+  } catch {
+    return undefined;
+  }
+}
+
+// An entry listed twice counts once; two different entries under one id cannot both be kept.
+function recordFrom(file) {
+  const byId = new Map();
+  for (const [index, entry] of file.entries.entries()) {
+    const first = byId.get(entry.id);
+    if (first && differencesBetween(first, entry).length > 0) {
+      const firstIndex = file.entries.findIndex(({id}) => id === entry.id);
+      return {problem: {code: 'sharedId', entries: [firstIndex + 1, index + 1]}};
+    }
+    byId.set(entry.id, {...(first ? laterStamps(first, entry) : entry), caseId: file.case.id});
+  }
+  return {record: {case: file.case, entries: [...byId.values()]}};
+}
+
+/** Takes a file's bytes (Uint8Array). Returns `{record: {case, entries}}` or `{problem}`, and never throws. */
+export function readRecordFile(bytes) {
+  const tooLarge = sizeProblem(bytes.length);
+  if (tooLarge) {
+    return {problem: tooLarge};
+  }
+  const text = attempt(() => new TextDecoder('utf-8', {fatal: true}).decode(bytes));
+  if (text === undefined) {
+    return {problem: {code: 'notUtf8'}};
+  }
+  const json = attempt(() => JSON.parse(text));
+  if (json === undefined) {
+    return {problem: {code: text.trim() === '' ? 'empty' : 'notJson'}};
+  }
+  const {success, output, issues} = v.safeParse(fileSchema, json, {abortEarly: true});
+  return success ? recordFrom(output) : {problem: problemFromIssue(issues[0])};
+}

@@ -1,0 +1,54 @@
+import {limits} from '../../catalog/Limits';
+import {compareEntries} from '../Entries';
+import {toIso} from '../Instants';
+import {APP_ID, caseSchema, entrySchema, SCHEMA_VERSION} from '../Schema';
+
+const caseFields = Object.keys(caseSchema.entries);
+const entryFields = Object.keys(entrySchema.entries);
+const separator = ',\n';
+const closing = '\n  ]\n}\n';
+
+// JSON.stringify with a list of keys writes those alone, which leaves out whatever is local to this device.
+const openingOf = (theCase, now) => `{
+  "schemaVersion": ${SCHEMA_VERSION},
+  "exportedAt": "${toIso(now)}",
+  "app": "${APP_ID}",
+  "case": ${JSON.stringify(theCase, caseFields)},
+  "entries": [
+`;
+
+function splitToFit(lines, frame) {
+  const encoder = new TextEncoder();
+  const room = limits.fileBytes - encoder.encode(frame).length;
+  const parts = [[]];
+  let used = 0;
+  for (const line of lines) {
+    const bytes = encoder.encode(line).length + separator.length;
+    if (used + bytes > room || parts[parts.length - 1].length === limits.fileEntries) {
+      parts.push([]);
+      used = 0;
+    }
+    parts[parts.length - 1].push(line);
+    used += bytes;
+  }
+  return parts;
+}
+
+function nameOf({id, startedAt, training}, index, count) {
+  const start = `${startedAt.slice(0, 10)}-${startedAt.slice(11, 13)}${startedAt.slice(14, 16)}Z`;
+  const words = [APP_ID, training && 'training', start, id.slice(0, 8), count > 1 && `part-${index + 1}-of-${count}`];
+  return `${words.filter(Boolean).join('-')}.json`;
+}
+
+/**
+ * Takes `{case, entries}` and the present in ms. Returns `[{name, text}]`: one file, or numbered parts that are
+ * each a whole file within the import limits. Entries are in timeline order, one a line.
+ */
+export function writeRecordFiles(record, now) {
+  const opening = openingOf(record.case, now);
+  const lines = [...record.entries].sort(compareEntries).map((entry) => `    ${JSON.stringify(entry, entryFields)}`);
+  return splitToFit(lines, opening + closing).map((part, index, parts) => ({
+    name: nameOf(record.case, index, parts.length),
+    text: opening + part.join(separator) + closing,
+  }));
+}
