@@ -37,9 +37,12 @@ function reconcile() {
   return queue;
 }
 
-if (showsInForeground) {
-  AppState.addEventListener('change', () => wanted && reconcile());
-}
+// Coming back clears an alert that was shown.
+AppState.addEventListener('change', (state) => {
+  if (wanted && (showsInForeground || state === 'active')) {
+    reconcile();
+  }
+});
 
 /** Resolves 'allowed', 'inexact' (may be late), 'unasked', 'denied' or 'unavailable'. Never prompts. */
 export const alertStatus = () => readStatus().catch(() => 'unavailable');
@@ -62,5 +65,11 @@ export function scheduleAlert(alert) {
   return reconcile();
 }
 
-/** Withdraws the alert, whether waiting or shown. Never rejects, and need not be awaited. */
-export const cancelAlert = () => scheduleAlert(null);
+/**
+ * Withdraws the alert, unless its time has come with the app in the background: the user has yet to see that one.
+ * Never rejects, and need not be awaited.
+ */
+export function cancelAlert() {
+  const unseen = wanted && wanted.at <= Date.now() && AppState.currentState !== 'active';
+  return unseen ? queue : scheduleAlert(null);
+}

@@ -1,5 +1,6 @@
 const statuses = {granted: 'allowed', denied: 'denied', default: 'unasked'};
 
+let dueAt = Infinity;
 let timeout;
 let dismiss;
 
@@ -33,17 +34,25 @@ export async function requestAlerts() {
   return readStatus();
 }
 
-/** Withdraws the alert, whether waiting or shown. */
-export function cancelAlert() {
+function withdraw() {
   clearTimeout(timeout);
   dismiss?.().catch(() => {});
   dismiss = undefined;
+  dueAt = Infinity;
+}
+
+/** Withdraws the alert, unless its time has come with the tab hidden: the user has yet to see that one. */
+export function cancelAlert() {
+  if (!document.hidden || dueAt > Date.now()) {
+    withdraw();
+  }
 }
 
 /** Replaces the one alert with `{at, title, body, sound}`, shown at `at` (ms) if the tab is then hidden. */
 export function scheduleAlert(alert) {
-  cancelAlert();
+  withdraw();
   if (alert.at > Date.now()) {
+    dueAt = alert.at;
     timeout = setTimeout(() => show(alert).catch(() => {}), alert.at - Date.now());
   }
 }

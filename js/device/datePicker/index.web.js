@@ -5,22 +5,23 @@ const base = {boxSizing: 'border-box', borderStyle: 'solid', borderWidth: 0};
 
 /** The browser's date field. `value` and the argument of `onChange` are "YYYY-MM-DD". */
 export function DatePicker({value, onChange, label, testID, style}) {
-  // A half-typed date reads as empty. It is not reported, and the last whole date returns on leaving the field.
-  const [unfinished, setUnfinished] = useState(false);
+  // A half-typed date is empty or has a year like 0020. It is not reported, and leaving the field discards it.
+  const [draft, setDraft] = useState(null);
   return createElement('input', {
     type: 'date',
     'aria-label': label,
     max: '9999-12-31',
-    onBlur: () => setUnfinished(false),
+    onBlur: () => setDraft(null),
     onChange: ({target}) => {
-      setUnfinished(!target.value);
-      if (target.value) {
+      const isWhole = /^[1-9]/.test(target.value);
+      setDraft(isWhole ? null : target.value);
+      if (isWhole) {
         onChange(target.value);
       }
     },
     required: true,
     style: [base, style],
     testID,
-    value: unfinished ? '' : value,
+    value: draft ?? value,
   });
 }

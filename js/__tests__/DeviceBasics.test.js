@@ -1,0 +1,80 @@
+import {loadAdapter, never, platforms, settle} from './support/device';
+
+describe.each(platforms)('on %s', (os) => {
+  test.each([
+    [{getDeviceName: async () => ' Ward 4 '}, 'Ward 4'],
+    [{getDeviceName: async () => 'unknown', model: 'SM-X200'}, 'SM-X200'],
+    [{getDeviceName: () => Promise.reject(new Error('refused')), model: 'SM-X200'}, 'SM-X200'],
+    [{getDeviceName: async () => '', model: 'unknown'}, 'Tablet'],
+    [{getDeviceName: async () => null, model: 'unknown', isTablet: false}, 'Phone'],
+  ])('the hardware name falls back from name to model to kind (%#)', async (info, name) => {
+    const {device, hardwareName} = loadAdapter(os, 'name');
+    Object.assign(device.info, info);
+    expect(await hardwareName()).toBe(name);
+  });
+
+  test('random bytes differ each time', () => {
+    const {randomBytes} = loadAdapter(os, 'random');
+    expect(randomBytes(16)).toBeInstanceOf(Uint8Array);
+    expect(randomBytes(16)).toHaveLength(16);
+    expect(randomBytes(16)).not.toEqual(randomBytes(16));
+  });
+
+  test('the screen stays on until the last hold is released, even if one is released twice', async () => {
+    const {device, keepAwake} = loadAdapter(os, 'awake');
+    const [first, second] = [keepAwake(), keepAwake()];
+    first();
+    first();
+    await settle();
+    expect(device.screen.awake).toBe(true);
+    second();
+    device.setAppState('active');
+    await settle();
+    expect(device.screen.awake).toBe(false);
+  });
+
+  test('the hold is retaken on return to a new window', async () => {
+    const {device, keepAwake} = loadAdapter(os, 'awake');
+    keepAwake();
+    device.screen.awake = false;
+    device.setAppState('active');
+    await settle();
+    expect(device.screen.awake).toBe(true);
+  });
+
+  describe('the store', () => {
+    const setValues = jest.fn(async () => []);
+    const load = () => {
+      setValues.mockClear();
+      return loadAdapter(os, 'store', {modules: {RNAsyncStorage: {setValues}}});
+    };
+
+    test('is the named one, left out of backup where the manifest cannot do that', async () => {
+      const {device, keepStore, openStore} = load();
+      await openStore().setMany({a: '1', b: '2'});
+      expect(setValues.mock.calls).toEqual([
+        [
+          'cardiac-arrest-record',
+          [
+            {key: 'a', value: '1'},
+            {key: 'b', value: '2'},
+          ],
+        ],
+      ]);
+      expect(device.disk.leftOutOfBackup).toEqual(
+        os === 'ios' ? [expect.stringMatching(/Library\/Application Support$/)] : [],
+      );
+      expect(await keepStore()).toBe(true);
+    });
+
+    test.each([never, () => Promise.reject(new Error('refused'))])(
+      'opens whatever becomes of that (%#)',
+      async (mkdir) => {
+        const {device, openStore} = load();
+        device.disk.native.mkdir = mkdir;
+        await openStore().setItem('a', '1');
+        expect(setValues).toHaveBeenCalledTimes(1);
+      },
+    );
+  });
+});

@@ -1,0 +1,32 @@
+import {never} from './Answers';
+
+/**
+ * The native sides of the share sheets. `offers` holds, for each sheet opened, the `[{name, text}]` in it.
+ * `answer` is 'shared', 'dismissed', 'failed' or 'never'.
+ */
+export function createSheet(disk) {
+  const sheet = {answer: 'shared', offers: []};
+
+  function open(uris) {
+    if (sheet.answer === 'failed') {
+      return Promise.reject(new Error('not_available'));
+    }
+    const targets = uris.map((uri) => decodeURIComponent(new URL(uri).pathname));
+    sheet.offers.push(
+      [...disk.files]
+        .filter(([path]) => targets.some((target) => `${path}/`.startsWith(`${target}/`)))
+        .map(([path, bytes]) => ({name: path.split('/').pop(), text: bytes.toString()})),
+    );
+    return sheet.answer === 'never' ? never() : Promise.resolve(sheet.answer === 'shared');
+  }
+
+  sheet.iosNative = {
+    showShareActionSheetWithOptions: ({url}, onFailure, onSuccess) => open([url]).then(onSuccess, onFailure),
+  };
+  sheet.androidNative = {
+    getConstants: () => ({}),
+    isBase64File: async (uri) => uri.startsWith('data:'),
+    open: async ({url, urls = [url]}) => ({success: await open(urls), message: ''}),
+  };
+  return sheet;
+}
