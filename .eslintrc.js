@@ -24,7 +24,7 @@ const zone = (target, from, allowed) => ({
 const screens = fs.readdirSync(path.join(__dirname, 'js/screens'));
 const zones = [
   ...Object.entries(layers).map(([layer, allowed]) => zone(`js/${layer}`, 'js', [layer, ...allowed])),
-  ...screens.map((screen) => zone(`js/screens/${screen}`, 'js/screens', [screen, 'common'])),
+  ...screens.map((screen) => zone(`js/screens/${screen}`, 'js/screens', [...new Set([screen, 'common'])])),
 ];
 
 module.exports = {
