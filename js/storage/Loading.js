@@ -1,0 +1,60 @@
+import {closingAtLastEntry, createCase, withOneActive} from '../record/Cases';
+import {idleTimer} from '../record/Countdown';
+import {compareEntries} from '../record/Entries';
+import {toMs} from '../record/Instants';
+import {caseKey, pageKey, parseKey, timerKey} from './Keys';
+import {entriesOf, withoutTwins} from './Pages';
+import {caseRow, pageRow, timerRow} from './RowSchemas';
+
+/** Stands in for a damaged case row, so that the case's entries can still be read and exported. */
+function detailsFromEntries(caseId, entries, activeId) {
+  const [first] = [...entries].sort(compareEntries);
+  const start = toMs(first.at);
+  const details = createCase({id: caseId, startedAt: start, now: start, deviceName: first.source});
+  return {...details, unexported: true, ...(caseId === activeId ? {} : closingAtLastEntry(details, entries))};
+}
+
+/** The stored keys that belong to one case. */
+export const keysOfCase = (rows, caseId) => rows.keys().filter((key) => key.includes(caseId));
+
+/**
+ * Reads one case as `{details, timer, pages, entries, faults}`, with whatever of it is readable.
+ * Returns null if too little is.
+ */
+export async function loadRecord(rows, caseId, activeId) {
+  const pageNumbers = keysOfCase(rows, caseId)
+    .map(parseKey)
+    .filter((key) => key?.kind === 'entries')
+    .map((key) => key.page);
+  const pageCount = Math.max(-1, ...pageNumbers) + 1;
+  const [details, timer, ...pageRows] = await rows.read([
+    [caseKey(caseId), caseRow],
+    [timerKey(caseId), timerRow],
+    ...Array.from({length: pageCount}, (_, page) => [pageKey(caseId, page), pageRow]),
+  ]);
+  const pages = withoutTwins(pageRows.map((row) => row.value ?? null));
+  const entries = entriesOf(pages);
+  if (details.fault === 'unread' || (!details.value && entries.length === 0)) {
+    return null;
+  }
+  return {
+    details: details.value ? withOneActive(details.value, activeId) : detailsFromEntries(caseId, entries, activeId),
+    timer: timer.value ?? idleTimer(caseId),
+    pages,
+    entries,
+    faults: {details: !details.value, timer: timer.fault ?? null, pages: pages.filter((page) => !page).length},
+  };
+}
+
+/** Reads every case's details. One that cannot be read is `{id, unreadable: true}`. */
+export async function loadListing(rows) {
+  const ids = [...new Set(rows.keys().map((key) => parseKey(key)?.caseId))].filter(Boolean);
+  const found = await rows.read(ids.map((id) => [caseKey(id), caseRow]));
+  return found.map((row, index) => row.value ?? {id: ids[index], unreadable: true});
+}
+
+/** Finds the Active case without the `active` key. */
+export async function searchActiveId(rows) {
+  const active = (await loadListing(rows)).filter((details) => details.status === 'active');
+  return active.sort((a, b) => toMs(b.updatedAt) - toMs(a.updatedAt))[0]?.id ?? null;
+}

@@ -1,0 +1,113 @@
+import {deletedCaseIds, rowsToWrite, sharedRows} from './Differences';
+import {ACTIVE, PHRASES, SETTINGS, timerKey} from './Keys';
+import {keysOfCase, loadListing, loadRecord, searchActiveId} from './Loading';
+import {createRows} from './Rows';
+import {activeRow, phrasesRow, settingsRow} from './RowSchemas';
+import {createWriteQueue} from './WriteQueue';
+
+/**
+ * Everything that the app stores, over an async-storage `driver`. `starting` has the settings and phrases of a first
+ * launch. Nothing is written while `mayWrite()` is false. Changes.js has the data's shape and the changes that `keep`
+ * and `attempt` take; WriteQueue.js says what those two and `onChange` do.
+ */
+export function createRepository({driver, starting, onChange, mayWrite = () => true}) {
+  const rows = createRows(driver);
+  // Keys whose value may be sound but has not been seen. Changes to them last only until the app closes.
+  const unread = new Set([SETTINGS, PHRASES]);
+  // Shared keys that storage does not have yet. They go out with the next write.
+  let absent = new Set();
+
+  async function persist(before, after) {
+    if (!mayWrite()) {
+      throw new Error('Another tab is writing');
+    }
+    const pairs = [...sharedRows(after).filter(([key]) => absent.has(key)), ...rowsToWrite(before, after)];
+    await rows.write(pairs.filter(([key]) => !unread.has(key)));
+    absent.clear();
+    for (const caseId of deletedCaseIds(before, after)) {
+      await rows.remove(keysOfCase(rows, caseId));
+    }
+  }
+
+  const unopened = {...starting, activeId: null, records: {}, listing: null, faults: {cases: true}};
+  const queue = createWriteQueue({initial: unopened, persist, onChange});
+
+  const isStored = (caseId) => keysOfCase(rows, caseId).length > 0;
+  const noteFault = (key, fault) => (fault === 'unread' ? unread.add(key) : unread.delete(key));
+
+  async function readRecord(caseId, activeId) {
+    const record = await loadRecord(rows, caseId, activeId);
+    noteFault(timerKey(caseId), record?.faults.timer);
+    return record;
+  }
+
+  async function readAll() {
+    await rows.scan();
+    const shared = [
+      [ACTIVE, activeRow],
+      [SETTINGS, settingsRow],
+      [PHRASES, phrasesRow],
+    ];
+    const found = await rows.read(shared);
+    const [active, settings, phrases] = found;
+    const activeId = active.value === undefined ? await searchActiveId(rows) : active.value;
+
+    const caseIds = [...new Set([activeId, ...Object.keys(queue.latest().records)])].filter(Boolean);
+    const loaded = await Promise.all(caseIds.map((caseId) => readRecord(caseId, activeId)));
+    const fresh = Object.fromEntries(loaded.filter(Boolean).map((record) => [record.details.id, record]));
+
+    noteFault(SETTINGS, settings.fault);
+    noteFault(PHRASES, phrases.fault);
+    absent = new Set(
+      shared.filter((_, index) => !found[index].fault && !('value' in found[index])).map(([key]) => key),
+    );
+    return (saved) => {
+      // A case that was open and cannot be read now stays open, so that its unsaved entries are not dropped.
+      const kept = Object.entries(saved.records).filter(([caseId, record]) => record && isStored(caseId));
+      const records = {...Object.fromEntries(kept), ...fresh};
+      return {
+        settings: settings.value ?? saved.settings,
+        phrases: phrases.value ?? saved.phrases,
+        activeId: records[activeId]?.details.status === 'active' ? activeId : null,
+        records,
+        listing: null,
+        faults: {settings: settings.fault, phrases: phrases.fault, cases: Boolean(activeId && !records[activeId])},
+      };
+    };
+  }
+
+  return {
+    latest: queue.latest,
+    keep: queue.keep,
+    attempt: queue.attempt,
+    idle: queue.idle,
+
+    /** Reads the settings, the phrases and the Active case afresh. What cannot be read is named in `faults`. */
+    async open() {
+      await queue.reload(() => readAll().catch(() => (saved) => saved));
+      if (absent.size > 0) {
+        queue.keep((data) => data);
+      }
+    },
+
+    /** Brings a case into `records`, unless it is there or cannot be read. */
+    async openCase(caseId) {
+      const {records, activeId} = queue.latest();
+      const record = caseId in records ? null : await readRecord(caseId, activeId);
+      if (record) {
+        queue.absorb((saved) => ({...saved, records: {[caseId]: record, ...saved.records}}));
+      }
+    },
+
+    /** Whether storage holds anything of a case, readable or not. Rejects if it cannot tell. */
+    holds: async (caseId) => (await driver.getAllKeys()).some((key) => key.includes(caseId)),
+
+    /** Fills `listing` with the stored cases' details. A case in `records` may be newer than its line there. */
+    async listCases() {
+      if (!queue.latest().listing) {
+        const listing = await loadListing(rows);
+        queue.absorb((saved) => ({...saved, listing}));
+      }
+    },
+  };
+}
