@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../device/icons';
+import {colours} from '../theme/Colours';
+import {shapes} from '../theme/Shapes';
+import {words} from '../wording';
+import {Label} from './Label';
+import {TrainingTag} from './Tag';
+
+/** Says that the app is only an aid. Where no rail has room for the Training tag, it stands here. */
+export function Banner({training, testID}) {
+  return (
+    <View style={styles.banner}>
+      {training ? <TrainingTag /> : <Icon name="information-outline" size={18} color={colours.text} />}
+      <Label dense size={14} style={shapes.shrink} testID={testID}>
+        {words.common.banner}
+      </Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minHeight: 30,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    backgroundColor: colours.section,
+  },
+});

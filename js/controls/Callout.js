@@ -1,0 +1,40 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../device/icons';
+import {colours} from '../theme/Colours';
+import {shapes} from '../theme/Shapes';
+import {Label} from './Label';
+
+/** A cream band that asks for a decision. The children are the answers. */
+export function Callout({icon, title, body, testID, children}) {
+  return (
+    <View testID={testID} style={styles.callout}>
+      <View style={styles.statement}>
+        <Icon name={icon} size={32} color={colours.brown} />
+        <View style={shapes.fill}>
+          <Label strong size={18}>
+            {title}
+          </Label>
+          {body && <Label size={15}>{body}</Label>}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 10,
+    marginHorizontal: 12,
+    marginBottom: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 10,
+    backgroundColor: colours.cream,
+  },
+  statement: {flexGrow: 100, flexShrink: 1, flexBasis: 300, flexDirection: 'row', alignItems: 'center', gap: 12},
+});

@@ -1,0 +1,68 @@
+import {StyleSheet, TextInput, View} from 'react-native';
+import {colours} from '../theme/Colours';
+import {fonts, shapes, TARGET} from '../theme/Shapes';
+import {words} from '../wording';
+import {Hint, Label} from './Label';
+
+export const boxStyle = {
+  minHeight: TARGET,
+  paddingHorizontal: 12,
+  borderWidth: 1,
+  borderColor: colours.fieldLine,
+  borderRadius: 8,
+  backgroundColor: colours.page,
+  color: colours.text,
+  fontFamily: fonts.regular,
+  fontSize: 18,
+};
+
+/** States the rule that a typed value broke, if it broke one. */
+export function Problem({problem}) {
+  return problem ? (
+    <Label role="alert" testID="message" size={15} colour={colours.red}>
+      {words.rules[problem.rule](problem)}
+    </Label>
+  ) : null;
+}
+
+/** A control with its label above it. */
+export function Labelled({label, style, children}) {
+  return (
+    <View style={[styles.field, style]}>
+      <Label strong size={14}>
+        {label}
+      </Label>
+      {children}
+    </View>
+  );
+}
+
+/** A labelled text box, with its hint or problem beneath and the children beside it. */
+export function Field({label, name = label, hint, problem, invalid = Boolean(problem), style, children, ...input}) {
+  return (
+    <Labelled label={label} style={style}>
+      <View style={shapes.row}>
+        <TextInput
+          aria-label={name}
+          aria-invalid={invalid}
+          autoComplete="off"
+          autoCorrect={false}
+          maxFontSizeMultiplier={2}
+          disableFullscreenUI
+          {...input}
+          style={[styles.box, input.multiline && styles.tall, invalid && styles.refused]}
+        />
+        {children}
+      </View>
+      <Problem problem={problem} />
+      {hint && !problem && <Hint>{hint}</Hint>}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 4},
+  box: {...boxStyle, flex: 1, minWidth: 0},
+  tall: {paddingVertical: 8, textAlignVertical: 'top'},
+  refused: {borderColor: colours.red, borderWidth: 2},
+});

@@ -1,0 +1,17 @@
+import {KeyboardAvoidingView, ScrollView} from 'react-native';
+import {shapes} from '../theme/Shapes';
+
+/** Scrolls a screen's fields, and keeps them clear of the keyboard. */
+export function FormScroller({contentStyle, children}) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={shapes.fill}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={contentStyle}
+      >
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

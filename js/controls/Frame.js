@@ -1,0 +1,40 @@
+import {StyleSheet, View} from 'react-native';
+import {colours} from '../theme/Colours';
+import {useLayout} from '../theme/Layout';
+import {shapes} from '../theme/Shapes';
+import {Banner} from './Banner';
+import {Bar, Rail} from './Menu';
+
+/**
+ * A whole screen: its content, the banner and the menu (see Menu.js). `details` is the case that it shows. `notice`
+ * stands where it moves nothing: in the rail, or above a phone's banner.
+ */
+export function Frame({details, actions = [], lastActions = [], notice, inert, covered, children}) {
+  const layout = useLayout();
+  const {phone, insets} = layout;
+  const clear = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: phone ? insets.right : 0,
+    paddingBottom: phone ? 0 : insets.bottom,
+  };
+  return (
+    <View inert={inert} style={[styles.frame, !phone && styles.beside]}>
+      <View role="main" style={[shapes.fill, clear]}>
+        <View style={shapes.fill}>{children}</View>
+        {phone && notice}
+        <Banner training={phone && details?.training} testID={covered ? undefined : 'aid-banner'} />
+      </View>
+      {phone ? (
+        <Bar layout={layout} actions={[...actions, ...lastActions]} />
+      ) : (
+        <Rail {...{layout, details, actions, lastActions}}>{notice}</Rail>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {flex: 1, backgroundColor: colours.page},
+  beside: {flexDirection: 'row'},
+});

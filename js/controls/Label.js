@@ -1,0 +1,29 @@
+import {StyleSheet, Text} from 'react-native';
+import {colours} from '../theme/Colours';
+import {fonts} from '../theme/Shapes';
+
+/** Text in the app's type. `dense` is for places whose size is fixed: it follows large system text only so far. */
+export function Label({size = 16, strong, colour = colours.text, centred, lines, dense, style, ...props}) {
+  return (
+    <Text
+      numberOfLines={lines}
+      maxFontSizeMultiplier={dense ? 1.2 : 2}
+      {...props}
+      style={[
+        strong ? styles.strong : styles.regular,
+        centred && styles.centred,
+        {color: colour, fontSize: size, lineHeight: Math.round(size * 1.2)},
+        style,
+      ]}
+    />
+  );
+}
+
+/** Small grey text that explains something near it. */
+export const Hint = (props) => <Label size={14} colour={colours.muted} {...props} />;
+
+const styles = StyleSheet.create({
+  regular: {fontFamily: fonts.regular},
+  strong: {fontFamily: fonts.medium},
+  centred: {textAlign: 'center'},
+});

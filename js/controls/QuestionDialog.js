@@ -1,0 +1,49 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Dialog, MD3LightTheme, ThemeProvider} from 'react-native-paper';
+import {colours} from '../theme/Colours';
+import {words} from '../wording';
+import {useDismissal} from './Dismissal';
+import {Label} from './Label';
+import {Pill} from './Pill';
+
+const theme = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colours.teal,
+    backdrop: colours.scrim,
+    elevation: {...MD3LightTheme.colors.elevation, level3: colours.page},
+  },
+};
+
+/** The one dialog, for a question from `ask`. */
+export function QuestionDialog({question: {title, body, confirm, cancel = words.common.cancel, danger, answer}}) {
+  const decline = () => answer(false);
+  return (
+    <ThemeProvider theme={theme}>
+      <View {...useDismissal(title, decline)} style={StyleSheet.absoluteFill} testID="dialog">
+        <Dialog visible onDismiss={decline} style={styles.dialog}>
+          <Dialog.Content style={styles.content}>
+            <ScrollView contentContainerStyle={styles.text} focusable>
+              <Label strong role="heading" aria-level={2} size={22}>
+                {title}
+              </Label>
+              {body && <Label size={17}>{body}</Label>}
+            </ScrollView>
+          </Dialog.Content>
+          <View style={styles.actions}>
+            <Pill testID="cancel" text={cancel} onTap={decline} />
+            <Pill testID="confirm" text={confirm} kind={danger ? 'danger' : 'filled'} onTap={() => answer(true)} />
+          </View>
+        </Dialog>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {alignSelf: 'center', width: '90%', maxWidth: 480, maxHeight: '92%', marginVertical: 0, borderRadius: 22},
+  content: {flexShrink: 1},
+  text: {gap: 12},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 12, padding: 24, paddingTop: 0},
+});

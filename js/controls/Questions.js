@@ -1,0 +1,16 @@
+import {create} from 'zustand';
+
+/** The question that the dialog shows, or null. */
+export const useQuestion = create(() => null);
+
+/** Shows `{title, body?, confirm, cancel?, danger?}` in the dialog, and resolves with whether it was confirmed. */
+export function ask(question) {
+  useQuestion.getState()?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed) => {
+      useQuestion.setState(null, true);
+      resolve(confirmed);
+    };
+    useQuestion.setState({...question, answer}, true);
+  });
+}

@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../device/icons';
+import {colours} from '../theme/Colours';
+import {shapes} from '../theme/Shapes';
+import {Label} from './Label';
+
+const tones = StyleSheet.create({
+  running: {boxShadow: '0 0 6px 2px rgba(27, 122, 51, 0.45)'},
+  done: {backgroundColor: colours.teal},
+  near: {backgroundColor: colours.amber},
+  past: {backgroundColor: colours.red},
+});
+
+/**
+ * A figure under its title, with a caption beneath, or beside it when `inline`. `tone` is one of `tones`; the two
+ * warnings among them need the caption to say so in words. The children stand to the right.
+ */
+export function StatusCard({title, value, caption, size, inline, tone, valueTestID, style, children, ...props}) {
+  const warns = tone === 'near' || tone === 'past';
+  const ink = tone === 'done' || tone === 'past' ? colours.page : colours.text;
+  return (
+    <View {...props} style={[shapes.card, styles.card, tones[tone], style]}>
+      <View accessible style={styles.figure}>
+        <Label strong dense centred size={14} colour={ink}>
+          {title}
+        </Label>
+        <View style={inline ? styles.inline : shapes.centre}>
+          {/* A card has room for h:mm:ss. */}
+          <Label
+            strong
+            dense
+            size={Math.floor(size * Math.min(1, 7 / `${value}`.length))}
+            colour={ink}
+            testID={valueTestID}
+          >
+            {value}
+          </Label>
+          {caption !== undefined && (
+            <View style={styles.caption}>
+              {warns && !inline && <Icon name="alert" size={16} color={ink} />}
+              <Label strong dense size={14} colour={tone && tone !== 'running' ? ink : colours.muted}>
+                {caption}
+              </Label>
+            </View>
+          )}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', paddingVertical: 2},
+  figure: {flex: 1, alignItems: 'center'},
+  inline: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 6},
+  caption: {flexDirection: 'row', alignItems: 'center', gap: 3, minHeight: 17},
+});

@@ -1,0 +1,15 @@
+import {useEffect, useRef, useState} from 'react';
+
+/** Returns the props for a sheet or dialog that take the keyboard's focus, give it back after, and close on Escape. */
+export function useModalProps(onDismiss) {
+  const ref = useRef(null);
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => {
+    if (!ref.current.contains(document.activeElement)) {
+      ref.current.focus({preventScroll: true});
+    }
+    // The opener is inert until the page has repainted without this.
+    return () => requestAnimationFrame(() => document.activeElement === document.body && opener?.focus());
+  }, [opener]);
+  return {ref, tabIndex: -1, 'aria-modal': true, onKeyUp: (event) => event.key === 'Escape' && onDismiss()};
+}

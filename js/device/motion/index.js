@@ -1,0 +1,18 @@
+import Animated, {useReducedMotion} from 'react-native-reanimated';
+
+export {useReducedMotion};
+
+/**
+ * Makes a View that plays keyframes from when it mounts, off the JavaScript thread, and then holds the last frame.
+ * `frames` maps percentages to `{opacity}` or `{transform}` with the transform as CSS text.
+ */
+export function animatedView({frames, durationMs, count = 1, easing = 'linear'}) {
+  const animation = {
+    animationName: frames,
+    animationDuration: durationMs,
+    animationIterationCount: count,
+    animationTimingFunction: easing,
+    animationFillMode: 'both',
+  };
+  return ({style, ...props}) => <Animated.View {...props} style={[style, animation]} />;
+}

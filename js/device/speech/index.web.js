@@ -1,0 +1,8 @@
+// A live region must be in the page before it changes. Each announcement is a new child, so a repeat is spoken too.
+const region = document.createElement('div');
+region.setAttribute('aria-live', 'polite');
+Object.assign(region.style, {position: 'fixed', width: '1px', height: '1px', top: 0, contain: 'strict', opacity: 0});
+document.body.append(region);
+
+/** Has a screen reader say something, if one is running. */
+export const announce = (text) => region.replaceChildren(text);
