@@ -1,0 +1,37 @@
+import throttle from 'lodash.throttle';
+import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
+import {SECOND} from '../catalog/Limits';
+
+/**
+ * Returns the present in ms, and repaints the caller on each whole second since `origin` (ms), so that a clock counting
+ * from it neither skips nor repeats. With a null origin it does not repaint.
+ */
+export function useTickingNow(origin) {
+  const [, setTick] = useState(0);
+  useEffect(() => {
+    if (origin === null) {
+      return undefined;
+    }
+    let timeout = null;
+    const schedule = () => {
+      clearTimeout(timeout);
+      const intoSecond = (((Date.now() - origin) % SECOND) + SECOND) % SECOND;
+      timeout = setTimeout(tick, SECOND - intoSecond);
+    };
+    const tick = () => {
+      setTick((count) => count + 1);
+      schedule();
+    };
+    // Timeouts stop in the background. Waking can come as a burst of changes, which need only one repaint.
+    const wake = throttle(tick, SECOND);
+    const subscription = AppState.addEventListener('change', wake);
+    schedule();
+    return () => {
+      clearTimeout(timeout);
+      wake.cancel();
+      subscription?.remove();
+    };
+  }, [origin]);
+  return Date.now();
+}

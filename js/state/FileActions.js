@@ -1,0 +1,45 @@
+import {deliverFiles} from '../device/files';
+import {closingAtLastEntry} from '../record/Cases';
+import {readRecordFile, sizeProblem} from '../record/file/ReadRecordFile';
+import {writeRecordFiles} from '../record/file/WriteRecordFiles';
+import {addCase, editCase} from '../storage/Changes';
+import {repository} from './Records';
+
+/** Reads a file from `pickFile`, unless it is too large. Resolves with `{record}` or `{problem}`. */
+export async function readPickedFile(file) {
+  try {
+    const problem = sizeProblem(file.size);
+    return problem ? {problem} : readRecordFile(await file.read());
+  } finally {
+    file.release();
+  }
+}
+
+/** Whether this device holds a case, readable or not. */
+export const holdsCase = async (caseId) => Boolean(repository().latest().records[caseId]) || repository().holds(caseId);
+
+/** Stores a file's case as a new one, all or nothing. Resolves with whether it had to be closed to come in. */
+export async function importCase(record) {
+  const {entries} = record;
+  let closed = false;
+  await repository().attempt((data) => {
+    closed = record.case.status === 'active' && data.activeId !== null;
+    const details = {...record.case, ...(closed && closingAtLastEntry(record.case, entries)), unexported: false};
+    return addCase(details, entries)(data);
+  });
+  return closed;
+}
+
+/** Hands a case to the share sheet or the browser, unsaved entries too. Resolves with the number of files. */
+export async function exportCase(caseId) {
+  const {details, entries, faults} = repository().latest().records[caseId];
+  const files = writeRecordFiles({case: details, entries}, Date.now());
+  if (!(await deliverFiles(files))) {
+    return 0;
+  }
+  if (details.unexported && !faults.details && faults.pages === 0) {
+    const markExported = (record) => (record.details === details ? {details: {unexported: false}} : null);
+    repository().keep(editCase(caseId, markExported));
+  }
+  return files.length;
+}

@@ -1,0 +1,49 @@
+import {create} from 'zustand';
+import {timings} from '../catalog/Limits';
+
+const atRest = {strip: null, asksToStopTimer: false, undoable: {}};
+
+/**
+ * What the Live panel shows for a while and never stores. `strip` is `{entryId, isEdit}` while the energy strip is
+ * open; `undoable` has the ids whose ticker row offers Undo or Restore.
+ */
+export const usePanel = create(() => atRest);
+
+let stripTimeout = null;
+const undoTimeouts = new Map();
+
+export function closeStrip() {
+  clearTimeout(stripTimeout);
+  usePanel.setState({strip: null});
+}
+
+export function openStrip(entryId, {isEdit}) {
+  clearTimeout(stripTimeout);
+  stripTimeout = setTimeout(closeStrip, timings.energyStripMs);
+  usePanel.setState(({strip}) => ({strip: {entryId, isEdit, opening: (strip?.opening ?? 0) + 1}}));
+}
+
+export const askToStopTimer = (asksToStopTimer) => usePanel.setState({asksToStopTimer});
+
+function withdrawUndo(entryId) {
+  undoTimeouts.delete(entryId);
+  const undoable = {...usePanel.getState().undoable};
+  delete undoable[entryId];
+  usePanel.setState({undoable});
+}
+
+/** Offers Undo or Restore on an entry's ticker row for a while. */
+export function offerUndo(entryId, forMs = timings.undoMs) {
+  clearTimeout(undoTimeouts.get(entryId));
+  undoTimeouts.set(
+    entryId,
+    setTimeout(() => withdrawUndo(entryId), forMs),
+  );
+  usePanel.setState(({undoable}) => ({undoable: {...undoable, [entryId]: true}}));
+}
+
+export function resetPanel() {
+  [stripTimeout, ...undoTimeouts.values()].forEach((timeout) => clearTimeout(timeout));
+  undoTimeouts.clear();
+  usePanel.setState(atRest);
+}

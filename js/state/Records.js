@@ -1,0 +1,56 @@
+import {create} from 'zustand';
+import {countEvents} from '../record/Counters';
+import {toIso} from '../record/Instants';
+import {editCase} from '../storage/Changes';
+import {unsavedEntryIds} from '../storage/Differences';
+import {PAGE_SIZE} from '../storage/Pages';
+import {createRepository} from '../storage/Repository';
+
+const none = new Set();
+
+/**
+ * What the screens show of the stored data (see storage/Changes.js). It changes once a write has finished, or has
+ * failed or stalled: then `troubled` is true and `unsavedIds` names the entries that storage lacks.
+ */
+export const useRecords = create(() => ({records: {}, activeId: null, troubled: false, unsavedIds: none}));
+
+export const useSettings = (select) => useRecords((data) => select(data.settings));
+
+/** The Active case's record, if there is one. */
+export const activeRecord = (data) => data.records[data.activeId];
+
+/** Selects from the Active case's record. Only for components that are shown while there is one. */
+export const useActive = (select) => useRecords((data) => select(activeRecord(data)));
+
+let counted = {entries: null};
+
+/** Selects from the Active case's counts, which are worked out once for all who ask. */
+export const useCounts = (select) =>
+  useActive(({entries}) => {
+    counted = counted.entries === entries ? counted : {entries, counts: countEvents(entries)};
+    return select(counted.counts);
+  });
+
+let current = null;
+
+/** The repository of this launch. */
+export const repository = () => current;
+
+export function connectRepository(options) {
+  const onChange = ({saved, shown, troubled}) =>
+    useRecords.setState({...shown, troubled, unsavedIds: troubled ? unsavedEntryIds(saved, shown) : none});
+  current = createRepository({...options, onChange});
+  useRecords.setState({...current.latest(), troubled: false, unsavedIds: none});
+}
+
+/** As `editCase`, for an edit that an export would show: it also marks the case as changed. */
+export function recordChange(caseId, edit) {
+  const changed = {updatedAt: toIso(Date.now()), unexported: true};
+  return editCase(caseId, (record) => {
+    const edits = edit(record);
+    return edits && {...edits, details: {...edits.details, ...changed}};
+  });
+}
+
+/** How many entries a record's unreadable pages may hold. */
+export const lostEntriesAtMost = (record) => record.faults.pages * PAGE_SIZE;
