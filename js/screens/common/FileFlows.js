@@ -1,0 +1,96 @@
+import {withProgress} from '../../controls/Progress';
+import {ask} from '../../controls/Questions';
+import {dropStandingMessage, tell, tellUntilDismissed} from '../../controls/Toasts';
+import {pickFile} from '../../device/files';
+import {openCase} from '../../state/CaseActions';
+import {exportCase, holdsCase, importCase, readPickedFile} from '../../state/FileActions';
+import {useRecords} from '../../state/Records';
+import {words} from '../../wording';
+import {nameCase} from './Naming';
+
+// Work on less than this is over before a spinner could be read.
+const LARGE_FILE_BYTES = 256 * 1024;
+export const isLarge = (...entryLists) => entryLists.reduce((count, entries) => count + entries.length, 0) > 1000;
+
+export const refuse = (cause) => tellUntilDismissed(words.files.unchanged(cause));
+
+/** Has the user pick a file. Resolves with its record, or with null after a cancel or a refusal. */
+async function pickRecord() {
+  dropStandingMessage();
+  try {
+    const file = await pickFile();
+    if (!file) {
+      return null;
+    }
+    const read = () => readPickedFile(file);
+    const {record = null, problem} = await withProgress(words.files.reading, file.size > LARGE_FILE_BYTES, read);
+    if (problem) {
+      refuse(words.describeFileProblem(problem));
+    }
+    return record;
+  } catch {
+    refuse(words.files.unopenable);
+    return null;
+  }
+}
+
+function preview(navigation, caseId, {entries: incoming}) {
+  const large = isLarge(incoming, useRecords.getState().records[caseId].entries);
+  return withProgress(words.files.comparing, large, () => navigation.navigate('Merge', {caseId, incoming}));
+}
+
+async function bringIn(navigation, record) {
+  const caseId = record.case.id;
+  if (await holdsCase(caseId)) {
+    await ((await openCase(caseId)) ? preview(navigation, caseId, record) : refuse(words.files.unreadableTwin));
+    return null;
+  }
+  if (await withProgress(words.files.saving, isLarge(record.entries), () => importCase(record))) {
+    tellUntilDismissed(words.files.importedClosed);
+  } else {
+    tell(words.files.imported(record.entries.filter((entry) => !entry.deleted).length));
+  }
+  return caseId;
+}
+
+/** Import JSON: a new case comes in whole, and a known one goes to the merge preview. Resolves with a new case's id. */
+export async function importFile(navigation) {
+  const record = await pickRecord();
+  try {
+    return record && (await bringIn(navigation, record));
+  } catch {
+    refuse(words.files.notStored);
+    return null;
+  }
+}
+
+function askAboutOtherCase(here, there) {
+  const {clock24h} = useRecords.getState().settings;
+  const onlyTraining = here.training === there.training ? null : here.training ? 'here' : 'there';
+  return ask({
+    title: words.merge.otherCaseTitle,
+    body: words.merge.otherCaseBody({here: nameCase(here, clock24h), there: nameCase(there, clock24h), onlyTraining}),
+    confirm: words.merge.otherCaseConfirm,
+  });
+}
+
+/** Merge file: previews a file against the open case, after a question if it holds another case. */
+export async function mergeFile(navigation, details) {
+  const record = await pickRecord();
+  if (record && (record.case.id === details.id || (await askAboutOtherCase(details, record.case)))) {
+    await preview(navigation, details.id, record);
+  }
+}
+
+export async function exportFile({details, entries, faults}) {
+  try {
+    const count = await withProgress(words.files.exporting, isLarge(entries), () => exportCase(details.id));
+    if (count > 0 && faults.pages > 0) {
+      tellUntilDismissed(words.files.exportedDamaged);
+    } else if (count > 1) {
+      tellUntilDismissed(words.files.exportedInParts(count));
+    }
+  } catch {
+    tellUntilDismissed(words.files.exportFailed);
+  }
+}

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {Label} from '../../controls/Label';
+import {Pill} from '../../controls/Pill';
+import {activeRecord, useRecords} from '../../state/Records';
+import {colours} from '../../theme/Colours';
+import {useLayout} from '../../theme/Layout';
+import {shapes} from '../../theme/Shapes';
+import {words} from '../../wording';
+import {showLive} from './Routes';
+import {useTimerReading} from './TimerReading';
+
+/** Keeps the Active case's timer in sight away from the Live panel, and leads back there. */
+function TimerChip({timer}) {
+  const navigation = useNavigation();
+  const {reading} = useTimerReading(timer);
+  return (
+    <Pill
+      testID="timer-chip"
+      icon="timer-outline"
+      name={words.timer.chip(reading)}
+      text={reading}
+      kind={timer.status === 'done' ? 'filled' : 'outlined'}
+      onTap={() => showLive(navigation)}
+      style={styles.chip}
+    />
+  );
+}
+
+/** A screen's title, with the children after it. */
+export function Title({text, detail, children}) {
+  const timer = useRecords((data) => activeRecord(data)?.timer);
+  const {width} = useLayout();
+  const size = width < 700 ? 16 : 20;
+  return (
+    <View style={styles.title}>
+      <Label strong centred dense role="heading" aria-level={1} size={20} lines={3} style={shapes.shrink}>
+        {text}
+        {detail && <Label dense size={size} colour={colours.muted}>{` · ${detail}`}</Label>}
+      </Label>
+      {children}
+      {timer && timer.status !== 'idle' && <TimerChip timer={timer} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 56,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+  },
+  chip: {paddingHorizontal: 12},
+});

@@ -1,0 +1,65 @@
+import {StyleSheet, View} from 'react-native';
+import {EventIcon} from '../../controls/EventIcon';
+import {Label} from '../../controls/Label';
+import {widthOf} from '../../controls/TextSize';
+import {toMs} from '../../record/Instants';
+import {colours} from '../../theme/Colours';
+import {showSpan} from '../../time/Display';
+import {words} from '../../wording';
+
+const ICON = 20;
+const fills = {arrest: colours.paleRed, rearrest: colours.paleRed, rosc: colours.paleGreen, terminated: colours.line};
+
+const namePhase = ({kind, from, to}) => `${words.summary.phases[kind]} ${showSpan(to - from)}`;
+
+/** The icons over the bar, from left to right. Those that would overlap shift a little, or else are left out. */
+function placeIcons(entries, xOf, width) {
+  const placed = [];
+  const wanted = entries.map((entry) => ({entry, x: xOf(toMs(entry.at)) - ICON / 2})).sort((a, b) => a.x - b.x);
+  for (const {entry, x} of wanted) {
+    const left = Math.max(Math.min(x, width - ICON), (placed.at(-1)?.left ?? -ICON) + ICON * 0.8, 0);
+    if (left - x <= ICON && left <= width - ICON) {
+      placed.push({entry, left});
+    }
+  }
+  return placed;
+}
+
+/** The case from start to end, in which the time with a pulse shows as a gap in the arrest. */
+export function PhaseBar({summary: {start, end, phases, shocks, doses}, width}) {
+  const xOf = (instant) => ((instant - start) / (end - start)) * width;
+  const drawn = phases.filter(({from, to}) => xOf(to) - xOf(from) >= 1);
+  if (drawn.length === 0) {
+    return null;
+  }
+  return (
+    <View accessible role="img" aria-label={drawn.map(namePhase).join(', ')} testID="phase-bar" style={styles.bar}>
+      {placeIcons([...shocks, ...doses], xOf, width).map(({entry, left}) => (
+        <View key={entry.id} style={[styles.icon, {left}]}>
+          <EventIcon type={entry.type} size={ICON} />
+        </View>
+      ))}
+      {drawn.map((phase) => {
+        const place = {left: xOf(phase.from), width: xOf(phase.to) - xOf(phase.from)};
+        const text = [namePhase(phase), showSpan(phase.to - phase.from)].find(
+          (name) => widthOf(name, 14) <= place.width,
+        );
+        return (
+          <View key={phase.from} style={[styles.phase, place, {backgroundColor: fills[phase.kind]}]}>
+            {text && (
+              <Label strong dense size={14} lines={1}>
+                {text}
+              </Label>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {height: 54},
+  icon: {position: 'absolute', top: 0},
+  phase: {position: 'absolute', bottom: 0, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 4},
+});

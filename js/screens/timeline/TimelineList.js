@@ -1,0 +1,60 @@
+import {memo, useCallback, useMemo} from 'react';
+import {Message} from '../../controls/Message';
+import {RowList} from '../../controls/RowList';
+import {Target} from '../../controls/Target';
+import {inTimelineOrder} from '../../record/Entries';
+import {toMs} from '../../record/Instants';
+import {findDuplicates} from '../../record/merge/Duplicates';
+import {useRecords, useSettings} from '../../state/Records';
+import {useLayout} from '../../theme/Layout';
+import {shapes} from '../../theme/Shapes';
+import {words} from '../../wording';
+import {BAND_HEIGHT, EntryLine, ListBand, measureLine} from '../common/EntryLine';
+import {DuplicatesNotice} from './DuplicatesNotice';
+import {SummaryPanel} from './SummaryPanel';
+import {timelineRows} from './TimelineRows';
+
+const Row = memo(function TimelineRow({row: {band, entry, marks}, view, onEdit}) {
+  return band ? (
+    <ListBand text={band} />
+  ) : (
+    <Target testID="timeline-row" onTap={() => onEdit(entry.id)} style={shapes.fill}>
+      <EntryLine {...{entry, marks, view}} />
+    </Target>
+  );
+});
+
+/** The summary and the entries. On a phone the summary scrolls away with them. */
+export const TimelineList = memo(function List({details, entries, onEdit}) {
+  const {width, phone} = useLayout();
+  const {clock24h, deviceName} = useSettings((settings) => settings);
+  const unsavedIds = useRecords((data) => data.unsavedIds);
+  const ordered = useMemo(() => inTimelineOrder(entries), [entries]);
+  const duplicates = useMemo(() => findDuplicates(ordered), [ordered]);
+  const rows = useMemo(
+    () => timelineRows({details, ordered, flaggedIds: duplicates.flaggedIds, unsavedIds, deviceName}),
+    [details, ordered, duplicates, unsavedIds, deviceName],
+  );
+  const view = useMemo(() => ({width, clock24h, start: toMs(details.startedAt)}), [width, clock24h, details.startedAt]);
+  const heightOf = useCallback((row) => (row.band ? BAND_HEIGHT : measureLine(row, view).height), [view]);
+
+  const overview = (
+    <>
+      <SummaryPanel {...{details, ordered, duplicates, view}} />
+      <DuplicatesNotice caseId={details.id} duplicates={duplicates} />
+    </>
+  );
+  return (
+    <>
+      {!phone && overview}
+      <RowList
+        testID="timeline-list"
+        rows={rows}
+        heightOf={heightOf}
+        header={phone && overview}
+        renderRow={(row) => <Row {...{row, view, onEdit}} />}
+        ListEmptyComponent={<Message body={words.timeline.empty} />}
+      />
+    </>
+  );
+});

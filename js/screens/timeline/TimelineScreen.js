@@ -1,0 +1,72 @@
+import {useCallback} from 'react';
+import {IconButton} from '../../controls/Pill';
+import {reopenCase} from '../../state/CaseActions';
+import {useRecords, useSettings} from '../../state/Records';
+import {showDateAndTime} from '../../time/Display';
+import {useLayout} from '../../theme/Layout';
+import {words} from '../../wording';
+import {useBackAction} from '../common/BackAction';
+import {exportFile, mergeFile} from '../common/FileFlows';
+import {makeWayForCase} from '../common/OneActive';
+import {useOneAtATime} from '../common/OneAtATime';
+import {showCases, showLive} from '../common/Routes';
+import {Screen} from '../common/Screen';
+import {Title} from '../common/Title';
+import {TimelineList} from './TimelineList';
+
+export function TimelineScreen({navigation, route}) {
+  const {caseId} = route.params;
+  const record = useRecords((data) => data.records[caseId]);
+  const clock24h = useSettings((settings) => settings.clock24h);
+  const {phone} = useLayout();
+  const {details, entries} = record;
+  const active = details.status === 'active';
+  const text = words.timeline;
+
+  const edit = useCallback((entryId) => navigation.navigate('EntryEditor', {caseId, entryId}), [navigation, caseId]);
+  const exportJson = useOneAtATime(() => exportFile(record));
+  const reopen = useOneAtATime(async () => {
+    if (await makeWayForCase()) {
+      await reopenCase(caseId);
+      showLive(navigation);
+    }
+  });
+
+  const actions = [
+    {text: text.addEntry, short: text.addShort, icon: 'plus', testID: 'add-entry', onTap: () => edit(null)},
+    {
+      text: text.mergeFile,
+      short: text.mergeShort,
+      icon: 'merge',
+      testID: 'merge-file',
+      onTap: () => mergeFile(navigation, details),
+    },
+    {text: text.exportJson, short: text.exportShort, icon: 'export-variant', testID: 'export-json', onTap: exportJson},
+    !active && {
+      text: text.reopen,
+      short: text.reopenShort,
+      icon: 'lock-open-outline',
+      testID: 'reopen-case',
+      onTap: reopen,
+    },
+  ];
+  const back = useBackAction(
+    () => (active ? showLive : showCases)(navigation),
+    active ? {text: words.common.live, short: text.liveShort} : {text: words.common.cases},
+  );
+  const facts = [phone && details.label, showDateAndTime(details.startedAt, clock24h), words.common[details.status]];
+
+  return (
+    <Screen details={details} actions={actions.filter(Boolean)} lastActions={[back]}>
+      <Title text={text.title} detail={facts.filter(Boolean).join(' · ')}>
+        <IconButton
+          testID="edit-case"
+          icon="pencil-outline"
+          name={words.cases.editDetails}
+          onTap={() => navigation.navigate('CaseDetails', {caseId})}
+        />
+      </Title>
+      <TimelineList details={details} entries={entries} onEdit={edit} />
+    </Screen>
+  );
+}
