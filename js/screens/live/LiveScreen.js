@@ -1,0 +1,58 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import {ask} from '../../controls/Questions';
+import {dropStandingMessage} from '../../controls/Toasts';
+import {endActiveCase} from '../../state/CaseActions';
+import {closeStrip} from '../../state/Panel';
+import {activeRecord, useRecords} from '../../state/Records';
+import {words} from '../../wording';
+import {showCases, showEndedCase} from '../common/Routes';
+import {Screen} from '../common/Screen';
+import {useMetrics} from './Metrics';
+import {PhonePanel} from './PhonePanel';
+import {TabletPanel} from './TabletPanel';
+
+/** Only the parts of the case that no tap changes, so that a tap does not repaint the whole screen. */
+function identify(data) {
+  const {id, label, training} = activeRecord(data)?.details ?? {};
+  return {id, label, training};
+}
+
+export function LiveScreen({navigation}) {
+  const details = useRecords(useShallow(identify));
+  const metrics = useMetrics();
+  useFocusEffect(
+    useCallback(() => {
+      dropStandingMessage();
+      return closeStrip;
+    }, []),
+  );
+
+  async function endCase() {
+    if (await ask({title: words.live.endTitle, body: words.live.endBody, confirm: words.live.endCase})) {
+      endActiveCase();
+      showEndedCase(navigation, details.id);
+    }
+  }
+
+  const open = (route, params) => () => navigation.navigate(route, params);
+  const actions = [
+    {text: words.live.phrases, icon: 'message-text', testID: 'open-phrases', onTap: open('Phrases')},
+    {text: words.timer.title, icon: 'timer-outline', testID: 'open-timer', onTap: open('Timer')},
+    {
+      text: words.live.timeline,
+      icon: 'format-list-bulleted',
+      testID: 'open-timeline',
+      onTap: open('Timeline', {caseId: details.id}),
+    },
+    {text: words.common.cases, icon: 'folder-outline', testID: 'open-cases', onTap: () => showCases(navigation)},
+  ];
+  const end = {text: words.live.endCase, icon: 'flag-checkered', testID: 'end-case', onTap: endCase, main: true};
+  const Panel = metrics.phone ? PhonePanel : TabletPanel;
+  return (
+    <Screen recording details={details} actions={actions} lastActions={[end]}>
+      {details.id && <Panel metrics={metrics} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {tileRows} from '../../catalog/EventTypes';
+import {colours} from '../../theme/Colours';
+import {shapes} from '../../theme/Shapes';
+import {EnergyStrip} from './EnergyStrip';
+import {EventTile} from './EventTile';
+import {Header} from './Header';
+import {QuickPhrases} from './QuickPhrases';
+import {inRowsOf} from './Rows';
+import {NewestEntry, Ticker} from './Ticker';
+
+/** Two scrolling columns of tiles. The header, the energy strip and the newest entry stay pinned. */
+export function PhonePanel({metrics}) {
+  const {gap, landscape, dockWidth} = metrics;
+  return (
+    <View style={shapes.fill}>
+      <Header metrics={metrics} />
+      <View style={[styles.body, landscape && styles.beside]}>
+        <View
+          style={[
+            landscape ? styles.sideDock : styles.dock,
+            {width: dockWidth, paddingHorizontal: gap, paddingTop: gap},
+          ]}
+        >
+          <EnergyStrip metrics={metrics} />
+          <NewestEntry metrics={metrics} />
+        </View>
+        <ScrollView testID="tile-scroller" style={shapes.fill} contentContainerStyle={{gap, padding: gap}}>
+          {inRowsOf(2, tileRows.flat()).map((types) => (
+            <View key={types[0]} style={[styles.tiles, {gap}]}>
+              {types.map((type) => (
+                <EventTile key={type} type={type} metrics={metrics} style={shapes.fill} />
+              ))}
+            </View>
+          ))}
+          <QuickPhrases metrics={metrics} columns={2} rowStyle={styles.phrases} />
+          <Ticker metrics={metrics} style={styles.ticker} />
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {flex: 1, flexDirection: 'column-reverse', borderTopWidth: 1, borderTopColor: colours.line},
+  beside: {flexDirection: 'row-reverse'},
+  dock: {borderTopWidth: 1, borderTopColor: colours.line},
+  sideDock: {justifyContent: 'center'},
+  tiles: {flexDirection: 'row', minHeight: 80},
+  phrases: {minHeight: 56},
+  ticker: {height: 324},
+});

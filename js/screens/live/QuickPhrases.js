@@ -1,0 +1,37 @@
+import {StyleSheet, View} from 'react-native';
+import {quickPhraseCount} from '../../catalog/Defaults';
+import {Tile} from '../../controls/Tile';
+import {logNote} from '../../state/EntryActions';
+import {useRecords} from '../../state/Records';
+import {inRowsOf} from './Rows';
+
+// A phrase of up to this many characters takes one share of its row, and a longer one takes more.
+const SHARE = 36;
+
+/** The first phrases of the user's list, in rows of `columns`. */
+export function QuickPhrases({metrics: {gap, width}, columns, rowStyle, style}) {
+  const phrases = useRecords((data) => data.phrases).slice(0, quickPhraseCount);
+  return (
+    <View style={[{gap}, style]}>
+      {inRowsOf(columns, phrases).map((row) => (
+        <View key={row[0].id} style={[styles.row, {gap}, rowStyle]}>
+          {row.map(({id, text}) => (
+            <Tile
+              key={id}
+              testID="quick-phrase"
+              text={text}
+              textProps={{size: text.length > 26 || width < 900 ? 14 : 16, lines: columns > 2 ? 3 : 4, dense: true}}
+              onTap={(at) => logNote(text, at)}
+              style={[styles.phrase, {flex: Math.max(1, text.length / SHARE)}]}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  phrase: {paddingHorizontal: 4},
+});

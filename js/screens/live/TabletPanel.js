@@ -1,0 +1,64 @@
+import {StyleSheet, View} from 'react-native';
+import {quickPhraseCount} from '../../catalog/Defaults';
+import {tileRows} from '../../catalog/EventTypes';
+import {unscrolled} from '../../device/touch';
+import {shapes} from '../../theme/Shapes';
+import {EnergyStrip} from './EnergyStrip';
+import {EventTile} from './EventTile';
+import {Header} from './Header';
+import {QuickPhrases} from './QuickPhrases';
+import {Ticker} from './Ticker';
+
+/** The tiles, with the energy strip under the row that holds Shock. ROSC takes the width that its row has spare. */
+function Grid({metrics}) {
+  const {gap, stripWidth} = metrics;
+  const column = {width: (stripWidth - (tileRows[0].length - 1) * gap) / tileRows[0].length};
+  const [first, ...others] = tileRows.map((types) => (
+    <View key={types[0]} style={[styles.tiles, {gap}]}>
+      {types.map((type) => (
+        <EventTile key={type} type={type} metrics={metrics} style={type === 'rosc' ? shapes.fill : column} />
+      ))}
+    </View>
+  ));
+  return (
+    <View style={[shapes.fill, {gap}]}>
+      {first}
+      <EnergyStrip metrics={metrics} />
+      {others}
+    </View>
+  );
+}
+
+/** The whole panel in one view, with no scrolling. */
+export function TabletPanel({metrics}) {
+  const {gap, landscape, tickerWidth, phraseHeight, height} = metrics;
+  const ticker = <Ticker metrics={metrics} style={{width: tickerWidth}} />;
+  return (
+    <View style={[shapes.fill, unscrolled]}>
+      <Header metrics={metrics} />
+      {landscape ? (
+        <View style={[styles.body, {gap, padding: gap}]}>
+          <View style={[styles.tiles, {gap}]}>
+            <Grid metrics={metrics} />
+            {ticker}
+          </View>
+          <QuickPhrases metrics={metrics} columns={quickPhraseCount} rowStyle={{height: phraseHeight}} />
+        </View>
+      ) : (
+        <View style={[styles.body, {gap, padding: gap}]}>
+          <Grid metrics={metrics} />
+          <View style={[styles.lower, {gap, height: Math.max(296, height * 0.28)}]}>
+            <QuickPhrases metrics={metrics} columns={2} rowStyle={shapes.fill} style={shapes.fill} />
+            {ticker}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {flex: 1, paddingTop: 0},
+  tiles: {flex: 1, flexDirection: 'row'},
+  lower: {flexDirection: 'row'},
+});

@@ -1,0 +1,77 @@
+import {useEffect, useMemo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {tickerLength} from '../../catalog/Defaults';
+import {Hint} from '../../controls/Label';
+import {Panel} from '../../controls/Panel';
+import {announce} from '../../device/speech';
+import {tickerRows} from '../../record/Ticker';
+import {usePanel} from '../../state/Panel';
+import {useActive, useRecords} from '../../state/Records';
+import {shapes} from '../../theme/Shapes';
+import {words} from '../../wording';
+import {nameRow, TickerRow} from './TickerRow';
+
+/** The props of each TickerRow, newest first. */
+function useRows() {
+  const entries = useActive((record) => record.entries);
+  const startedAt = useActive((record) => record.details.startedAt);
+  const unsavedIds = useRecords((data) => data.unsavedIds);
+  const undoable = usePanel((panel) => panel.undoable);
+  return useMemo(
+    () => tickerRows(entries, undoable).map((row) => ({...row, startedAt, unsaved: unsavedIds.has(row.entry.id)})),
+    [entries, undoable, startedAt, unsavedIds],
+  );
+}
+
+/** Tells a screen reader of each entry that arrives at the top. */
+function useAnnouncement(rows) {
+  const known = useRef(rows);
+  useEffect(() => {
+    const [newest] = rows;
+    if (newest && !known.current.some((row) => row.entry.id === newest.entry.id)) {
+      announce(words.live.logged(nameRow(newest)));
+    }
+    known.current = rows;
+  }, [rows]);
+}
+
+const NothingYet = ({style}) => (
+  <View style={[shapes.centre, style]}>
+    <Hint dense centred size={15}>
+      {words.live.noEntries}
+    </Hint>
+  </View>
+);
+
+/** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
+export function Ticker({metrics: {noteLines, phone}, style}) {
+  const rows = useRows();
+  useAnnouncement(rows);
+  return (
+    <Panel title={words.live.lastEntries} style={[styles.panel, style]}>
+      <View style={shapes.fill}>
+        {rows.length === 0 && <NothingYet style={styles.empty} />}
+        {rows.map((row, index) => (
+          <TickerRow key={row.entry.id} {...row} lines={noteLines} echo={phone && index === 0} style={styles.row} />
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+/** The newest entry alone, which a phone keeps in view. */
+export function NewestEntry({metrics}) {
+  const [row] = useRows();
+  return row ? (
+    <TickerRow {...row} lines={metrics.noteLines} style={styles.pinned} />
+  ) : (
+    <NothingYet style={styles.pinned} />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {paddingHorizontal: 10, paddingBottom: 4},
+  row: {...StyleSheet.flatten(shapes.ruled), height: `${100 / tickerLength}%`},
+  empty: {...StyleSheet.flatten(shapes.ruled), flex: 1},
+  pinned: {height: 56},
+});

@@ -1,0 +1,92 @@
+import {memo, useCallback, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Hint} from '../../controls/Label';
+import {Heading} from '../../controls/Panel';
+import {Pill} from '../../controls/Pill';
+import {Tile} from '../../controls/Tile';
+import {groupPhrases} from '../../record/Phrases';
+import {logNote} from '../../state/EntryActions';
+import {useRecords} from '../../state/Records';
+import {colours} from '../../theme/Colours';
+import {shapes} from '../../theme/Shapes';
+import {words} from '../../wording';
+import {RouteSheet} from '../common/RouteSheet';
+import {TypedNote} from './TypedNote';
+
+const phraseText = {colour: colours.text};
+
+const Groups = memo(function PhraseGroups({onPick}) {
+  const groups = groupPhrases(useRecords((data) => data.phrases));
+  if (groups.length === 0) {
+    return <Hint size={16}>{words.phrases.none}</Hint>;
+  }
+  return groups.map(({group, phrases}) => (
+    <View key={group} style={styles.group}>
+      <Heading aria-level={3} size={16}>
+        {group}
+      </Heading>
+      <View style={styles.phrases}>
+        {phrases.map(({id, text}) => (
+          <Tile
+            key={id}
+            testID="phrase"
+            text={text}
+            textProps={phraseText}
+            onTap={(at) => onPick(text, at)}
+            style={styles.phrase}
+          />
+        ))}
+      </View>
+    </View>
+  ));
+});
+
+export function PhrasesSheet({navigation}) {
+  const [note, setNote] = useState(null);
+  const dirty = Boolean(note?.text.trim());
+  const isTyping = useRef(false);
+  isTyping.current = dirty;
+
+  const logAndClose = useCallback(
+    (text, at) => {
+      logNote(text, at);
+      navigation.goBack();
+    },
+    [navigation],
+  );
+  // A phrase tapped in the middle of typing is logged without losing what was typed.
+  const pick = useCallback((text, at) => (isTyping.current ? logNote : logAndClose)(text, at), [logAndClose]);
+
+  return (
+    <RouteSheet overLive title={words.phrases.title} maxWidth={1200} dirty={dirty}>
+      {note ? (
+        <TypedNote note={note} onChange={setNote} onLog={logAndClose} />
+      ) : (
+        <View style={shapes.wrap}>
+          <Pill
+            testID="type-note"
+            icon="pencil-outline"
+            text={words.phrases.typeNote}
+            onTap={(at) => setNote({at, text: ''})}
+          />
+          <Pill testID="edit-phrases" text={words.phrases.edit} onTap={() => navigation.navigate('PhraseEditor')} />
+        </View>
+      )}
+      <Groups onPick={pick} />
+    </RouteSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {gap: 8},
+  phrases: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  phrase: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 140,
+    maxWidth: 380,
+    minHeight: 56,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+  },
+});

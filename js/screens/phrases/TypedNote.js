@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {limits} from '../../catalog/Limits';
+import {Field} from '../../controls/Field';
+import {Pill} from '../../controls/Pill';
+import {readText} from '../../record/TypedInput';
+import {useSettings} from '../../state/Records';
+import {showClock} from '../../time/Display';
+import {words} from '../../wording';
+
+/** The field for a note in the recorder's own words. `note` is `{at, text}`, where `at` is when the field was opened. */
+export function TypedNote({note, onChange, onLog}) {
+  const [tried, setTried] = useState(false);
+  const clock24h = useSettings((settings) => settings.clock24h);
+  const {value, problem} = readText(note.text, limits.noteLength, {required: tried});
+  const submit = () => (value ? onLog(value, note.at) : setTried(true));
+  return (
+    <Field
+      autoFocus
+      testID="note-input"
+      label={words.phrases.noteAt(showClock(note.at, clock24h))}
+      value={note.text}
+      problem={problem}
+      onChangeText={(text) => onChange({...note, text})}
+      onSubmitEditing={submit}
+      returnKeyType="done"
+    >
+      <Pill testID="note-save" kind="filled" text={words.phrases.logNote} onTap={submit} />
+    </Field>
+  );
+}

@@ -1,0 +1,106 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {cycleS, intervalPresetsS} from '../../catalog/Defaults';
+import {limits} from '../../catalog/Limits';
+import {Field} from '../../controls/Field';
+import {Hint, Label} from '../../controls/Label';
+import {Pill} from '../../controls/Pill';
+import {Tile} from '../../controls/Tile';
+import {readSeconds} from '../../record/TypedInput';
+import {useActive, useSettings} from '../../state/Records';
+import {pauseTimer, resetTimer, setTimerDuration, startTimer} from '../../state/TimerActions';
+import {showPreset} from '../../time/Display';
+import {words} from '../../wording';
+import {RouteSheet} from '../common/RouteSheet';
+
+function captionOf(seconds, intervalS) {
+  if (seconds === cycleS) {
+    return words.timer.cycle;
+  }
+  return seconds === intervalS ? words.timer.defaultInterval : words.timer.interval;
+}
+
+export function TimerSheet({navigation}) {
+  const timer = useActive((record) => record.timer);
+  const intervalS = useSettings((settings) => settings.adrenalineIntervalS);
+  const [custom, setCustom] = useState({text: ''});
+
+  function choose(at, seconds) {
+    setCustom({text: ''});
+    setTimerDuration(at, seconds);
+  }
+
+  function chooseCustom(at) {
+    const {value, problem} = readSeconds(custom.text, limits.timerS);
+    if (problem) {
+      setCustom({...custom, problem});
+    } else {
+      choose(at, value);
+    }
+    return !problem;
+  }
+
+  function start(at) {
+    if (!custom.text.trim() || chooseCustom(at)) {
+      startTimer(at);
+      navigation.goBack();
+    }
+  }
+
+  const footer = (
+    <>
+      <Pill testID="timer-reset" text={words.timer.reset} onTap={resetTimer} style={styles.control} />
+      <Pill
+        testID="timer-pause"
+        text={words.timer.pause}
+        onTap={pauseTimer}
+        disabled={timer.status !== 'running'}
+        style={styles.control}
+      />
+      <Pill
+        testID="timer-start"
+        kind="filled"
+        text={timer.status === 'paused' ? words.timer.resume : words.timer.start}
+        onTap={start}
+        style={styles.control}
+      />
+    </>
+  );
+  return (
+    <RouteSheet overLive title={words.timer.title} footer={footer}>
+      <View role="radiogroup" aria-label={words.timer.title} style={styles.presets}>
+        {[cycleS, ...intervalPresetsS].map((seconds) => (
+          <Tile
+            key={seconds}
+            testID={`timer-preset-${seconds}`}
+            selected={seconds === timer.durationS}
+            onTap={(at) => choose(at, seconds)}
+            style={styles.preset}
+          >
+            <Label strong size={30}>
+              {showPreset(seconds)}
+            </Label>
+            <Hint centred>{captionOf(seconds, intervalS)}</Hint>
+          </Tile>
+        ))}
+      </View>
+      <Field
+        testID="timer-custom"
+        label={words.timer.custom(limits.timerS)}
+        value={custom.text}
+        problem={custom.problem}
+        keyboardType="number-pad"
+        onChangeText={(text) => setCustom({text})}
+        onSubmitEditing={() => chooseCustom(Date.now())}
+      >
+        <Pill testID="timer-set" text={words.timer.set} onTap={chooseCustom} />
+      </Field>
+    </RouteSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  preset: {flexGrow: 1, flexBasis: 140, minHeight: 80, paddingHorizontal: 2},
+  control: {flex: 1, minHeight: 56, paddingHorizontal: 4},
+});

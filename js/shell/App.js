@@ -1,0 +1,32 @@
+import {useEffect} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {guardLeaving} from '../device/back';
+import {TouchRoot} from '../device/touch/Root';
+import {launch, useLaunchStage} from '../state/Launch';
+import {useRecords} from '../state/Records';
+import {colours} from '../theme/Colours';
+import {OpenElsewhere, Opening} from './Waiting';
+import {Workspace} from './Workspace';
+
+const stages = {opening: Opening, open: Workspace, elsewhere: OpenElsewhere};
+
+export function App() {
+  const Stage = stages[useLaunchStage()];
+  useEffect(() => {
+    launch();
+    return guardLeaving(() => useRecords.getState().troubled);
+  }, []);
+  return (
+    <TouchRoot style={styles.app}>
+      <StatusBar barStyle="dark-content" />
+      <SafeAreaProvider>
+        <Stage />
+      </SafeAreaProvider>
+    </TouchRoot>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: {flex: 1, backgroundColor: colours.page},
+});

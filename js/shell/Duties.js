@@ -1,0 +1,32 @@
+import {useEffect} from 'react';
+import {tell} from '../controls/Toasts';
+import {keepAwake} from '../device/awake';
+import {clearOldFiles} from '../device/files';
+import {prepareTone} from '../device/tone';
+import {startOffline} from '../device/updates';
+import {useRecords} from '../state/Records';
+import {watchTimer} from '../state/TimerActions';
+import {words} from '../wording';
+
+function reportTrouble({troubled}, before) {
+  if (troubled !== before.troubled) {
+    tell(troubled ? words.storage.writeFailed : words.storage.allSaved);
+  }
+}
+
+/** What the open app does whichever screen is showing. */
+export function useDuties() {
+  const recording = useRecords((data) => data.activeId !== null);
+  useEffect(() => {
+    if (recording) {
+      prepareTone();
+      return keepAwake();
+    }
+  }, [recording]);
+  useEffect(() => watchTimer(words.timer.alert), []);
+  useEffect(() => useRecords.subscribe(reportTrouble), []);
+  useEffect(() => {
+    clearOldFiles();
+    startOffline();
+  }, []);
+}
