@@ -8,7 +8,9 @@ let device, pickFile, deliverFiles, clearOldFiles;
 const start = (os) => ({device, pickFile, deliverFiles, clearOldFiles} = loadAdapter(os, 'files'));
 
 describe.each(platforms)('files on %s', (os) => {
-  beforeEach(() => void start(os));
+  beforeEach(() => {
+    start(os);
+  });
 
   test('a cancelled pick gives null', async () => {
     expect(await pickFile()).toBeNull();
@@ -105,7 +107,9 @@ describe.each(platforms)('files on %s', (os) => {
 });
 
 describe('an Android provider', () => {
-  beforeEach(() => void start('android'));
+  beforeEach(() => {
+    start('android');
+  });
 
   test('that claims a size of 0 is measured', async () => {
     device.picker.choose({content: 'abc', size: 0});
