@@ -46,6 +46,7 @@ function RailAction({action, narrow}) {
 /** A tablet's menu: the case's label, `actions`, the children, and `lastActions` at the foot. */
 export function Rail({layout, details, actions, lastActions, children}) {
   const {menu, railWidth, insets} = layout;
+  const caption = details ? details.label : words.shell.name;
   const show = (action) => <RailAction key={action.text} action={action} narrow={menu === 'narrowRail'} />;
   const frame = {
     width: railWidth + insets.right,
@@ -56,7 +57,7 @@ export function Rail({layout, details, actions, lastActions, children}) {
   return (
     <View role="navigation" aria-label={words.common.menu} style={[styles.rail, frame]}>
       <View style={styles.caption}>
-        {details?.label && (
+        {caption && (
           <Label
             strong
             dense
@@ -66,7 +67,7 @@ export function Rail({layout, details, actions, lastActions, children}) {
             colour={colours.page}
             style={styles.label}
           >
-            {details.label}
+            {caption}
           </Label>
         )}
         {details?.training && <TrainingTag />}

@@ -20,7 +20,7 @@ const discardQuestion = {
  * question if it is `dirty` with typed text. `footer` stays in view while the children scroll.
  */
 export function Sheet({title, tag, top = 0, maxWidth = 680, dirty, focused = true, onClose, footer, children}) {
-  const {insets, phone} = useLayout();
+  const {insets, phone, railWidth} = useLayout();
   const dismiss = async () => (!dirty || (await ask(discardQuestion))) && onClose();
   const modalProps = useDismissal(title, dismiss, {enabled: focused});
   const margin = phone ? 8 : 20;
@@ -33,11 +33,14 @@ export function Sheet({title, tag, top = 0, maxWidth = 680, dirty, focused = tru
   return (
     <KeyboardAvoidingView behavior="padding" style={shapes.fill}>
       <Pressable aria-hidden tabIndex={-1} testID="scrim" onPress={dismiss} style={StyleSheet.absoluteFill}>
-        <View style={[styles.scrim, {marginTop: top}]} />
+        <View
+          style={[styles.scrim, styles.besideClocks, {height: top, width: railWidth && railWidth + insets.right}]}
+        />
+        <View style={[styles.scrim, shapes.fill]} />
       </Pressable>
       <View style={[styles.place, clear]}>
         <View {...modalProps} style={[styles.sheet, {maxWidth}]}>
-          <View style={styles.head}>
+          <View style={[styles.head, phone && styles.narrowHead]}>
             <Label strong role="heading" aria-level={2} size={20} lines={1} style={shapes.shrink}>
               {title}
             </Label>
@@ -61,11 +64,13 @@ export function Sheet({title, tag, top = 0, maxWidth = 680, dirty, focused = tru
 }
 
 const styles = StyleSheet.create({
-  scrim: {flex: 1, backgroundColor: colours.scrim},
+  scrim: {backgroundColor: colours.scrim},
+  besideClocks: {alignSelf: 'flex-end'},
   place: {flex: 1, alignItems: 'center', pointerEvents: 'box-none'},
   sheet: {width: '100%', flexShrink: 1, backgroundColor: colours.page, borderRadius: 22, overflow: 'hidden'},
   head: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 20, paddingRight: 8, paddingTop: 4},
   body: {gap: 14, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 16},
+  narrowHead: {paddingLeft: 12},
   narrow: {paddingHorizontal: 12},
   footer: {
     borderTopWidth: 1,

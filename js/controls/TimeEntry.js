@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {SECOND} from '../catalog/Limits';
 import {DatePicker} from '../device/datePicker';
 import {shapes} from '../theme/Shapes';
-import {dayOf, showClock, showDate} from '../time/Display';
+import {dayOf, showClock, showDate, showDay} from '../time/Display';
 import {readTime} from '../time/Reading';
 import {words} from '../wording';
 import {boxStyle, Field, Labelled, Problem} from './Field';
@@ -50,7 +50,7 @@ export function TimeEntry({label = words.timeEntry.time, draft, onSubmit, testID
           selectTextOnFocus
           style={styles.time}
         />
-        <Labelled label={words.timeEntry.date} style={styles.date}>
+        <Labelled label={words.timeEntry.dateOf(showDay(draft.instant))} style={styles.date}>
           <DatePicker
             label={words.timeEntry.date}
             testID={`${testIDPrefix}date-input`}

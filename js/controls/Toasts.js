@@ -8,30 +8,45 @@ import {Label} from './Label';
 import {BAR_HEIGHT} from './Menu';
 import {IconButton} from './Pill';
 
-let isStanding = false;
+let showing = null;
 
 function show(type, text, props) {
-  isStanding = type === 'standing';
-  Toast.show({type, text1: text, autoHide: !isStanding, props});
+  showing = type;
+  Toast.show({type, text1: text, autoHide: type !== 'standing', props});
 }
 
-/** Shows a line for a few seconds, over the banner and clear of every tile. Touches pass through it. */
+/** Shows a line for a few seconds. Touches pass through it. */
 export const tell = (text, {testID = 'message'} = {}) => show('passing', text, {testID});
+
+/** As `tell`, in the banner's place, where it covers no tile of the Live panel. */
+export const tellClearOfTiles = (text) => show('band', text, {testID: 'message'});
 
 /** Shows a message until it is dismissed. */
 export const tellUntilDismissed = (text) => show('standing', text);
 
-export const dropStandingMessage = () => isStanding && Toast.hide();
+/** Takes away any message that could cover a tile. */
+export const dropMessage = () => showing && showing !== 'band' && Toast.hide();
 
-const config = {
-  passing: ({isVisible, text1, props}) =>
+function Passing({isVisible, type, text1, props}) {
+  const {phone, landscape} = useLayout();
+  return (
     isVisible && (
-      <View role="status" testID={props.testID} style={[styles.toast, styles.passing]}>
-        <Label dense centred size={14} colour={colours.page}>
+      <View
+        role="status"
+        testID={props.testID}
+        style={[styles.toast, styles[type], phone && !landscape && styles.twoLines]}
+      >
+        <Label dense centred size={type === 'band' ? 14 : 16} colour={colours.page}>
           {text1}
         </Label>
       </View>
-    ),
+    )
+  );
+}
+
+const config = {
+  passing: (toast) => <Passing {...toast} />,
+  band: (toast) => <Passing {...toast} />,
   standing: ({isVisible, text1, hide}) =>
     isVisible && (
       <View role="alert" testID="message" style={[styles.toast, styles.standing]}>
@@ -65,10 +80,14 @@ export function Toasts() {
   );
 }
 
+const floating = {maxWidth: '96%', marginBottom: 110, borderRadius: 14};
+
 const styles = StyleSheet.create({
   area: {position: 'absolute', top: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'box-none'},
-  toast: {backgroundColor: colours.text, maxWidth: '96%', borderRadius: 15},
-  passing: {paddingVertical: 6, paddingHorizontal: 14, pointerEvents: 'none'},
-  standing: {flexDirection: 'row', alignItems: 'center', marginBottom: 48, padding: 8, paddingLeft: 16},
+  toast: {justifyContent: 'center', backgroundColor: colours.text},
+  band: {width: '100%', minHeight: 30, pointerEvents: 'none'},
+  twoLines: {minHeight: 40},
+  passing: {...floating, paddingVertical: 12, paddingHorizontal: 18, pointerEvents: 'none'},
+  standing: {...floating, flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: 16},
   pressed: {backgroundColor: colours.slate},
 });

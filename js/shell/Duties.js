@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {tell} from '../controls/Toasts';
+import {tellClearOfTiles} from '../controls/Toasts';
 import {keepAwake} from '../device/awake';
 import {clearOldFiles} from '../device/files';
 import {prepareTone} from '../device/tone';
@@ -10,7 +10,7 @@ import {words} from '../wording';
 
 function reportTrouble({troubled}, before) {
   if (troubled !== before.troubled) {
-    tell(troubled ? words.storage.writeFailed : words.storage.allSaved);
+    tellClearOfTiles(troubled ? words.storage.writeFailed : words.storage.allSaved);
   }
 }
 

@@ -70,6 +70,7 @@ export const rules = {
 export const timeEntry = {
   time: 'Time',
   date: 'Date',
+  dateOf: (day) => `Date (${day})`,
   now: 'Now',
   step: (seconds) =>
     `${seconds < 0 ? '−' : '+'}${Math.abs(seconds % 60 ? seconds : seconds / 60)} ${seconds % 60 ? 's' : 'min'}`,

@@ -33,8 +33,10 @@ export const merge = {
   merged: (added, changed) => `Merged: ${added} new, ${changed} changed.`,
   answerFirst: 'answer the clock question to merge',
   otherCaseTitle: 'Merge a different case into this one?',
+  describeCase: ({label, training, start, createdOn}) =>
+    `${label ?? 'no label'}${training ? ' (Training)' : ''}\nStarted ${start} on ${createdOn}`,
   otherCaseBody: ({here, there, onlyTraining}) =>
-    `This case: ${here}\nThe file: ${there}${onlyTrainingLines[onlyTraining] ?? ''}`,
+    `This case: ${here}\n\nThe file: ${there}${onlyTrainingLines[onlyTraining] ?? ''}`,
   otherCaseConfirm: 'Merge anyway',
 
   differs: (fields) => `differs in ${listed(fields.map((field) => fieldNames[field]))}`,

@@ -14,7 +14,7 @@ export const timeline = {
   liveShort: 'Live',
   duplicates: (count) => counted(count, 'possible duplicate'),
   disagreeing: 'Copies whose energy or text differs are left for you to settle.',
-  stillCounted: 'Two devices logged the same event within 3 s. Both entries count until one is deleted.',
+  stillCounted: 'Two devices logged the same event moments apart. Both count until one is deleted.',
   deleteCopies: 'Delete copies',
   deleteCopiesTitle: (count) => `Delete ${counted(count, 'copy', 'copies')}?`,
   deleteCopiesBody:

@@ -56,7 +56,7 @@ export function EntryLine({entry, marks, view}) {
       <View style={marksBeside ? styles.beside : styles.beneath}>
         <Label strong size={TEXT} lines={lines} style={shapes.shrink}>
           {words.events[entry.type]}
-          {detail !== '' && <Label size={TEXT}>{`  ${detail}`}</Label>}
+          {detail !== '' && <Label size={TEXT}>{`\u2002 ${detail}`}</Label>}
         </Label>
         {marks.length > 0 && (
           <View style={styles.marks}>

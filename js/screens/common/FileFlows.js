@@ -1,12 +1,12 @@
 import {withProgress} from '../../controls/Progress';
 import {ask} from '../../controls/Questions';
-import {dropStandingMessage, tell, tellUntilDismissed} from '../../controls/Toasts';
+import {dropMessage, tell, tellUntilDismissed} from '../../controls/Toasts';
 import {pickFile} from '../../device/files';
 import {openCase} from '../../state/CaseActions';
 import {exportCase, holdsCase, importCase, readPickedFile} from '../../state/FileActions';
 import {useRecords} from '../../state/Records';
+import {showClock, showDate} from '../../time/Display';
 import {words} from '../../wording';
-import {nameCase} from './Naming';
 
 // Work on less than this is over before a spinner could be read.
 const LARGE_FILE_BYTES = 256 * 1024;
@@ -16,7 +16,7 @@ export const refuse = (cause) => tellUntilDismissed(words.files.unchanged(cause)
 
 /** Has the user pick a file. Resolves with its record, or with null after a cancel or a refusal. */
 async function pickRecord() {
-  dropStandingMessage();
+  dropMessage();
   try {
     const file = await pickFile();
     if (!file) {
@@ -66,10 +66,17 @@ export async function importFile(navigation) {
 
 function askAboutOtherCase(here, there) {
   const {clock24h} = useRecords.getState().settings;
+  const describe = ({label, training, startedAt, createdOn}) =>
+    words.merge.describeCase({
+      label,
+      training,
+      createdOn,
+      start: `${showDate(startedAt)}, ${showClock(startedAt, clock24h)}`,
+    });
   const onlyTraining = here.training === there.training ? null : here.training ? 'here' : 'there';
   return ask({
     title: words.merge.otherCaseTitle,
-    body: words.merge.otherCaseBody({here: nameCase(here, clock24h), there: nameCase(there, clock24h), onlyTraining}),
+    body: words.merge.otherCaseBody({here: describe(here), there: describe(there), onlyTraining}),
     confirm: words.merge.otherCaseConfirm,
   });
 }

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {Label} from '../../controls/Label';
+import {Hint, Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {activeRecord, useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
@@ -30,14 +30,20 @@ function TimerChip({timer}) {
 /** A screen's title, with the children after it. */
 export function Title({text, detail, children}) {
   const timer = useRecords((data) => activeRecord(data)?.timer);
-  const {width} = useLayout();
-  const size = width < 700 ? 16 : 20;
+  const narrow = useLayout().width < 700;
   return (
     <View style={styles.title}>
-      <Label strong centred dense role="heading" aria-level={1} size={20} lines={3} style={shapes.shrink}>
-        {text}
-        {detail && <Label dense size={size} colour={colours.muted}>{` · ${detail}`}</Label>}
-      </Label>
+      <View style={shapes.shrink}>
+        <Label strong centred dense role="heading" aria-level={1} size={20}>
+          {text}
+          {detail && !narrow && <Label dense size={20} colour={colours.muted}>{` · ${detail}`}</Label>}
+        </Label>
+        {detail && narrow && (
+          <Hint centred dense>
+            {detail}
+          </Hint>
+        )}
+      </View>
       {children}
       {timer && timer.status !== 'idle' && <TimerChip timer={timer} />}
     </View>
@@ -52,7 +58,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 56,
     paddingHorizontal: 12,
-    paddingVertical: 4,
+    paddingVertical: 6,
   },
   chip: {paddingHorizontal: 12},
 });

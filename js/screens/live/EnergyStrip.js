@@ -52,9 +52,9 @@ function Caption({entryId}) {
   );
 }
 
-function Energies({strip, presets, captioned, tileWidth}) {
+function Energies({strip, presets, captioned, tileWidth, phone}) {
   const reducedMotion = useReducedMotion();
-  const textProps = {size: Math.min(26, Math.floor(tileWidth / 3.3)), colour: colours.text, dense: true};
+  const textProps = {size: Math.min(phone ? 22 : 26, Math.floor(tileWidth / 3.4)), colour: colours.text, dense: true};
   return (
     <View role="group" aria-label={words.live.chooseEnergy} style={styles.open}>
       {captioned && <Caption entryId={strip.entryId} />}
@@ -97,7 +97,7 @@ export function EnergyStrip({metrics}) {
   return (
     <View testID="energy-strip" style={[styles.place, {height}]}>
       {strip ? (
-        <Energies strip={strip} presets={presets} {...arrangement} />
+        <Energies strip={strip} presets={presets} phone={metrics.phone} {...arrangement} />
       ) : asks && !inDialog ? (
         <StopTimerQuestion />
       ) : (

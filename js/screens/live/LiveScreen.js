@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {ask} from '../../controls/Questions';
-import {dropStandingMessage} from '../../controls/Toasts';
+import {dropMessage} from '../../controls/Toasts';
 import {endActiveCase} from '../../state/CaseActions';
 import {closeStrip} from '../../state/Panel';
 import {activeRecord, useRecords} from '../../state/Records';
@@ -24,7 +24,7 @@ export function LiveScreen({navigation}) {
   const metrics = useMetrics();
   useFocusEffect(
     useCallback(() => {
-      dropStandingMessage();
+      dropMessage();
       return closeStrip;
     }, []),
   );

@@ -4,7 +4,7 @@ import {TARGET} from '../../theme/Shapes';
 
 const clamp = (value, least, most) => Math.round(Math.min(most, Math.max(least, value)));
 
-function phoneMetrics({width, landscape}) {
+function phoneMetrics({width, height, landscape}) {
   const gap = 8;
   const dockWidth = landscape ? clamp(width * 0.4, 250, 360) : width;
   return {
@@ -12,6 +12,7 @@ function phoneMetrics({width, landscape}) {
     headerRows: landscape ? 1 : 2,
     cardHeight: 64,
     clockSize: landscape ? clamp(width / 27, 22, 32) : 32,
+    tileHeight: height < 700 ? 70 : 80,
     tileIcon: 32,
     tileText: 18,
     dockWidth,

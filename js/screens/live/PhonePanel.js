@@ -11,7 +11,7 @@ import {NewestEntry, Ticker} from './Ticker';
 
 /** Two scrolling columns of tiles. The header, the energy strip and the newest entry stay pinned. */
 export function PhonePanel({metrics}) {
-  const {gap, landscape, dockWidth} = metrics;
+  const {gap, landscape, dockWidth, tileHeight} = metrics;
   return (
     <View style={shapes.fill}>
       <Header metrics={metrics} />
@@ -27,7 +27,7 @@ export function PhonePanel({metrics}) {
         </View>
         <ScrollView testID="tile-scroller" style={shapes.fill} contentContainerStyle={{gap, padding: gap}}>
           {inRowsOf(2, tileRows.flat()).map((types) => (
-            <View key={types[0]} style={[styles.tiles, {gap}]}>
+            <View key={types[0]} style={[styles.tiles, {gap, minHeight: tileHeight}]}>
               {types.map((type) => (
                 <EventTile key={type} type={type} metrics={metrics} style={shapes.fill} />
               ))}
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   beside: {flexDirection: 'row-reverse'},
   dock: {borderTopWidth: 1, borderTopColor: colours.line},
   sideDock: {justifyContent: 'center'},
-  tiles: {flexDirection: 'row', minHeight: 80},
+  tiles: {flexDirection: 'row'},
   phrases: {minHeight: 56},
   ticker: {height: 324},
 });

@@ -33,5 +33,5 @@ export function QuickPhrases({metrics: {gap, width}, columns, rowStyle, style}) 
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  phrase: {paddingHorizontal: 4},
+  phrase: {paddingHorizontal: 6},
 });

@@ -32,12 +32,13 @@ function Grid({metrics}) {
 /** The whole panel in one view, with no scrolling. */
 export function TabletPanel({metrics}) {
   const {gap, landscape, tickerWidth, phraseHeight, height} = metrics;
+  const body = [shapes.fill, {gap, paddingHorizontal: gap, paddingBottom: gap}];
   const ticker = <Ticker metrics={metrics} style={{width: tickerWidth}} />;
   return (
     <View style={[shapes.fill, unscrolled]}>
       <Header metrics={metrics} />
       {landscape ? (
-        <View style={[styles.body, {gap, padding: gap}]}>
+        <View style={body}>
           <View style={[styles.tiles, {gap}]}>
             <Grid metrics={metrics} />
             {ticker}
@@ -45,7 +46,7 @@ export function TabletPanel({metrics}) {
           <QuickPhrases metrics={metrics} columns={quickPhraseCount} rowStyle={{height: phraseHeight}} />
         </View>
       ) : (
-        <View style={[styles.body, {gap, padding: gap}]}>
+        <View style={body}>
           <Grid metrics={metrics} />
           <View style={[styles.lower, {gap, height: Math.max(296, height * 0.28)}]}>
             <QuickPhrases metrics={metrics} columns={2} rowStyle={shapes.fill} style={shapes.fill} />
@@ -58,7 +59,6 @@ export function TabletPanel({metrics}) {
 }
 
 const styles = StyleSheet.create({
-  body: {flex: 1, paddingTop: 0},
   tiles: {flex: 1, flexDirection: 'row'},
   lower: {flexDirection: 'row'},
 });

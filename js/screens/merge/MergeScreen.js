@@ -84,7 +84,7 @@ export function MergeScreen({navigation, route}) {
   const lastActions = [
     {
       text: words.merge.apply,
-      icon: 'merge',
+      icon: 'call-merge',
       testID: 'merge-apply',
       onTap: merge,
       main: true,

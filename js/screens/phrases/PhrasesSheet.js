@@ -8,6 +8,7 @@ import {groupPhrases} from '../../record/Phrases';
 import {logNote} from '../../state/EntryActions';
 import {useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
+import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {RouteSheet} from '../common/RouteSheet';
@@ -17,6 +18,8 @@ const phraseText = {colour: colours.text};
 
 const Groups = memo(function PhraseGroups({onPick}) {
   const groups = groupPhrases(useRecords((data) => data.phrases));
+  const {width, railWidth} = useLayout();
+  const columns = Math.min(6, Math.max(2, Math.floor((width + railWidth) / 190)));
   if (groups.length === 0) {
     return <Hint size={16}>{words.phrases.none}</Hint>;
   }
@@ -27,14 +30,15 @@ const Groups = memo(function PhraseGroups({onPick}) {
       </Heading>
       <View style={styles.phrases}>
         {phrases.map(({id, text}) => (
-          <Tile
-            key={id}
-            testID="phrase"
-            text={text}
-            textProps={phraseText}
-            onTap={(at) => onPick(text, at)}
-            style={styles.phrase}
-          />
+          <View key={id} style={[styles.cell, {width: `${Math.floor(1000 / columns) / 10}%`}]}>
+            <Tile
+              testID="phrase"
+              text={text}
+              textProps={phraseText}
+              onTap={(at) => onPick(text, at)}
+              style={styles.phrase}
+            />
+          </View>
         ))}
       </View>
     </View>
@@ -79,14 +83,7 @@ export function PhrasesSheet({navigation}) {
 
 const styles = StyleSheet.create({
   group: {gap: 8},
-  phrases: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
-  phrase: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 140,
-    maxWidth: 380,
-    minHeight: 56,
-    paddingHorizontal: 12,
-    paddingVertical: 4,
-  },
+  phrases: {flexDirection: 'row', flexWrap: 'wrap', margin: -5},
+  cell: {padding: 5},
+  phrase: {flexGrow: 1, minHeight: 56, paddingVertical: 4},
 });

@@ -68,7 +68,13 @@ export function SummaryPanel({details, ordered, duplicates, view: {width, clock2
           {...times(shocks.slice(0, 1))}
         />
         <Figure testID="summary-shocks" title={words.summary.shocks} size={size} {...count(shocks, 'shock')} />
-        <Figure testID="summary-doses" title={words.summary.doses} size={size} {...count(doses, 'adrenaline')} />
+        <Figure
+          testID="summary-doses"
+          title={words.summary.doses}
+          size={size}
+          {...count(doses, 'adrenaline')}
+          style={styles.doses}
+        />
         <Figure testID="summary-rosc" title={words.summary.rosc} size={size} {...times(roscs)} style={styles.wide} />
         <Figure testID="summary-total" title={words.summary.total} size={size} value={showSpan(end - start)} />
       </View>
@@ -80,7 +86,8 @@ export function SummaryPanel({details, ordered, duplicates, view: {width, clock2
 const styles = StyleSheet.create({
   panel: {gap: 4, marginHorizontal: MARGIN, marginBottom: 10, paddingHorizontal: PADDING, paddingVertical: 12},
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 10},
-  figure: {flexGrow: 1, flexBasis: 92},
+  figure: {flexGrow: 1, flexBasis: 88},
+  doses: {flexBasis: 114},
   wide: {flexBasis: 170},
   absent: {paddingVertical: 6},
 });

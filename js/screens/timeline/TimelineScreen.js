@@ -37,7 +37,7 @@ export function TimelineScreen({navigation, route}) {
     {
       text: text.mergeFile,
       short: text.mergeShort,
-      icon: 'merge',
+      icon: 'call-merge',
       testID: 'merge-file',
       onTap: () => mergeFile(navigation, details),
     },
