@@ -1,7 +1,10 @@
 const {findChromium} = require('../../scripts/setup/Chromium');
 
-/** A made-up name that the test browser resolves to loopback. Unlike loopback's own names, it is not a secure origin. */
+// A made-up name that the test browser resolves to loopback. Unlike loopback's own names, it is not a secure origin.
 const plainHttpHost = 'ward.test';
+
+/** The address of a loopback server as an insecure origin, where service workers, Web Locks and more are absent. */
+const overPlainHttp = (url) => url.replace('127.0.0.1', plainHttpHost);
 
 /** Playwright's options for launching this machine's Chromium. */
 const launchOptions = {
@@ -9,4 +12,4 @@ const launchOptions = {
   args: ['--disable-quic', '--no-proxy-server', `--host-resolver-rules=MAP ${plainHttpHost} 127.0.0.1`],
 };
 
-module.exports = {launchOptions, plainHttpHost};
+module.exports = {launchOptions, overPlainHttp};
