@@ -13,7 +13,7 @@ const FEWEST_MOMENTS = 5;
 const MOMENT_MS = 30 * SECOND;
 const LEAST_SHARE_PAIRED = 0.4;
 const UNDER_A_CYCLE_MS = 90 * SECOND;
-const LANDMARKS = {usual: 1, againstHandover: 2};
+const LANDMARKS = {usual: 0.8, againstHandover: 1.7};
 const HANDOVER_GAP_MS = {least: -3 * MINUTE, most: 10 * MINUTE};
 
 // What a pair of this type proves beyond the CPR cycle. Drugs and phrases can keep step with the cycle.

@@ -123,9 +123,10 @@ function wholeSourceOutcome(clock, placed, outcomes) {
   };
 }
 
-function memoryAfter({source, rows, memory}, {moveMs, totalMs}) {
-  if (!memory && moveMs === 0) {
-    return null;
+function memoryAfter({source, rows, memory, offer}, {moveMs, totalMs}) {
+  const userDecided = offer !== null || (memory !== null && rows.some((row) => row.overridden));
+  if (!userDecided && moveMs === 0) {
+    return memory;
   }
   return {
     source,

@@ -5,7 +5,7 @@ import {sumOf} from './Lists';
 import {idsWithNeighbour, timedByType} from './Neighbours';
 
 // More entries of one type than anyone can log in 3 s. It keeps a machine-made burst from taking quadratic time.
-const MOST_OPEN_GROUPS = 32;
+const LARGEST_BURST = 32;
 
 const details = ['energyJ', 'text'];
 const detailCount = (entry) => sumOf(details, (field) => Number(entry[field] !== null));
@@ -22,11 +22,12 @@ function gather(groups, belongTogether) {
   const gathered = [];
   let firstOpen = 0;
   for (const group of groups) {
-    firstOpen = Math.max(firstOpen, gathered.length - MOST_OPEN_GROUPS);
+    firstOpen = Math.max(firstOpen, gathered.length - LARGEST_BURST);
     while (firstOpen < gathered.length && group.from - gathered[firstOpen].from > timings.duplicateMs) {
       firstOpen += 1;
     }
     const fits = (open) =>
+      open.entries.length < LARGEST_BURST &&
       group.to - open.from <= timings.duplicateMs &&
       open.entries.every((a) => group.entries.every((b) => a.source !== b.source)) &&
       belongTogether(open.entries[0], group.entries[0]);

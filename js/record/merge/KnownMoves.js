@@ -46,7 +46,9 @@ function moveShownBy({entry, stored, arrives, overridden}, memory) {
     const moved = hasOnlyBeenMoved(entry) && !isAbout(lagMs(entry), 0);
     return moved ? Math.round(lagMs(entry) / SECOND) * SECOND : null;
   }
-  if (entry.at === stored.at || (isAsTapped(entry) && !isAsTapped(stored))) {
+  // Back at its tap time, an entry was either changed where the move is unknown or, stamped as a move is, moved back.
+  const stampedAsMove = toMs(stampOf(entry)) - toMs(stampOf(stored)) === 1;
+  if (entry.at === stored.at || (isAsTapped(entry) && !isAsTapped(stored) && !stampedAsMove)) {
     return null;
   }
   return gapMs(stored, entry) + (isAsTapped(stored) ? 0 : (memory?.moveMs ?? 0));
@@ -60,19 +62,17 @@ function moveInFile(rows, memory) {
   return moved.length >= FEWEST_PAIRS ? {moveMs, rows: moved} : null;
 }
 
-function awaitsMove({entry, stored, incoming, conflict, arrives, overridden}, memory, fileHoldsMove) {
+function awaitsMove({entry, stored, incoming, conflict, arrives, overridden}, memory, file) {
   if (overridden) {
     return false;
   }
-  if (conflict && gapMs(entry, arrives ? stored : incoming) === memory.moveMs) {
-    return true;
-  }
+  const beatsMovedVersion = conflict !== null && gapMs(entry, arrives ? stored : incoming) === memory.moveMs;
   if (!arrives) {
-    return entry.createdAt > memory.seenUpTo && isAsTapped(entry);
+    return (beatsMovedVersion && file.showsMove) || (entry.createdAt > memory.seenUpTo && isAsTapped(entry));
   }
   // A time typed on a device that had not yet seen the move was read from that device's own clock.
   const looksMoved = entry.at === stored?.at || hasOnlyBeenMoved(entry) || isAbout(lagMs(entry), memory.moveMs);
-  return isAsTapped(entry) || !(looksMoved || fileHoldsMove);
+  return beatsMovedVersion || isAsTapped(entry) || !(looksMoved || file.showsMove || file.holdsNote);
 }
 
 /**
@@ -95,8 +95,8 @@ export function recallMove(source, rows, clockMoves, fileIds) {
   if (shown?.rows.some((row) => row.stored) && clockMoves.some(isMirror)) {
     return {memory, offer: {moveMs: -shown.moveMs, rows: shown.rows, movesBack: true}};
   }
-  const fileHoldsMove = shown !== null || memory.noteId === null || fileIds.has(memory.noteId);
-  const waiting = rows.filter((row) => awaitsMove(row, memory, fileHoldsMove));
+  const file = {showsMove: shown !== null, holdsNote: memory.noteId === null || fileIds.has(memory.noteId)};
+  const waiting = rows.filter((row) => awaitsMove(row, memory, file));
   const matters = waiting.some((row) => !row.entry.deleted || (row.arrives && remembered));
   return {memory, offer: matters ? {moveMs: memory.moveMs, rows: waiting, movesBack: false} : null};
 }
