@@ -1,0 +1,86 @@
+import {isoAt, pass} from './support/Clock';
+import {centreOf, touchScreen} from './support/Fingers';
+import {expect, test} from './support/Fixtures';
+import {control, tap} from './support/ShortCase';
+import {enter, expectCounts, expectMessage, expectRows, launchIntoCase, showing} from './support/Steps';
+import {expectStored} from './support/StoredRows';
+
+test.beforeEach(({page}) => launchIntoCase(page));
+
+test('a rhythm check with a shock takes eight taps and no change of screen', async ({page}) => {
+  const screen = await touchScreen(page);
+  for (const target of [
+    control(page, 'log-cpr_pause'),
+    control(page, 'log-rhythm_check'),
+    showing(page, 'quick-phrase', 'VF confirmed'),
+    control(page, 'log-shock'),
+    control(page, 'energy-200'),
+    control(page, 'log-cpr_start'),
+    control(page, 'timer-restart'),
+    showing(page, 'quick-phrase', 'Compressor change'),
+  ]) {
+    await expect(target).toBeInViewport({ratio: 1});
+    await screen.tapAt(await centreOf(target));
+    await pass(page, 1);
+  }
+  await expectStored(page, [
+    {type: 'cpr_pause'},
+    {type: 'rhythm_check'},
+    {type: 'note', text: 'VF confirmed'},
+    {type: 'shock', energyJ: 200},
+    {type: 'cpr_start'},
+    {type: 'note', text: 'Compressor change'},
+  ]);
+  await pass(page, 1);
+  await expect(control(page, 'countdown')).toHaveText('01:57');
+});
+
+test('the picker is grouped, starts with the quick phrases, and leaves the clocks in view @phone', async ({page}) => {
+  const quick = await control(page, 'quick-phrase').allTextContents();
+  expect(quick).toHaveLength(6);
+  await pass(page, 1);
+  await tap(page, 'open-phrases');
+  const sheet = page.getByRole('dialog', {name: 'Phrases'});
+  await expect(sheet.getByRole('heading', {name: 'Reversible causes'})).toBeAttached();
+  expect((await control(page, 'phrase').allTextContents()).slice(0, 6)).toEqual(quick);
+  const clock = await control(page, 'timer-card').boundingBox();
+  expect((await sheet.boundingBox()).y).toBeGreaterThanOrEqual(clock.y + clock.height);
+});
+
+test('a phrase is timed at touch-down, and its tap does not reach the tile beneath @phone', async ({page}) => {
+  await tap(page, 'open-phrases');
+  const screen = await touchScreen(page);
+  await pass(page, 3);
+  await screen.down(await centreOf(showing(page, 'phrase', 'PEA confirmed')));
+  await pass(page, 1);
+  await screen.up();
+  await tap(page, 'open-timeline');
+  await expectStored(page, [{type: 'note', text: 'PEA confirmed', at: isoAt(3)}]);
+});
+
+test('a typed note is timed from the opening of its field, and counts as nothing else @phone', async ({page}) => {
+  await tap(page, 'open-phrases');
+  await pass(page, 5);
+  await tap(page, 'type-note');
+  await pass(page, 20);
+  await enter(page, 'note-input', 'x'.repeat(201));
+  await tap(page, 'note-save');
+  await expectMessage(page, '200 characters');
+  await enter(page, 'note-input', 'Shock');
+  await tap(page, 'note-save');
+  await expectRows(page, 'ticker-row', ['Shock']);
+  await expectCounts(page, {'count-shock': 0});
+  await expectStored(page, [{type: 'note', text: 'Shock', at: isoAt(5)}]);
+});
+
+test('the scrim cancels, after a question if a note is half typed', async ({page}) => {
+  const tapScrim = () => control(page, 'scrim').tap({position: {x: 4, y: 400}});
+  await tap(page, 'open-phrases', 'type-note');
+  await enter(page, 'note-input', 'Family at');
+  await tapScrim();
+  await tap(page, 'cancel');
+  await expect(control(page, 'note-input')).toHaveValue('Family at');
+  await tapScrim();
+  await tap(page, 'confirm', 'log-airway');
+  await expectStored(page, [{type: 'airway'}]);
+});

@@ -1,0 +1,213 @@
+import {isoAt, pass} from './support/Clock';
+import {expect, test} from './support/Fixtures';
+import {coveredTiles, tileBoxes} from './support/Geometry';
+import {control, tap} from './support/ShortCase';
+import {expectFill, fillOf, listenForTones} from './support/Signals';
+import {
+  beginCase,
+  endCase,
+  enter,
+  expectMessage,
+  expectRows,
+  inSettings,
+  launchHeld,
+  launchIntoCase,
+  log,
+  logApart,
+  restart,
+  restartTimer,
+  startTimer,
+} from './support/Steps';
+import {expectStored, expectStoredTypes} from './support/StoredRows';
+
+const expectCountdown = (page, reading) => expect(control(page, 'countdown')).toHaveText(reading);
+
+test.describe('the controls', () => {
+  test.beforeEach(({page}) => launchIntoCase(page));
+
+  test('each preset runs, Restart takes the last duration, and Reset stops it @phone', async ({page}) => {
+    for (const minutes of [2, 3, 4, 5]) {
+      await startTimer(page, `timer-preset-${minutes * 60}`);
+      await pass(page, 1);
+      await expectCountdown(page, `0${minutes - 1}:59`);
+    }
+    await tap(page, 'timer-restart');
+    await expectCountdown(page, '05:00');
+    await pass(page, 10);
+    await expectCountdown(page, '04:50');
+    await tap(page, 'open-timer', 'timer-reset');
+    await expectCountdown(page, '05:00');
+    await pass(page, 400);
+    await expectCountdown(page, '05:00');
+  });
+
+  test('a custom value is from 10 to 600 s, and anything else is refused with the range', async ({page}) => {
+    await tap(page, 'open-timer');
+    for (const text of ['9', '601', '12.5', 'soon']) {
+      await enter(page, 'timer-custom', text);
+      await tap(page, 'timer-start');
+      await expectMessage(page, '10 to 600');
+      await expect(control(page, 'timer-custom')).toHaveValue(text);
+    }
+    await enter(page, 'timer-custom', '600');
+    await tap(page, 'timer-set');
+    await expectCountdown(page, '10:00');
+    await enter(page, 'timer-custom', '10');
+    await tap(page, 'timer-start');
+    await expectCountdown(page, '00:10');
+    await pass(page, 10);
+    await expectStored(page, [{type: 'timer_end', at: isoAt(10)}]);
+  });
+
+  test('the clocks neither skip nor repeat a second, and elapsed gains hours after 59:59', async ({page}) => {
+    await pass(page, 3597.4);
+    await restartTimer(page);
+    for (const [elapsed, countdown] of [
+      ['59:58', '01:59'],
+      ['59:59', '01:58'],
+      ['1:00:00', '01:57'],
+      ['1:00:01', '01:56'],
+    ]) {
+      await page.clock.runFor(1000);
+      await expect(control(page, 'elapsed')).toHaveText(elapsed);
+      await expectCountdown(page, countdown);
+    }
+  });
+
+  test('an undone timer end stays undone after a restart', async ({page}) => {
+    await restartTimer(page);
+    await pass(page, 120);
+    await tap(page, 'undo');
+    await expect(control(page, 'restore')).toBeVisible();
+    await restart(page, 60);
+    await log(page, 'cpr_start');
+    await expectStored(page, [{type: 'timer_end', deleted: true}, {type: 'cpr_start'}]);
+  });
+
+  test('End case stops the timer', async ({page}) => {
+    await restartTimer(page);
+    await endCase(page);
+    await pass(page, 200);
+    await tap(page, 'reopen-case');
+    await log(page, 'cpr_start');
+    await expectCountdown(page, '02:00');
+    await expectStoredTypes(page, ['cpr_start']);
+  });
+});
+
+test.describe('at zero', () => {
+  let expectTones;
+  test.beforeEach(async ({page}) => {
+    expectTones = await listenForTones(page);
+    await launchHeld(page);
+  });
+
+  async function runToZero(page, ...ids) {
+    await beginCase(page);
+    await restartTimer(page);
+    await tap(page, ...ids);
+    await pass(page, 120);
+  }
+
+  /** A tone played on purpose comes after any that the timer started, so a count of one means that it started none. */
+  async function expectSilence(page) {
+    await tap(page, 'open-cases', 'open-settings', 'play-tone');
+    await expectTones(1);
+  }
+
+  for (const [screen, opener, reading] of [
+    ['Phrases', 'open-phrases', 'countdown'],
+    ['the Timeline', 'open-timeline', 'timer-chip'],
+  ]) {
+    test(`under ${screen} it is seen and heard, and reads Done 30 s later @phone`, async ({page}) => {
+      await runToZero(page, opener);
+      await expectTones(1);
+      const flash = control(page, 'flash');
+      expect(await flash.boundingBox()).toEqual({x: 0, y: 0, ...page.viewportSize()});
+      const pulses = await flash.evaluate((element) => element.getAnimations()[0].effect.getTiming());
+      expect(pulses.iterations).toBeLessThanOrEqual(2);
+      expect(pulses.duration).toBeGreaterThanOrEqual(500);
+      await pass(page, 30);
+      await expect(control(page, reading)).toContainText('Done');
+      await tap(page, 'go-back');
+      await expect(control(page, 'timer-card')).toContainText('00:30');
+      await expectCountdown(page, 'Done');
+      await expectStored(page, [{type: 'timer_end', at: isoAt(120)}]);
+      await expectTones(1);
+    });
+  }
+
+  test('the flash blocks no tile', async ({page}) => {
+    await runToZero(page);
+    await expect(control(page, 'flash')).toBeVisible();
+    expect(await coveredTiles(page)).toEqual([]);
+  });
+
+  test('under Reduce Motion the card changes colour and nothing flashes', async ({page}) => {
+    await page.emulateMedia({reducedMotion: 'reduce'});
+    await runToZero(page);
+    await expectCountdown(page, 'Done');
+    await expectTones(1);
+    expect(['white', 'amber', 'red']).not.toContain(await fillOf(control(page, 'timer-card')));
+    await expect(page.getByTestId('flash')).toHaveCount(0);
+  });
+
+  test('with sound and logging off it only flashes', async ({page}) => {
+    await inSettings(page, () => tap(page, 'sound-on', 'log-timer-end'));
+    await runToZero(page);
+    await expectCountdown(page, 'Done');
+    await expect(control(page, 'flash')).toBeVisible();
+    await log(page, 'cpr_start');
+    await expectStoredTypes(page, ['cpr_start']);
+    await expectSilence(page);
+  });
+
+  test('a timer found long finished does not sound', async ({page}) => {
+    await beginCase(page);
+    await restartTimer(page);
+    await restart(page, 300);
+    await expect(control(page, 'timer-card')).toContainText('03:00 ago');
+    await expectSilence(page);
+  });
+});
+
+test.describe('ROSC', () => {
+  test.beforeEach(({page}) => launchIntoCase(page));
+
+  test('is written first, and its question blocks nothing and leaves the timer running', async ({page}) => {
+    await restartTimer(page);
+    const boxes = await tileBoxes(page);
+    await log(page, 'rosc');
+    await expect(control(page, 'dialog')).toContainText('Stop the timer?');
+    expect(await tileBoxes(page)).toEqual(boxes);
+    expect(await coveredTiles(page)).toEqual([]);
+    await logApart(page, 20, 'airway');
+    await expectCountdown(page, '01:40');
+    await expectStoredTypes(page, ['rosc', 'airway']);
+  });
+
+  test('asks only while the timer runs, and either answer is obeyed @phone', async ({page}) => {
+    await log(page, 'rosc');
+    await expect(control(page, 'dialog')).toBeHidden();
+    await restartTimer(page);
+    await tap(page, 'log-rosc', 'cancel');
+    await pass(page, 20);
+    await expectCountdown(page, '01:40');
+    await tap(page, 'log-rosc', 'confirm');
+    await expect(control(page, 'dialog')).toBeHidden();
+    await pass(page, 200);
+    await log(page, 'airway');
+    await expectRows(page, 'ticker-row', ['Airway', 'ROSC', 'ROSC', 'ROSC']);
+  });
+
+  test('keeps the adrenaline card neutral until a re-arrest', async ({page}) => {
+    const since = control(page, 'since-adrenaline');
+    await log(page, 'adrenaline');
+    await logApart(page, 200, 'rosc');
+    await expect(since).toContainText(/03:20(?!.*interval)/);
+    await expectFill(since, 'white');
+    await logApart(page, 10, 'rearrest');
+    await expect(since).toContainText('Past interval');
+    await expectFill(since, 'red');
+  });
+});
