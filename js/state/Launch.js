@@ -45,7 +45,10 @@ export async function launch() {
       resumeUndoOffers(activeRecord(repository().latest())?.entries ?? []);
       stopWaiting();
     },
-    onRefused: () => useLaunchStage.setState('elsewhere'),
+    onRefused() {
+      repository().standAside();
+      useLaunchStage.setState('elsewhere');
+    },
     beforeYield: () => repository().idle(),
   });
 }

@@ -32,10 +32,7 @@ export const rowsToWrite = (before, after) => [
     }),
 ];
 
-export const deletedCaseIds = (before, after) =>
-  changedRecords(before, after)
-    .filter(([, record]) => !record)
-    .map(([caseId]) => caseId);
+export const changedCaseIds = (before, after) => changedRecords(before, after).map(([caseId]) => caseId);
 
 /** The ids of entries that `shown` has in a version that `saved` lacks. */
 export function unsavedEntryIds(saved, shown) {

@@ -1,4 +1,4 @@
-import {deletedCaseIds, rowsToWrite, sharedRows} from './Differences';
+import {changedCaseIds, rowsToWrite, sharedRows} from './Differences';
 import {ACTIVE, PHRASES, SETTINGS, timerKey} from './Keys';
 import {keysOfCase, loadListing, loadRecord, searchActiveId} from './Loading';
 import {createRows} from './Rows';
@@ -17,14 +17,22 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
   // Shared keys that storage does not have yet. They go out with the next write.
   let absent = new Set();
 
+  // Open cases that another tab may have changed since they were read. Writing one could undo that tab's work.
+  const stale = new Set();
+
   async function persist(before, after) {
     if (!mayWrite()) {
       throw new Error('Another tab is writing');
     }
+    const caseIds = changedCaseIds(before, after);
+    if (caseIds.some((caseId) => stale.has(caseId))) {
+      queue.reload(readAllOrNothing);
+      throw new Error('The case must be read again first');
+    }
     const pairs = [...sharedRows(after).filter(([key]) => absent.has(key)), ...rowsToWrite(before, after)];
     await rows.write(pairs.filter(([key]) => !unread.has(key)));
     absent.clear();
-    for (const caseId of deletedCaseIds(before, after)) {
+    for (const caseId of caseIds.filter((id) => !after.records[id])) {
       await rows.remove(keysOfCase(rows, caseId));
     }
   }
@@ -56,6 +64,7 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     const loaded = await Promise.all(caseIds.map((caseId) => readRecord(caseId, activeId)));
     const fresh = Object.fromEntries(loaded.filter(Boolean).map((record) => [record.details.id, record]));
 
+    caseIds.filter((caseId) => fresh[caseId] || !isStored(caseId)).forEach((caseId) => stale.delete(caseId));
     noteFault(SETTINGS, settings.fault);
     noteFault(PHRASES, phrases.fault);
     absent = new Set(
@@ -76,6 +85,8 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     };
   }
 
+  const readAllOrNothing = () => readAll().catch(() => (saved) => ({...saved, faults: {...saved.faults, cases: true}}));
+
   return {
     latest: queue.latest,
     keep: queue.keep,
@@ -84,10 +95,17 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
 
     /** Reads the settings, the phrases and the Active case afresh. What cannot be read is named in `faults`. */
     async open() {
-      await queue.reload(() => readAll().catch(() => (saved) => saved));
+      await queue.reload(readAllOrNothing);
       if (absent.size > 0) {
         queue.keep((data) => data);
       }
+    },
+
+    /** Notes that another tab is writing, so that nothing read so far is written back until `open` has read it again. */
+    standAside() {
+      Object.keys(queue.latest().records).forEach((caseId) => stale.add(caseId));
+      [SETTINGS, PHRASES].forEach((key) => unread.add(key));
+      absent.clear();
     },
 
     /** Brings a case into `records`, unless it is there or cannot be read. */

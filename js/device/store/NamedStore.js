@@ -1,4 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
+export const STORE_NAME = 'cardiac-arrest-record';
+
 /** The app's key-value store: SQLite on a device and IndexedDB in a browser, both with atomic batches. */
-export const namedStore = () => createAsyncStorage('cardiac-arrest-record');
+export const namedStore = (name = STORE_NAME) => createAsyncStorage(name);
