@@ -4,13 +4,13 @@ import {toMs} from './Instants';
 /** Takes entries in timeline order and returns the ids of those that repeat one tap on one device within a second. */
 export function findRepeats(ordered) {
   const repeats = new Set();
-  const lastOfType = new Map();
-  for (const entry of ordered) {
-    const last = lastOfType.get(entry.source + entry.type);
-    if (last && last.text === entry.text && toMs(entry.at) - toMs(last.at) <= timings.repeatMs) {
-      repeats.add(entry.id);
+  const lastTimes = new Map();
+  for (const {id, source, type, text, at} of ordered) {
+    const tap = `${type}/${source}/${text}`;
+    if (toMs(at) - lastTimes.get(tap) <= timings.repeatMs) {
+      repeats.add(id);
     }
-    lastOfType.set(entry.source + entry.type, entry);
+    lastTimes.set(tap, toMs(at));
   }
   return repeats;
 }

@@ -1,0 +1,76 @@
+import {durationOf, ending, entryTimeProblem, newStartProblem, reopening} from '../record/Cases';
+import {inTimelineOrder} from '../record/Entries';
+import {toIso, toMs} from '../record/Instants';
+import {summarise} from '../record/Summary';
+import midnight from './fixtures/cases/vf-midnight.json';
+import {after, sampleCase, sampleEntry, START} from './support/Samples';
+
+const DAY = 86400;
+const closed = sampleCase({status: 'closed', endedAt: toIso(after(600))});
+
+describe('ending a case', () => {
+  const reopened = {...closed, ...reopening(closed, after(DAY))};
+  const endWith = (entries) => toMs(ending(reopened, entries, after(DAY + 60)).endedAt);
+
+  it('restores the earlier end after a look, a late entry, a merge or an undone tap', () => {
+    const late = {...sampleEntry('airway', 300), createdAt: toIso(after(DAY + 5))};
+    const undone = sampleEntry('shock', DAY + 9, {deleted: true});
+    const merged = sampleEntry('shock', DAY + 9, {here: undefined});
+    expect(endWith([late, undone, merged])).toBe(after(600));
+  });
+
+  it('ends now after a new entry', () => expect(endWith([sampleEntry('rearrest', DAY + 9)])).toBe(after(DAY + 60)));
+
+  it('never ends before the start', () => {
+    const active = sampleCase();
+    expect(ending(active, [], after(-3600)).endedAt).toBe(active.startedAt);
+    expect(durationOf(active, after(-3600))).toBe(0);
+  });
+});
+
+it('allows an entry from an hour before the start until now', () => {
+  const problems = [-3600.001, -3600, 900, 900.001].map((s) => entryTimeProblem(after(s), closed, after(900)));
+  expect(problems).toEqual(['longBeforeStart', null, null, 'future']);
+});
+
+it('allows a start from 24 hours ago until now', () => {
+  const problems = [-DAY - 1, -DAY, 0, 1].map((seconds) => newStartProblem(after(seconds), START));
+  expect(problems).toEqual(['startTooEarly', null, null, 'future']);
+});
+
+describe('the summary', () => {
+  const phasesOf = ({phases, start}) =>
+    phases.map(({kind, from, to}) => [kind, (from - start) / 1000, (to - from) / 1000]);
+
+  it('gives the figures of the case across midnight', () => {
+    const summary = summarise(midnight.case, inTimelineOrder(midnight.entries), 0);
+    expect(toMs(summary.shocks[0].at) - summary.start).toBe(135000);
+    expect([summary.shocks.length, summary.doses.length, summary.roscs.length]).toEqual([5, 4, 2]);
+    expect(phasesOf(summary)).toEqual([
+      ['arrest', 0, 664],
+      ['rosc', 664, 426],
+      ['rearrest', 1090, 410],
+      ['rosc', 1500, 60],
+    ]);
+  });
+
+  it('keeps to the case’s span whatever the order of events', () => {
+    const types = [
+      ['rearrest', 10],
+      ['rosc', 100],
+      ['rosc', 101],
+      ['termination', 500],
+      ['rosc', 9000],
+    ];
+    const summary = summarise(
+      closed,
+      types.map(([type, seconds]) => sampleEntry(type, seconds)),
+      0,
+    );
+    expect(phasesOf(summary)).toEqual([
+      ['arrest', 0, 100],
+      ['rosc', 100, 400],
+      ['terminated', 500, 100],
+    ]);
+  });
+});

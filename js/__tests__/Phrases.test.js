@@ -1,0 +1,35 @@
+import {limits} from '../catalog/Limits';
+import {putPhrase, removePhrase, seedPhrases, shiftPhrase} from '../record/Phrases';
+import {newId} from './support/Samples';
+
+const list = ['A:1', 'A:2', 'B:3'].map((name, order) => ({id: name[2], group: name[0], text: name[2], order}));
+
+function show(phrases) {
+  expect(phrases.map(({order}) => order)).toEqual(phrases.map((_, index) => index));
+  return phrases.map(({group, text}) => `${group}:${text}`).join(' ');
+}
+
+it('starts with the phrases that the spec names among the first six, all within the limit', () => {
+  const texts = seedPhrases(newId).map(({text}) => text);
+  expect(texts.slice(0, 6)).toEqual(
+    expect.arrayContaining(['VF confirmed', 'Pulse check: no pulse', 'Compressor change']),
+  );
+  expect(texts.filter((text) => text.length > limits.phraseLength)).toEqual([]);
+});
+
+it('adds to the end of a group, renames in place and regroups', () => {
+  expect(show(putPhrase(list, {id: '4', group: 'A', text: '4'}))).toBe('A:1 A:2 A:4 B:3');
+  expect(show(putPhrase(list, {id: '4', group: 'C', text: '4'}))).toBe('A:1 A:2 B:3 C:4');
+  expect(show(putPhrase(list, {id: '1', group: 'A', text: 'x'}))).toBe('A:x A:2 B:3');
+  expect(show(putPhrase(list, {id: '1', group: 'B', text: '1'}))).toBe('A:2 B:3 B:1');
+  expect(show(removePhrase(list, '2'))).toBe('A:1 B:3');
+});
+
+it.each([
+  ['1', 1, 'A:2 A:1 B:3'],
+  ['1', -1, 'A:1 A:2 B:3'],
+  ['2', 1, 'A:1 B:2 B:3'],
+  ['3', -1, 'A:1 A:2 A:3'],
+  ['3', -99, 'A:3 A:1 A:2'],
+  ['1', 99, 'A:2 B:3 B:1'],
+])('moves phrase %s by %d rows', (id, steps, after) => expect(show(shiftPhrase(list, id, steps))).toBe(after));

@@ -1,0 +1,47 @@
+import {reviseEntry} from '../record/Entries';
+import {toMs} from '../record/Instants';
+import {wasAddedLater} from '../record/Marks';
+import {tickerRows} from '../record/Ticker';
+import {after, sampleEntry} from './support/Samples';
+
+const shownOf = (entries, undoable = {}) => tickerRows(entries, undoable).map((row) => row.entry);
+
+it('lists the last five logged here in the order of logging, whatever their times or what was merged', () => {
+  const own = [10, 20, 30, 40, 50, -3600].map((seconds) => sampleEntry('airway', seconds));
+  const merged = sampleEntry('shock', 9999, {here: undefined});
+  expect(shownOf([...own, merged])).toEqual(own.slice(1).reverse());
+});
+
+it('keeps an undone row only while it offers Restore', () => {
+  const [kept, undone] = [sampleEntry('airway', 1), sampleEntry('access', 2, {deleted: true})];
+  expect(shownOf([kept, undone], {[undone.id]: true})).toEqual([undone, kept]);
+  expect(shownOf([kept, undone])).toEqual([kept]);
+});
+
+it('numbers shocks by time, leaving out undone ones', () => {
+  const entries = [sampleEntry('shock', 50), sampleEntry('shock', 5, {deleted: true}), sampleEntry('shock', 10)];
+  expect(tickerRows(entries, {}).map((row) => row.number)).toEqual([1, 2]);
+});
+
+it('marks the same tile or phrase within a second as a repeat', () => {
+  const entries = [
+    sampleEntry('adrenaline', 0),
+    sampleEntry('adrenaline', 1),
+    sampleEntry('adrenaline', 2.001),
+    sampleEntry('note', 3, {text: 'a'}),
+    sampleEntry('note', 3.1, {text: 'b'}),
+    sampleEntry('note', 3.2, {text: 'a'}),
+  ];
+  expect(tickerRows(entries, {}).map((row) => row.repeat)).toEqual([true, false, false, false, true]);
+});
+
+it('moves a stamp forward on a clock set back', () => {
+  const undone = reviseEntry(sampleEntry('shock', 100), {deleted: true}, after(0));
+  const restored = reviseEntry(undone, {deleted: false}, after(0));
+  expect([undone, restored].map((entry) => toMs(entry.editedAt) - after(100))).toEqual([1, 2]);
+});
+
+it('calls an entry added later from just over a minute', () => {
+  const madeAt = (seconds) => ({...sampleEntry('shock', 0), createdAt: new Date(after(seconds)).toISOString()});
+  expect([60, 60.001].map((seconds) => wasAddedLater(madeAt(seconds)))).toEqual([false, true]);
+});
