@@ -14,7 +14,10 @@ export async function launchNativeApp(os, store, size = TABLET) {
   const {DeviceEventEmitter, Dimensions} = require('react-native');
   const {State} = require('react-native-gesture-handler');
   const {act, render, fireEvent} = require('@testing-library/react-native/pure');
+  // The stack navigator reads InteractionManager, whose deprecation would otherwise be printed at every launch.
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const {App} = require('../../shell/App');
+  warn.mockRestore();
 
   // Loading the testing library resets the fake clock.
   jest.setSystemTime(now);
