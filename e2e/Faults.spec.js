@@ -1,0 +1,232 @@
+// A seeded run of faults. FAULT_KILLS sets how often the browser is killed, and FAULT_SEED picks another run.
+import {HOUR, MINUTE} from '../js/catalog/Limits';
+import {seededRandom} from '../js/__tests__/support/SeededRandom';
+import {events} from '../js/wording/General';
+import {damages, targetsFor} from './faults/Damage';
+import {killDuring, planKill} from './faults/Kills';
+import {createLedger, logging} from './faults/Ledger';
+import {mergeRefused, mergeWhole} from './faults/Merging';
+import {readRows} from './faults/RawRows';
+import {audit, record, seeAllSaved, seeOnTicker, unsavedNotice} from './faults/Recording';
+import {seed, test} from './faults/Run';
+import {sabotage} from './faults/Sabotage';
+import {expect} from './support/Fixtures';
+import {control, tap} from './support/ShortCase';
+import {beginCase, endCase} from './support/Steps';
+import {exportFile} from './support/Transfers';
+
+const kills = Number(process.env.FAULT_KILLS ?? 6);
+const KILLS_A_CASE = 10;
+
+test.skip(process.platform === 'win32', 'The browser is killed by its process group.');
+test.describe.configure({timeout: 5 * MINUTE});
+
+/** Ends the Active case and starts another. Returns the export of the ended one. */
+async function nextCase(run) {
+  await endCase(run.page);
+  const {record: ended} = await exportFile(run.page);
+  run.ledger.audit(ended.entries);
+  await tap(run.page, 'go-back');
+  await beginCase(run.page);
+  run.ledger = createLedger();
+  return ended;
+}
+
+/** The end of every fault: the browser is killed, nothing shown as saved is missing, and the app records again. */
+async function expectSurvival(run) {
+  await run.device.restart();
+  await audit(run);
+  await record(run);
+  expect(await audit(run)).toMatchObject({inDoubt: 0});
+}
+
+async function recordUnsaved(run) {
+  await record(run, 2);
+  await expect(control(run.page, 'ticker-row').first()).toContainText('Not saved');
+  await expect(unsavedNotice(run.page)).toBeVisible();
+}
+
+test(`the browser is killed ${kills} times while recording and merging`, async ({run}) => {
+  test.setTimeout((kills + 2) * MINUTE);
+  const tally = {recording: {kills: 0, inDoubt: 0, landed: 0}, merging: {kills: 0, inDoubt: 0, landed: 0}};
+  let closedRows = {};
+  let {file} = await audit(run);
+  for (let number = 0; number < kills; number++) {
+    // Where a kill falls decides how many numbers were drawn before it, so each has a source of its own.
+    run.random = seededRandom(`${seed}/kill ${number}`);
+    if (number > 0 && number % KILLS_A_CASE === 0) {
+      await nextCase(run);
+      ({file} = await audit(run));
+      const isOfClosedCase = ([key]) => key.includes(':') && !key.includes(file.case.id);
+      closedRows = {
+        ...Object.fromEntries(Object.entries(await readRows(run.page)).filter(isOfClosedCase)),
+        ...closedRows,
+      };
+    }
+    const plan = planKill(number, run.random);
+    await test.step(`seed ${seed}, kill ${number + 1}: ${plan.activity}, ${plan.moment}`, async () => {
+      await killDuring(run, plan, file);
+      await run.device.start();
+      await run.device.openApp();
+      const outcome = await audit(run);
+      file = outcome.file;
+      tally[plan.activity].kills += 1;
+      tally[plan.activity].inDoubt += Math.sign(outcome.inDoubt);
+      tally[plan.activity].landed += Math.sign(outcome.landed);
+    });
+  }
+  await expectSurvival(run);
+  expect(await readRows(run.page)).toMatchObject(closedRows);
+  for (const [activity, {kills: count, inDoubt, landed}] of Object.entries(tally)) {
+    console.log(`${activity}: ${count} kills, ${inDoubt} with a change not yet shown, which was stored in ${landed}`);
+  }
+});
+
+// Each makes writes go wrong, and resolves with the way to end that.
+const inPage =
+  (fault) =>
+  async ({page}) => {
+    await sabotage(page, fault);
+    return () => sabotage(page, 'heal');
+  };
+const troubles = {
+  'writes fail': inPage('failWrites'),
+  'writes stall': inPage('stallWrites'),
+  async 'the disk is full'({device}) {
+    // Chromium goes on using the room that it last saw, so the limit is set before a new browser's first write.
+    await device.kill();
+    await device.start();
+    await device.setQuota(1);
+    await device.openApp();
+    return () => device.setQuota();
+  },
+};
+
+for (const [trouble, cause] of Object.entries(troubles)) {
+  test(`while ${trouble}, entries are marked, and are saved once that ends`, async ({run}) => {
+    await record(run, 2);
+    const end = await cause(run);
+    await recordUnsaved(run);
+    await end();
+    await seeAllSaved(run);
+
+    await cause(run);
+    await recordUnsaved(run);
+    await expectSurvival(run);
+  });
+}
+
+test('a merge whose write fails part of the way, or finds the disk full, changes nothing', async ({run}) => {
+  await record(run, 2);
+  await mergeWhole(run);
+  for (const rowsLeft of [1, 2]) {
+    await mergeRefused(run, () => sabotage(run.page, 'failWrites', rowsLeft));
+    await sabotage(run.page, 'heal');
+    await run.device.openApp();
+  }
+  await troubles['the disk is full'](run);
+  await mergeRefused(run);
+  await expectSurvival(run);
+});
+
+test('entries are saved after the browser has closed the connection to storage', async ({run}) => {
+  await record(run);
+  await sabotage(run.page, 'dropConnections');
+  await record(run, 2);
+  await seeAllSaved(run);
+  await expectSurvival(run);
+});
+
+for (const [damage, spoil] of Object.entries(damages)) {
+  test(`one ${damage} value is reported and kept, and the rest opens`, async ({run}) => {
+    await record(run, 2);
+    const closed = await nextCase(run);
+    await record(run, 2);
+    await mergeWhole(run);
+    const {file} = await audit(run);
+    const rows = await readRows(run.page);
+
+    for (const {key, check, rewrite} of targetsFor(file, closed)) {
+      await test.step(key, async () => {
+        const spoilt = spoil(rows[key], run.random);
+        run.ledger = createLedger(file.entries.filter(({id}) => !rows[key].includes(id)));
+        await run.device.openWithRows({...rows, [key]: spoilt});
+        await check?.(run.page);
+        await rewrite?.(run.page);
+        await record(run);
+        await run.device.openApp();
+        await audit(run);
+        expect((await readRows(run.page))[key]).toBe(spoilt);
+      });
+    }
+  });
+}
+
+test.describe('with a second tab', () => {
+  /** Opens another tab, which takes over and records. */
+  async function recordElsewhere(run) {
+    const second = {...run, page: await run.device.openTab()};
+    await tap(second.page, 'take-over');
+    await record(second, 2);
+    return second;
+  }
+
+  test('the two record in turn', async ({run}) => {
+    await record(run, 2);
+    const second = await recordElsewhere(run);
+    for (const tab of [run, second, run]) {
+      await tap(tab.page, 'take-over');
+      await record(tab);
+    }
+    await expectSurvival(run);
+  });
+
+  test('a tab that takes over again and cannot read does not write over the other’s entries', async ({run}) => {
+    await record(run);
+    await recordElsewhere(run);
+    await sabotage(run.page, 'failReads');
+    await tap(run.page, 'take-over');
+    await record(run);
+    await sabotage(run.page, 'heal');
+    await seeAllSaved(run);
+    await expectSurvival(run);
+  });
+});
+
+test('the clock is set back and forward', async ({run}) => {
+  const {page, random} = run;
+  const expectSoundClocks = async (...ids) => {
+    for (const id of ids) {
+      await expect(control(page, id), id).toHaveText(/\d:\d\d|Done/);
+      expect(await control(page, id).innerText(), id).not.toMatch(/[-−]\d|NaN|Invalid|Infinity/);
+    }
+  };
+  const shifts = [
+    -random.whole(MINUTE, 5 * MINUTE),
+    -random.whole(HOUR, 48 * HOUR),
+    random.whole(49 * HOUR, 400 * HOUR),
+    -9000 * HOUR,
+  ];
+
+  await tap(page, 'open-timer', 'timer-preset-300', 'timer-start');
+  run.ledger.begin(logging('adrenaline'));
+  await tap(page, 'log-adrenaline');
+  await seeOnTicker(run, [events.adrenaline]);
+  await audit(run);
+  for (const shiftMs of shifts) {
+    await sabotage(page, 'shiftClock', shiftMs);
+    if (shiftMs > 0) {
+      run.ledger.begin(logging('timer_end'));
+      await seeOnTicker(run, [events.timer_end]);
+    }
+    await record(run, 2);
+    await audit(run);
+    await expectSoundClocks('elapsed', 'countdown', 'since-adrenaline');
+    await tap(page, 'open-timeline');
+    await expectSoundClocks('summary-total');
+    // A time before the case's start rightly shows a minus.
+    await expect(control(page, 'summary')).not.toContainText(/NaN|Invalid/);
+    await tap(page, 'go-back');
+  }
+  await expectSurvival(run);
+});

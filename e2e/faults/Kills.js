@@ -1,0 +1,40 @@
+import {setTimeout as pause} from 'node:timers/promises';
+import {merge, previewMerge} from './Merging';
+import {record} from './Recording';
+import {nextWrite} from './Sabotage';
+
+// Writes are brief, so most kills are aimed at one. Work that ends first is killed as its last change is shown.
+const moments = {
+  'at any time': ({random}) => pause(random.whole(0, 400)),
+  'as a write begins': ({page}) => nextWrite(page, 'begun'),
+  'soon after a write begins': ({page, random}) => nextWrite(page, 'begun').then(() => pause(random.whole(1, 25))),
+  'as a write commits': ({page}) => nextWrite(page, 'committed'),
+  'as a change is shown': () => new Promise(() => {}),
+};
+
+// Each prepares, and returns the work that the kill cuts short.
+const activities = {
+  async recording(run) {
+    await record(run, run.random.whole(1, 3));
+    return () => record(run, 2);
+  },
+  async merging(run, file) {
+    const entries = await previewMerge(run, file);
+    return () => merge(run, entries);
+  },
+};
+
+/** Picks what the kill with this number, from 0, interrupts and when. Every third is of a merge. */
+export const planKill = (number, random) => ({
+  activity: number % 3 === 2 ? 'merging' : 'recording',
+  moment: random.pick(Object.keys(moments)),
+});
+
+/** Works on the Active case, whose last export is `file`, and kills the browser as planned. */
+export async function killDuring(run, {activity, moment}, file) {
+  const work = await activities[activity](run, file);
+  const due = moments[moment](run);
+  const working = work();
+  await Promise.race([due, working]);
+  await Promise.all([run.device.kill(), working.catch(() => {})]);
+}
