@@ -6,6 +6,8 @@ export const control = (page, id) => page.getByTestId(id).filter({visible: true}
 
 /** Taps each control in turn. */
 export async function tap(page, ...ids) {
+  // A tab behind another paints once a second.
+  await page.bringToFront();
   for (const id of ids) {
     await control(page, id).first().tap();
   }
