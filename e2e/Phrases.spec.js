@@ -73,14 +73,19 @@ test('a typed note is timed from the opening of its field, and counts as nothing
   await expectStored(page, [{type: 'note', text: 'Shock', at: isoAt(5)}]);
 });
 
-test('the scrim cancels, after a question if a note is half typed', async ({page}) => {
-  const tapScrim = () => control(page, 'scrim').tap({position: {x: 4, y: 400}});
-  await tap(page, 'open-phrases', 'type-note');
-  await enter(page, 'note-input', 'Family at');
-  await tapScrim();
-  await tap(page, 'cancel');
-  await expect(control(page, 'note-input')).toHaveValue('Family at');
-  await tapScrim();
-  await tap(page, 'confirm', 'log-airway');
-  await expectStored(page, [{type: 'airway'}]);
-});
+for (const [way, close] of Object.entries({
+  'the scrim': (page) => control(page, 'scrim').tap({position: {x: 4, y: 400}}),
+  Close: (page) => tap(page, 'go-back'),
+})) {
+  test(`${way} cancels, after a question if a note is half typed`, async ({page}) => {
+    await tap(page, 'open-phrases', 'type-note');
+    await enter(page, 'note-input', 'Family at');
+    await close(page);
+    await expect(control(page, 'dialog')).toContainText('Discard');
+    await tap(page, 'cancel');
+    await expect(control(page, 'note-input')).toHaveValue('Family at');
+    await close(page);
+    await tap(page, 'confirm', 'log-airway');
+    await expectStored(page, [{type: 'airway'}]);
+  });
+}

@@ -33,9 +33,12 @@ export const layoutFaults = (page) =>
   page.evaluate(() => {
     const SLACK = 1.5;
     const TARGETS = '[role=button], [role=radio], [role=switch], input, textarea';
-    const inFront = (element) => element.checkVisibility() && !element.closest('[inert], [aria-live]');
+    // Toasts float over the screen on purpose, and what a swipe uncovers lies behind its row.
+    const APART = '[inert], [aria-live], [aria-hidden=true], [role=status], [role=alert]:has([aria-label=Dismiss])';
+    const inFront = (element) => element.checkVisibility() && !element.closest(APART);
     const root = [...document.querySelectorAll('[role=dialog]')].findLast(inFront) ?? document.body;
-    const nameOf = (element) => `"${(element.ariaLabel || element.textContent || element.value).slice(0, 30)}"`;
+    const nameOf = (element) =>
+      `"${(element.ariaLabel || element.textContent || element.value).slice(0, 30)}" in ${element.closest('[data-testid]')?.dataset.testid ?? 'the page'}`;
     const boxOf = (element) => element.getBoundingClientRect();
     const scrolls = (element) => /auto|scroll/.test(getComputedStyle(element).overflowY);
     const isWithin = (inner, outer, sidewaysOnly) =>

@@ -78,7 +78,7 @@ export async function expectRows(page, id, texts) {
 /** Waits until each control, by test id, holds that count as the first number in its text. */
 export async function expectCounts(page, counts) {
   for (const [id, count] of Object.entries(counts)) {
-    await expect(control(page, id), id).toHaveText(new RegExp(`^\\D*${count}(?!\\d)`));
+    await expect(control(page, id), id).toHaveText(new RegExp(`^\\D*${count}(?!\\d)`), {useInnerText: true});
   }
 }
 

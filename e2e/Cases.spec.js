@@ -1,0 +1,186 @@
+import {isoAt, pass} from './support/Clock';
+import {centreOf, touchScreen} from './support/Fingers';
+import {expect, test} from './support/Fixtures';
+import {control, tap} from './support/ShortCase';
+import {watchWakeLocks} from './support/Signals';
+import {
+  beginCase,
+  endCase,
+  enter,
+  expectLivePanel,
+  expectMessage,
+  expectRows,
+  launch,
+  launchHeld,
+  launchIntoCase,
+  log,
+  logApart,
+  restart,
+  showing,
+  tapShowing,
+} from './support/Steps';
+import {storedRows} from './support/StoredRows';
+import {exportFile, importFile, mergeFile, reference} from './support/Transfers';
+
+test('the list is newest first with every field, and a row opens by its status @phone', async ({page}) => {
+  await launchHeld(page);
+  await beginCase(page, {label: 'Bed 4'});
+  await logApart(page, 20, 'cpr_start', 'airway', 'access');
+  await tap(page, 'undo', 'open-cases');
+  await importFile(page, reference('pea-tablet.json'));
+  await expect(control(page, 'case-row')).toHaveCount(2);
+  await importFile(page, reference('accepted/clean.json'));
+  await pass(page, 5);
+  await expectRows(page, 'case-row', [
+    /15 April 2026, 10:00Bed 401:05 · 2 eventsActive/,
+    /14 March 2026, 08:00.*05:00 · 3 events.*Training.*Closed/,
+    /12 March 2026, 14:00.*PEA.*12:00/,
+  ]);
+  await tapShowing(page, 'case-row', 'PEA');
+  await expect(control(page, 'summary')).toBeVisible();
+  await tap(page, 'go-back');
+  await tapShowing(page, 'case-row', 'Active');
+  await expectLivePanel(page);
+});
+
+test('a new case takes a label of 40 characters and a start up to 24 h back @phone', async ({page}) => {
+  await launchHeld(page);
+  await tap(page, 'new-case');
+  await enter(page, 'new-case-label', 'x'.repeat(41));
+  await tap(page, 'new-case-save');
+  await expectMessage(page, '40 characters');
+  await enter(page, 'new-case-label', 'x'.repeat(40));
+  await enter(page, 'time-input', '10:00:30');
+  await tap(page, 'new-case-save');
+  await expectMessage(page, 'future');
+  await enter(page, 'date-input', '2026-04-14');
+  await enter(page, 'time-input', '09:59:59');
+  await tap(page, 'new-case-save');
+  await expectMessage(page, '24 hours');
+  await enter(page, 'time-input', '10:00:01');
+  await tap(page, 'new-case-save');
+  await expect(control(page, 'elapsed')).toHaveText('23:59:59');
+});
+
+test('New case closes the Active one with one confirmation, and starts when it was touched', async ({page}) => {
+  await launchHeld(page);
+  await beginCase(page, {label: 'Drill', training: true});
+  await pass(page, 100);
+  await tap(page, 'open-cases', 'new-case');
+  await pass(page, 8);
+  await tap(page, 'confirm');
+  await expect(control(page, 'new-case-training')).not.toBeChecked();
+  await pass(page, 7);
+  await tap(page, 'new-case-save');
+  await expect(control(page, 'elapsed')).toHaveText('00:15');
+  await tap(page, 'open-cases');
+  await expectRows(page, 'case-row', [/^(?!.*Training).*Active/, /Drill.*Training.*Closed/]);
+});
+
+test('End case and Reopen each ask first', async ({page}) => {
+  await launchHeld(page);
+  await beginCase(page, {label: 'Earlier'});
+  await tap(page, 'end-case', 'cancel');
+  await logApart(page, 60, 'rosc');
+  await endCase(page);
+  await tap(page, 'go-back');
+  await beginCase(page, {label: 'Later'});
+  await tap(page, 'open-cases');
+  await tapShowing(page, 'case-row', 'Earlier');
+  await tap(page, 'reopen-case');
+  await expect(control(page, 'dialog')).toContainText('Later');
+  await tap(page, 'confirm');
+  await expectRows(page, 'ticker-row', ['ROSC']);
+  await tap(page, 'open-cases');
+  await expectRows(page, 'case-row', [/Later.*Closed/, /Earlier.*Active/]);
+});
+
+test('ending a reopened case restores its end, unless something was logged', async ({page}) => {
+  await launchIntoCase(page);
+  await logApart(page, 300, 'rosc');
+  await endCase(page);
+  await restart(page, 86_400);
+  await tap(page, 'case-row', 'reopen-case');
+  await expectLivePanel(page);
+  await restart(page, 60);
+  await endCase(page);
+  expect((await exportFile(page)).record.case.endedAt).toBe(isoAt(300));
+  await tap(page, 'reopen-case');
+  await logApart(page, 40, 'rearrest');
+  await endCase(page);
+  await expect(control(page, 'summary-total')).toContainText('24:06:40');
+});
+
+test('a swipe asks, and deletes only on confirmation @phone', async ({page}) => {
+  await launch(page);
+  await importFile(page, reference('accepted/clean.json'));
+  const row = control(page, 'case-row');
+  // The swipe's code arrives after the list, with the word that it uncovers.
+  await expect(page.getByText('Delete', {exact: true})).toBeAttached();
+  const atRest = await row.boundingBox();
+  const screen = await touchScreen(page);
+  await screen.drag(await centreOf(row), {x: -150});
+  await tap(page, 'cancel');
+  await expect.poll(() => row.boundingBox()).toEqual(atRest);
+  await screen.drag(await centreOf(row), {x: -150});
+  await tap(page, 'confirm');
+  await expect(page.getByText('No cases yet')).toBeVisible();
+});
+
+test('deleting says if changes were never exported, and removes the case whole', async ({page}) => {
+  await launchIntoCase(page);
+  await tap(page, 'timer-restart');
+  await log(page, 'shock');
+  await endCase(page);
+  await tap(page, 'go-back', 'delete-case');
+  await expect(control(page, 'dialog')).toContainText('never exported');
+  await tap(page, 'cancel', 'case-row');
+  const {record} = await exportFile(page);
+  await tap(page, 'go-back', 'delete-case');
+  await expect(control(page, 'dialog')).toContainText(/^(?!.*never exported).*cannot be undone/s);
+  await tap(page, 'confirm');
+  await expectRows(page, 'case-row', []);
+  expect(JSON.stringify(await storedRows(page))).not.toContain(record.case.id);
+});
+
+test('the banner stands on every screen, and the Training tag wherever the case does @phone', async ({page}) => {
+  const banner = showing(page, 'aid-banner', 'Recording and teaching aid. It does not replace clinical judgement.');
+  async function expectBanner(onScreenWith, tags) {
+    await expect(control(page, onScreenWith)).toBeVisible();
+    await expect(banner).toBeInViewport({ratio: 1});
+    await expect(
+      page
+        .getByRole('main')
+        .or(page.getByRole('navigation'))
+        .getByText('Training', {exact: true})
+        .filter({visible: true}),
+    ).toHaveCount(tags);
+  }
+  await launchHeld(page);
+  await beginCase(page, {label: 'Drill', training: true});
+  await expectBanner('elapsed', 1);
+  await tap(page, 'open-timeline');
+  await expectBanner('summary', 1);
+  await mergeFile(page, (await exportFile(page)).file);
+  await expectBanner('merge-apply', 1);
+  await tap(page, 'merge-cancel', 'go-back', 'open-cases');
+  await expectBanner('case-row', 1);
+  await tap(page, 'open-settings');
+  await expectBanner('new-preset', 0);
+});
+
+test('the screen is kept awake exactly while a case is Active', async ({page}) => {
+  const expectLocks = await watchWakeLocks(page);
+  await launch(page);
+  await expectLocks(0);
+  await beginCase(page);
+  await expectLocks(1);
+  await restart(page);
+  await tap(page, 'open-timeline');
+  await expectLocks(1);
+  await tap(page, 'go-back');
+  await endCase(page);
+  await expectLocks(0);
+  await tap(page, 'reopen-case');
+  await expectLocks(1);
+});

@@ -1,0 +1,131 @@
+import {isoAt, pass} from './support/Clock';
+import {expect, test} from './support/Fixtures';
+import {countScrollers, layoutFaults, tileBoxes} from './support/Geometry';
+import {control, tap} from './support/ShortCase';
+import {
+  addPresets,
+  beginCase,
+  enter,
+  expectCounts,
+  expectRows,
+  inSettings,
+  launchHeld,
+  launchIntoCase,
+  log,
+  logApart,
+  renamePhrase,
+  restartTimer,
+  tapShowing,
+} from './support/Steps';
+import {expectStored} from './support/StoredRows';
+import {tours} from './support/Tour';
+
+const size = (width, height) => ({width, height});
+const turned = ({width, height}) => size(height, width);
+const nameOf = ({width, height}) => `${width}×${height}`;
+const tablets = [size(1366, 1024), size(1180, 820), size(1024, 768), size(960, 600)].flatMap((wide) => [
+  wide,
+  turned(wide),
+]);
+const phones = [size(390, 844), size(360, 640), size(844, 390)];
+
+const longPhrase = 'Mechanical compression device repositioned and restarted after pad change by ICU';
+const headerIds = ['elapsed', 'countdown', 'timer-restart', 'since-adrenaline', 'count-adrenaline', 'count-shock'];
+
+/** Eight presets in an open strip, an 80-character phrase, over an hour elapsed, and a full ticker. */
+async function crowdThePanel(page) {
+  await launchHeld(page);
+  await inSettings(page, async () => {
+    await addPresets(page, 100, 250, 300, 400);
+    await tap(page, 'edit-phrases');
+    await renamePhrase(page, 'PEA confirmed', longPhrase);
+    await tap(page, 'go-back');
+  });
+  await beginCase(page, {label: 'Emergency department resuscitation bay 2', training: true});
+  await log(page, 'adrenaline');
+  await pass(page, 4000);
+  await restartTimer(page);
+  await log(page, 'amiodarone');
+  await tap(page, 'undo');
+  await expect(control(page, 'restore')).toBeVisible();
+  await tapShowing(page, 'quick-phrase', longPhrase);
+  await log(page, 'rhythm_check', 'shock');
+  await expect(control(page, 'elapsed')).toHaveText('1:06:40');
+  await expect(page.getByTestId(/^energy-\d+$/)).toHaveCount(8);
+}
+
+async function expectInView(page, ids) {
+  for (const id of ids) {
+    await expect(control(page, id).first(), id).toBeInViewport({ratio: 0.99});
+  }
+}
+
+for (const viewport of tablets) {
+  test.describe(`a tablet of ${nameOf(viewport)}`, () => {
+    test.use({viewport});
+
+    test('holds a crowded Live panel with no scrolling', async ({page}) => {
+      await crowdThePanel(page);
+      expect(await countScrollers(page)).toBe(0);
+      const sides = (await tileBoxes(page)).flatMap(({width, height}) => [width, height]);
+      expect(Math.min(...sides)).toBeGreaterThanOrEqual(96);
+      await expectInView(page, [...headerIds, 'log-termination', 'energy-400', 'end-case', 'aid-banner']);
+      expect(await layoutFaults(page)).toEqual([]);
+    });
+  });
+}
+
+for (const viewport of phones) {
+  test.describe(`a phone of ${nameOf(viewport)}`, () => {
+    test.use({viewport});
+
+    test('scrolls two columns of a crowded Live panel under a pinned header', async ({page}) => {
+      await crowdThePanel(page);
+      expect(new Set((await tileBoxes(page)).map(({x}) => x)).size).toBe(2);
+      for (const end of [control(page, 'log-cpr_start'), control(page, 'ticker-row').last()]) {
+        await end.scrollIntoViewIfNeeded();
+        await expectInView(page, [...headerIds, 'undo', 'energy-400', 'end-case', 'aid-banner']);
+        expect.soft(await layoutFaults(page)).toEqual([]);
+      }
+    });
+  });
+}
+
+for (const viewport of [size(960, 600), size(600, 960), size(360, 640), size(844, 390)]) {
+  test.describe(`at ${nameOf(viewport)} nothing is cut, small or overlapping in`, () => {
+    test.use({viewport});
+
+    for (const [name, tour] of Object.entries(tours)) {
+      test(name, ({page}) => tour(page, async (place) => expect.soft(await layoutFaults(page), place).toEqual([])));
+    }
+  });
+}
+
+test('rotating and resizing mid-case loses no entry, timer, open strip or typed text', async ({page}) => {
+  async function turnThroughSizes(check) {
+    for (const viewport of [size(820, 1180), size(390, 844), size(844, 390), size(1180, 820)]) {
+      await page.setViewportSize(viewport);
+      await expect(async () => {
+        // Laying out again takes a frame, which a held clock has to be given.
+        await pass(page, 0.02);
+        const {x, width} = await page.getByRole('navigation').boundingBox();
+        expect(x + width).toBe(viewport.width);
+      }).toPass();
+      await check();
+    }
+  }
+  await launchIntoCase(page);
+  await restartTimer(page);
+  await logApart(page, 3, 'adrenaline', 'shock');
+  await turnThroughSizes(async () => {
+    await expectRows(page, 'ticker-row', ['Shock', 'Adrenaline']);
+    await expectCounts(page, {'count-shock': 1, 'count-adrenaline': 1});
+    await expect(control(page, 'countdown')).toHaveText('01:54');
+    await expectInView(page, ['energy-200']);
+  });
+  await tap(page, 'energy-200', 'open-phrases', 'type-note');
+  await enter(page, 'note-input', 'Half typed');
+  await turnThroughSizes(() => expect(control(page, 'note-input')).toHaveValue('Half typed'));
+  await tap(page, 'note-save');
+  await expectStored(page, [{type: 'adrenaline'}, {energyJ: 200, at: isoAt(6)}, {text: 'Half typed'}]);
+});

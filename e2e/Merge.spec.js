@@ -1,0 +1,208 @@
+import {START, isoAt, pass} from './support/Clock';
+import {expect, test} from './support/Fixtures';
+import {makeEntry} from './support/MadeRecords';
+import {control, tap} from './support/ShortCase';
+import {
+  enter,
+  expectCounts,
+  expectMessage,
+  expectRows,
+  launch,
+  launchIntoCase,
+  log,
+  logApart,
+  restart,
+  restartTimer,
+  showing,
+} from './support/Steps';
+import {setWrites, storedEntries, storedRows} from './support/StoredRows';
+import {
+  applyMerge,
+  exportFile,
+  exportedEntries,
+  fileOf,
+  importAndOpen,
+  importFile,
+  mergeFile,
+  readJson,
+  reference,
+} from './support/Transfers';
+
+const [copyA, copyB, peaTablet, peaPhone] = ['copy-a', 'copy-b', 'pea-tablet', 'pea-phone'].map((name) =>
+  reference(`${name}.json`),
+);
+
+const expectPreview = (page, added, skipped, conflicts) =>
+  expectCounts(page, {'merge-new': added, 'merge-skipped': skipped, 'merge-conflicts': conflicts});
+
+test.describe('two copies of one case', () => {
+  const version = (page, event, side) => showing(page, 'conflict-row', event).getByTestId(`choose-${side}`);
+
+  test.beforeEach(async ({page}) => {
+    await launch(page);
+    await importAndOpen(page, copyA);
+    await mergeFile(page, copyB);
+    await expectPreview(page, 3, 6, 4);
+  });
+
+  test('the later version of each conflict is pre-selected, and the merge keeps it @phone', async ({page}) => {
+    await expectCounts(page, {'merge-flagged': 1});
+    await expect(control(page, 'clock-move')).toBeHidden();
+    for (const [event, side] of Object.entries({
+      Shock: 'incoming',
+      Airway: 'incoming',
+      'IV/IO access': 'stored',
+      Adrenaline: 'stored',
+    })) {
+      await expect(version(page, event, side)).toBeChecked();
+    }
+    await expect(version(page, 'Shock', 'stored')).toContainText('150 J');
+    await expect(version(page, 'Shock', 'incoming')).toContainText('200 J');
+    await applyMerge(page);
+    await expectCounts(page, {'summary-shocks': 3, 'summary-doses': 1});
+    await expect(control(page, 'summary-shocks')).toContainText('1 possible duplicate');
+    await expect(showing(page, 'timeline-row', 'Possible duplicate')).not.toHaveCount(0);
+    await expect(showing(page, 'timeline-row', 'EtCO₂ 38 <b>&</b> "ok"')).toContainText('Phone 9QX2');
+
+    const {record} = await exportFile(page);
+    expect(record.entries).toHaveLength(13);
+    expect(record.entries.filter(({deleted}) => deleted)).toMatchObject([{type: 'adrenaline'}, {type: 'airway'}]);
+    expect(record.case).toEqual({...(await readJson(copyA)).case, updatedAt: expect.any(String)});
+  });
+
+  test('merging twice changes nothing, and the other way round gives the same entries', async ({page}) => {
+    await applyMerge(page);
+    const merged = await exportedEntries(page);
+    await mergeFile(page, copyB);
+    await expectCounts(page, {'merge-new': 0});
+    await applyMerge(page);
+    expect(await exportedEntries(page)).toEqual(merged);
+
+    await tap(page, 'go-back', 'delete-case', 'confirm');
+    await expectRows(page, 'case-row', []);
+    await importFile(page, copyB);
+    await expectRows(page, 'case-row', ['Two copies']);
+    await importFile(page, copyA);
+    await applyMerge(page);
+    expect(await exportedEntries(page)).toEqual(merged);
+  });
+
+  test('choosing the version that brings back an undone dose is marked, and obeyed', async ({page}) => {
+    await version(page, 'Adrenaline', 'incoming').tap();
+    await expect(showing(page, 'conflict-row', 'Adrenaline')).toContainText('Brings back an undone entry');
+    await applyMerge(page);
+    await expectCounts(page, {'summary-doses': 2});
+  });
+
+  test('Cancel changes nothing', async ({page}) => {
+    await tap(page, 'merge-cancel');
+    expect(await exportedEntries(page)).toEqual((await readJson(copyA)).entries);
+  });
+
+  test('a failed write says so, leaves the old record whole, and can be tried again', async ({page}) => {
+    const before = await storedRows(page);
+    await setWrites(page, 'failing');
+    await tap(page, 'merge-apply');
+    await expectMessage(page, 'Nothing was changed');
+    expect(await storedRows(page)).toEqual(before);
+    await expectPreview(page, 3, 6, 4);
+    await setWrites(page, 'working');
+    await applyMerge(page);
+    await expect(showing(page, 'message', 'Nothing was changed')).toBeHidden();
+    expect(await storedEntries(page)).toHaveLength(13);
+  });
+});
+
+test.describe('two records of one arrest, with clocks 40 s apart', () => {
+  async function previewPhone(page) {
+    await mergeFile(page, peaPhone);
+    await tap(page, 'confirm');
+  }
+
+  test.beforeEach(async ({page}) => {
+    await launch(page);
+    await importAndOpen(page, peaTablet);
+  });
+
+  test('the question about the other case shows both, and says if only one is Training', async ({page}) => {
+    const record = await readJson(peaPhone);
+    await mergeFile(page, fileOf({...record, case: {...record.case, label: 'Bed 9', training: false}}));
+    await expect(control(page, 'dialog')).toContainText(/PEA.*14:00.*Bed 9.*14:00.*This case is Training/s);
+    await tap(page, 'cancel');
+    expect(await exportedEntries(page)).toEqual((await readJson(peaTablet)).entries);
+  });
+
+  test('moving the times and deleting the copies leaves one true record @phone', async ({page}) => {
+    await previewPhone(page);
+    await expectPreview(page, 20, 0, 0);
+    await expect(control(page, 'clock-question')).toContainText(/Phone 9QX2.* (39|40|41|42) s ahead.*1[89] of its 20/);
+    await expect(control(page, 'merge-apply')).toBeDisabled();
+    await tap(page, 'clock-move');
+    await expect(control(page, 'merge-flagged')).toHaveText(/^1[89]$/);
+    await applyMerge(page);
+    await expectCounts(page, {'summary-doses': 6});
+    await expect(control(page, 'summary-doses')).toContainText('3 possible duplicates');
+    await tap(page, 'delete-copies', 'confirm');
+    await expectCounts(page, {'summary-doses': 3});
+    await expect(control(page, 'delete-copies')).toBeHidden();
+
+    await restart(page);
+    await tap(page, 'case-row');
+    const {record} = await exportFile(page);
+    const standing = (type) => record.entries.filter((entry) => entry.type === type && !entry.deleted);
+    expect(standing('rosc')).toHaveLength(1);
+    expect(standing('airway')).toMatchObject([{source: 'Phone 9QX2', caseId: record.case.id}]);
+    expect(standing('note').filter(({text}) => text.startsWith('Clocks aligned'))).toHaveLength(1);
+
+    await previewPhone(page);
+    await expectCounts(page, {'merge-new': 0});
+    await applyMerge(page);
+    expect(await exportedEntries(page)).toEqual(record.entries);
+  });
+
+  test('keeping the times flags nothing, and three doses read as six', async ({page}) => {
+    await previewPhone(page);
+    await tap(page, 'clock-keep');
+    await expectCounts(page, {'merge-flagged': 0});
+    await applyMerge(page);
+    await expectCounts(page, {'summary-doses': 6});
+  });
+
+  test('the move can be set by hand', async ({page}) => {
+    await previewPhone(page);
+    await tap(page, 'clock-by-hand');
+    await enter(page, 'clock-amount', '7201');
+    await tap(page, 'clock-earlier');
+    await expectMessage(page, '7200');
+    await enter(page, 'clock-amount', '0:43');
+    await tap(page, 'clock-earlier');
+    await applyMerge(page);
+    const moved = (await readJson(peaPhone)).entries.map(({id, at, createdAt}) =>
+      expect.objectContaining({id, createdAt, at: new Date(Date.parse(at) - 43_000).toISOString()}),
+    );
+    expect(await exportedEntries(page)).toEqual(expect.arrayContaining(moved));
+  });
+});
+
+test('a merge into an Active case keeps its timer, its ticker and what arrives during the preview', async ({page}) => {
+  await launchIntoCase(page);
+  await restartTimer(page);
+  await logApart(page, 60, 'cpr_start');
+  await tap(page, 'open-timeline');
+  const {record} = await exportFile(page);
+  const dose = makeEntry(record.case.id, {type: 'adrenaline', at: START + 50_000});
+  const closedCopy = {...record.case, label: 'Renamed', status: 'closed', endedAt: isoAt(60)};
+  await mergeFile(page, fileOf({...record, case: closedCopy, entries: [...record.entries, dose]}));
+  await expectPreview(page, 1, 1, 0);
+  await pass(page, 60);
+  await applyMerge(page);
+  await expectRows(page, 'timeline-row', ['Adrenaline', 'CPR start', 'Timer ended']);
+  expect((await exportFile(page)).record.case).toMatchObject({label: null, status: 'active', endedAt: null});
+
+  await tap(page, 'go-back');
+  await expectCounts(page, {'count-adrenaline': 1});
+  await expect(control(page, 'since-adrenaline')).toContainText('01:10');
+  await expect(control(page, 'countdown')).toHaveText('Done');
+  await log(page, 'airway');
+  await expectRows(page, 'ticker-row', ['Airway', 'Timer ended', 'CPR start']);
+});

@@ -1,0 +1,185 @@
+import {isoAt, pass} from './support/Clock';
+import {expect, test} from './support/Fixtures';
+import {makeRecord} from './support/MadeRecords';
+import {control, tap} from './support/ShortCase';
+import {
+  addPastEntry,
+  endCase,
+  enter,
+  expectCounts,
+  expectMessage,
+  expectRows,
+  inSettings,
+  launchHeld,
+  launchIntoCase,
+  logApart,
+  retime,
+  showing,
+  tapShowing,
+} from './support/Steps';
+import {expectStored} from './support/StoredRows';
+import {exportFile, fileOf, importAndOpen, reference} from './support/Transfers';
+
+/** Opens the Timeline of a Closed case with one adrenaline dose, given at `at`. */
+async function openDose(page, startedAt, at, endedAt, {twelveHour} = {}) {
+  await launchHeld(page, '2026-11-02T12:00:00Z');
+  if (twelveHour) {
+    await inSettings(page, () => tap(page, 'clock-24h'));
+  }
+  await importAndOpen(page, fileOf(makeRecord({startedAt, endedAt, entries: [{type: 'adrenaline', at}]})));
+}
+
+/** Types a time for that dose, and checks its row and what is stored. */
+async function expectRetimed(page, typed, row, at) {
+  await retime(page, 'Adrenaline', typed);
+  await expectRows(page, 'timeline-row', [row]);
+  await expectStored(page, [{at}]);
+}
+
+test('a case across midnight shows its summary @phone', async ({page}) => {
+  await launchHeld(page);
+  await importAndOpen(page, reference('vf-midnight.json'));
+  await expect(control(page, 'summary-first-shock')).toContainText('02:15');
+  await expectCounts(page, {'summary-shocks': 5, 'summary-doses': 4});
+  await expect(control(page, 'summary-rosc')).toContainText(/11:04.*25:00/);
+  await expect(control(page, 'summary-total')).toContainText('26:00');
+  await expect(control(page, 'phase-bar')).toHaveAccessibleName(
+    'Arrest 11:04, ROSC 07:06, Re-arrest 06:50, ROSC 01:00',
+  );
+});
+
+test('what did not happen reads Not recorded', async ({page}) => {
+  await launchIntoCase(page);
+  await endCase(page);
+  for (const figure of ['first-shock', 'shocks', 'doses', 'rosc']) {
+    await expect(control(page, `summary-${figure}`)).toContainText('Not recorded');
+  }
+});
+
+test.describe('a recorded case', () => {
+  test.beforeEach(async ({page}) => {
+    await launchIntoCase(page);
+    await logApart(page, 135.25, 'shock');
+    await logApart(page, 15, 'airway');
+    await pass(page, 149.75);
+    await endCase(page);
+    await pass(page, 600);
+  });
+
+  test('an edited time is marked and re-sorted @phone', async ({page}) => {
+    await expectRows(page, 'timeline-row', [/10:02:15.*02:15.*Shock/, /10:02:30.*02:30.*Airway/]);
+    await retime(page, 'Shock', '10:02:40');
+    await expectRows(page, 'timeline-row', ['Airway', /10:02:40.*02:40.*Shock.*Edited/]);
+    await expect(control(page, 'summary-first-shock')).toContainText('02:40');
+    await expectStored(page, [{at: isoAt(160), editedAt: isoAt(900)}, {editedAt: null}]);
+  });
+
+  test('times are read as people type them, back to an hour before the start', async ({page}) => {
+    for (const [typed, row] of [
+      ['9:05:07', /09:05:07.*-54:53/],
+      ['095930', /09:59:30.*-00:30/],
+      ['09.05.08', /09:05:08/],
+      ['9:00:00 am', /09:00:00.*-1:00:00/],
+    ]) {
+      await retime(page, 'Airway', typed);
+      await expectRows(page, 'timeline-row', [row, 'Shock']);
+    }
+  });
+
+  test('bad input is refused with its rule, and stays to be corrected', async ({page}) => {
+    await tapShowing(page, 'timeline-row', 'Shock');
+    for (const [id, rule, good, ...bad] of [
+      ['time-input', 'hh:mm:ss', '10:02:15', '10:61:00', 'noon'],
+      ['time-input', '1 hour before', '10:02:15', '08:59:59'],
+      ['time-input', 'future', '10:02:15', '10:15:01'],
+      ['energy-input', '1 to 400', '175', '0', '401', '150.5'],
+      ['note-input', '200 characters', '💉'.repeat(200), 'x'.repeat(201)],
+    ]) {
+      for (const text of bad) {
+        await enter(page, id, text);
+        await tap(page, 'entry-save');
+        await expectMessage(page, rule);
+        await expect(control(page, id)).toHaveValue(text);
+      }
+      await enter(page, id, good);
+    }
+    await tap(page, 'entry-save');
+    await expectStored(page, [{at: isoAt(135.25), energyJ: 175, text: '💉'.repeat(200)}, {type: 'airway'}]);
+  });
+
+  test('an entry is added later, and another deleted @phone', async ({page}) => {
+    await addPastEntry(page, 'adrenaline', '10:02:20');
+    await tapShowing(page, 'timeline-row', 'Shock');
+    await tap(page, 'entry-delete', 'confirm');
+    await expectRows(page, 'timeline-row', [/Adrenaline.*Added later/, 'Airway']);
+    await expectCounts(page, {'summary-shocks': 0, 'summary-doses': 1});
+    await expectStored(page, [
+      {deleted: true, editedAt: isoAt(900)},
+      {deleted: false},
+      {at: isoAt(140), createdAt: isoAt(900)},
+    ]);
+  });
+
+  test('its label, Training flag, start and end are corrected @phone', async ({page}) => {
+    await tap(page, 'edit-case', 'case-training');
+    await enter(page, 'case-label', 'Bay 3');
+    await enter(page, 'start-time-input', '09:59:00');
+    await enter(page, 'end-time-input', '09:58:00');
+    await tap(page, 'case-save');
+    await expectMessage(page, 'earlier than the start');
+    await enter(page, 'end-time-input', '10:06:00');
+    await tap(page, 'case-save');
+    await expect(control(page, 'summary-total')).toContainText('07:00');
+    await expect(showing(page, 'timeline-row', 'Shock')).toContainText('03:15');
+    expect((await exportFile(page)).record.case).toMatchObject({
+      label: 'Bay 3',
+      training: true,
+      startedAt: isoAt(-60),
+      endedAt: isoAt(360),
+    });
+  });
+});
+
+test('an edit across midnight lands on the nearest day', async ({page}) => {
+  await openDose(page, '2026-03-10T23:52:00Z', '2026-03-11T00:01:00Z', '2026-03-11T00:18:00Z');
+  await expectRetimed(page, '23:59:30', /23:59:30.*07:30/, '2026-03-10T23:59:30.000Z');
+  await expectRetimed(page, '00:02:00', /00:02:00.*10:00/, '2026-03-11T00:02:00.000Z');
+});
+
+test('a 12-hour display never loses am or pm', async ({page}) => {
+  await openDose(page, '2026-03-10T21:00:00Z', '2026-03-10T21:05:07Z', '2026-03-10T21:30:00Z', {twelveHour: true});
+  await expectRows(page, 'timeline-row', ['9:05:07 pm']);
+  await expectRetimed(page, '9:06:00', '9:06:00 pm', '2026-03-10T21:06:00.000Z');
+  await expectRetimed(page, '9:07:00 pm', '9:07:00 pm', '2026-03-10T21:07:00.000Z');
+  await expectRetimed(page, '21:08:00', '9:08:00 pm', '2026-03-10T21:08:00.000Z');
+});
+
+test('a case beyond 24 h keeps its hours and its days', async ({page}) => {
+  await openDose(page, '2026-03-10T08:00:00Z', '2026-03-11T09:00:00Z', '2026-03-11T10:30:00Z');
+  await expect(control(page, 'summary-total')).toContainText('26:30:00');
+  await expectRetimed(page, '09:10:00', '25:10:00', '2026-03-11T09:10:00.000Z');
+  await tap(page, 'timeline-row');
+  await enter(page, 'date-input', '2026-03-10');
+  await tap(page, 'entry-save');
+  await expectStored(page, [{at: '2026-03-10T09:10:00.000Z'}]);
+});
+
+test.describe('in London', () => {
+  test.use({timezoneId: 'Europe/London'});
+
+  test('when the clocks go forward, the missing hour is refused and not counted', async ({page}) => {
+    await openDose(page, '2026-03-29T00:50:00Z', '2026-03-29T00:58:00Z', '2026-03-29T01:10:00Z');
+    await expect(control(page, 'summary-total')).toContainText(/[^:\d]20:00/);
+    await retime(page, 'Adrenaline', '01:30:00');
+    await expectMessage(page, 'does not exist');
+    await tap(page, 'go-back');
+    await expectRetimed(page, '02:03:00', /02:03:00.*13:00/, '2026-03-29T01:03:00.000Z');
+  });
+
+  test('when the clocks go back, a repeated time means the nearer one', async ({page}) => {
+    await openDose(page, '2026-10-25T00:50:00Z', '2026-10-25T01:02:00Z', '2026-10-25T01:10:00Z');
+    await expect(control(page, 'summary-total')).toContainText(/[^:\d]20:00/);
+    await expectRetimed(page, '01:03:00', /01:03:00.*13:00/, '2026-10-25T01:03:00.000Z');
+    await expectRetimed(page, '01:58:00', /01:58:00.*08:00/, '2026-10-25T00:58:00.000Z');
+  });
+});
