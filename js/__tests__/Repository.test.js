@@ -222,22 +222,36 @@ describe.each(['{"cut', '', 'null', '{}', '[1]'])('a value damaged to %j', (dama
     const {store, id, entries, log} = await recording(3);
     store.rows.set(`${kind}:${id}`, damage);
     const app = await launch(store);
-    expect(app.shown.records[id].faults[kind === 'case' ? 'details' : kind]).toBeTruthy();
+    expect(app.shown.records[id].faults.timer).toBe(kind === 'timer' ? 'damaged' : null);
     log(app);
     await app.keep(editCase(id, ({timer}) => ({timer: restarted(timer, START)})));
     expect(store.rows.get(`${kind}:${id}`)).toBe(damage);
-    expect((await relaunch(store)).shown.records[id]).toMatchObject({entries, timer: {status: 'running'}});
+    const record = (await relaunch(store)).shown.records[id];
+    expect(record).toMatchObject({entries, timer: {status: 'running'}});
+    expect(Boolean(record.details.rebuilt)).toBe(kind === 'case');
   });
 
   it('in the settings is kept, and new settings are stored beside it', async () => {
-    const {store} = await recording();
+    const {store} = await recording(1);
     store.rows.set('settings', damage);
     const app = await launch(store);
     expect(app.shown.faults.settings).toBe('damaged');
+    expect(app.shown.settings.deviceName).toBe('Tablet');
     await app.keep(editSettings({soundOn: false}));
     expect(store.rows.get('settings')).toBe(damage);
     expect((await relaunch(store)).shown.settings.soundOn).toBe(false);
   });
+});
+
+it('closes the stored Active case when another was started before storage answered', async () => {
+  const {store, id} = await recording(1);
+  const starting = {settings: {...startingSettings, deviceName: 'Tablet'}, phrases: []};
+  const app = createRepository({driver: store, starting, onChange: () => {}});
+  const next = sampleCase();
+  await Promise.all([app.open(), app.keep(addCase(next))]);
+  await app.keep(editCase(id, () => ({details: {label: 'Earlier'}})));
+  expect(app.latest().records[id].details.status).toBe('closed');
+  expect((await relaunch(store)).shown.activeId).toBe(next.id);
 });
 
 describe('a read that fails', () => {

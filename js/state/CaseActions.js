@@ -36,7 +36,8 @@ export function reopenCase(caseId) {
 }
 
 /** Corrects a case's label, Training flag, start or end. */
-export const correctCase = (caseId, details) => repository().keep(recordChange(caseId, () => ({details})));
+export const correctCase = (caseId, details) =>
+  repository().keep(recordChange(caseId, () => ({details: {...details, rebuilt: false}})));
 
 /** Removes a case whole. Rejects if storage refuses. */
 export const deleteCase = (caseId) => repository().attempt(removeCase(caseId));

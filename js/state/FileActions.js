@@ -37,7 +37,7 @@ export async function exportCase(caseId) {
   if (!(await deliverFiles(files))) {
     return 0;
   }
-  if (details.unexported && !faults.details && faults.pages === 0) {
+  if (details.unexported && faults.pages === 0) {
     const markExported = (record) => (record.details === details ? {details: {unexported: false}} : null);
     repository().keep(editCase(caseId, markExported));
   }

@@ -1,3 +1,4 @@
+import {withOneActive} from '../record/Cases';
 import {idleTimer} from '../record/Countdown';
 import {entriesOf, putEntries} from './Pages';
 
@@ -6,8 +7,12 @@ import {entriesOf, putEntries} from './Pages';
 
 function withRecord(data, record) {
   const {id, status} = record.details;
-  const otherActiveId = data.activeId === id ? null : data.activeId;
-  return {...data, activeId: status === 'active' ? id : otherActiveId, records: {...data.records, [id]: record}};
+  const records = {...data.records, [id]: record};
+  const other = data.activeId === id ? null : data.records[data.activeId];
+  if (status === 'active' && other) {
+    records[data.activeId] = {...other, details: withOneActive(other.details, id)};
+  }
+  return {...data, records, activeId: status === 'active' ? id : (other?.details.id ?? null)};
 }
 
 function amended(record, {details, entries = [], timer = record.timer}) {
@@ -30,7 +35,7 @@ export const editCase = (caseId, edit) => (data) => {
 export const addCase =
   (details, entries = []) =>
   (data) => {
-    const faults = {details: false, timer: null, pages: 0};
+    const faults = {timer: null, pages: 0};
     const empty = {details, timer: idleTimer(details.id), pages: [], entries: [], faults};
     return withRecord(data, amended(empty, {details, entries}));
   };

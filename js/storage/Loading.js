@@ -6,12 +6,17 @@ import {caseKey, pageKey, parseKey, timerKey} from './Keys';
 import {entriesOf, withoutTwins} from './Pages';
 import {caseRow, pageRow, timerRow} from './RowSchemas';
 
-/** Stands in for a damaged case row, so that the case's entries can still be read and exported. */
+/** Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user has checked it. */
 function detailsFromEntries(caseId, entries, activeId) {
   const [first] = [...entries].sort(compareEntries);
   const start = toMs(first.at);
   const details = createCase({id: caseId, startedAt: start, now: start, deviceName: first.source});
-  return {...details, unexported: true, ...(caseId === activeId ? {} : closingAtLastEntry(details, entries))};
+  return {
+    ...details,
+    unexported: true,
+    rebuilt: true,
+    ...(caseId === activeId ? {} : closingAtLastEntry(details, entries)),
+  };
 }
 
 /** The stored keys that belong to one case. */
@@ -42,7 +47,7 @@ export async function loadRecord(rows, caseId, activeId) {
     timer: timer.value ?? idleTimer(caseId),
     pages,
     entries,
-    faults: {details: !details.value, timer: timer.fault ?? null, pages: pages.filter((page) => !page).length},
+    faults: {timer: timer.fault ?? null, pages: pages.filter((page) => !page).length},
   };
 }
 

@@ -74,8 +74,10 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       // A case that was open and cannot be read now stays open, so that its unsaved entries are not dropped.
       const kept = Object.entries(saved.records).filter(([caseId, record]) => record && isStored(caseId));
       const records = {...Object.fromEntries(kept), ...fresh};
+      // Without its settings, the device goes on under the name that it has been recording with.
+      const deviceName = records[activeId]?.entries.findLast(({here}) => here)?.source ?? saved.settings.deviceName;
       return {
-        settings: settings.value ?? saved.settings,
+        settings: settings.value ?? {...saved.settings, deviceName},
         phrases: phrases.value ?? saved.phrases,
         activeId: records[activeId]?.details.status === 'active' ? activeId : null,
         records,

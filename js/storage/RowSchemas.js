@@ -14,6 +14,7 @@ export const caseRow = v.object({
   ...caseSchema.entries,
   eventCount: v.optional(v.number(), 0),
   unexported: v.optional(v.boolean(), true),
+  rebuilt: v.optional(v.boolean()),
   clockMoves: v.optional(clockMovesSchema),
   reopened: v.nullish(v.object({at: instant, endedAt: v.nullable(instant)})),
 });

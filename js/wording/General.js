@@ -85,7 +85,7 @@ export const storage = {
     cases: 'the stored cases',
     settings: 'the settings (defaults in use)',
     phrases: 'the phrases (defaults in use)',
-    details: 'this case’s label, times and Training flag',
+    details: 'this case’s details (check them in its Timeline)',
     timer: 'the timer',
     entries: (count) => `up to ${entries(count)} of this case`,
   },

@@ -12,9 +12,10 @@ function describeUnread(data, caseId) {
   const record = data.records[caseId];
   const faults = [
     ...['cases', 'settings', 'phrases'].filter((part) => data.faults[part]).map((part) => parts[part]),
-    ...['details', 'timer'].filter((part) => record?.faults[part]).map((part) => parts[part]),
-    ...(record?.faults.pages ? [parts.entries(lostEntriesAtMost(record))] : []),
-  ];
+    record?.details.rebuilt && parts.details,
+    record?.faults.timer && parts.timer,
+    record?.faults.pages && parts.entries(lostEntriesAtMost(record)),
+  ].filter(Boolean);
   return faults.length > 0 ? unread(faults) : null;
 }
 
