@@ -6,6 +6,8 @@ import {words} from '../wording';
 import {Label} from './Label';
 import {TrainingTag} from './Tag';
 
+export const BANNER_HEIGHT = 30;
+
 /** Says that the app is only an aid. Where no rail has room for the Training tag, it stands here. */
 export function Banner({training, testID}) {
   return (
@@ -24,7 +26,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    minHeight: 30,
+    minHeight: BANNER_HEIGHT,
     paddingHorizontal: 8,
     paddingVertical: 3,
     backgroundColor: colours.section,

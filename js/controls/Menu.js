@@ -62,7 +62,7 @@ export function Rail({layout, details, actions, lastActions, children}) {
             strong
             dense
             centred
-            lines={3}
+            lines={6}
             size={menu === 'rail' ? 16 : 14}
             colour={colours.page}
             style={styles.label}

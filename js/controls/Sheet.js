@@ -16,8 +16,8 @@ const discardQuestion = {
 };
 
 /**
- * A pop-up over a dark scrim that starts `top` points down the window. The scrim, Back and Escape close it, after a
- * question if it is `dirty` with typed text. `footer` stays in view while the children scroll.
+ * A pop-up over a dark scrim that starts `top` points down the window. Its button, the scrim, Back and Escape close it,
+ * after a question if it is `dirty` with typed text. `footer` stays in view while the children scroll.
  */
 export function Sheet({title, tag, top = 0, maxWidth = 680, dirty, focused = true, onClose, footer, children}) {
   const {insets, phone, railWidth} = useLayout();
@@ -50,7 +50,7 @@ export function Sheet({title, tag, top = 0, maxWidth = 680, dirty, focused = tru
               icon="close"
               name={words.common.close}
               testID={focused ? 'go-back' : undefined}
-              onTap={onClose}
+              onTap={dismiss}
             />
           </View>
           <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[styles.body, phone && styles.narrow]}>

@@ -4,6 +4,7 @@ import {colours} from '../theme/Colours';
 import {useLayout} from '../theme/Layout';
 import {shapes} from '../theme/Shapes';
 import {words} from '../wording';
+import {BANNER_HEIGHT} from './Banner';
 import {Label} from './Label';
 import {BAR_HEIGHT} from './Menu';
 import {IconButton} from './Pill';
@@ -85,7 +86,7 @@ const floating = {maxWidth: '96%', marginBottom: 110, borderRadius: 14};
 const styles = StyleSheet.create({
   area: {position: 'absolute', top: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'box-none'},
   toast: {justifyContent: 'center', backgroundColor: colours.text},
-  band: {width: '100%', minHeight: 30, pointerEvents: 'none'},
+  band: {width: '100%', minHeight: BANNER_HEIGHT, pointerEvents: 'none'},
   twoLines: {minHeight: 40},
   passing: {...floating, paddingVertical: 12, paddingHorizontal: 18, pointerEvents: 'none'},
   standing: {...floating, flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: 16},

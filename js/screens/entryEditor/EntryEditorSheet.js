@@ -73,7 +73,7 @@ export function EntryEditorSheet({navigation, route}) {
     <RouteSheet
       title={entry ? words.events[entry.type] : words.timeline.addEntry}
       training={details.training}
-      dirty={typed.note !== original.note || typed.energy !== original.energy || time.instant !== original.at}
+      dirty={typed.note !== original.note}
       footer={footer}
     >
       <TimeEntry draft={time} onSubmit={save} />

@@ -1,12 +1,22 @@
 import {useMemo} from 'react';
+import {tickerLength} from '../../catalog/Defaults';
+import {BANNER_HEIGHT} from '../../controls/Banner';
 import {useLayout} from '../../theme/Layout';
 import {TARGET} from '../../theme/Shapes';
 
+const SMALL_LINE = 17;
+// The ticker's title, padding and outline.
+const TICKER_FRAME = 44;
+
 const clamp = (value, least, most) => Math.round(Math.min(most, Math.max(least, value)));
+
+/** The lines of the smallest text that fit a box with an outline. */
+const linesIn = (height) => Math.floor((height - 4) / SMALL_LINE);
 
 function phoneMetrics({width, height, landscape}) {
   const gap = 8;
   const dockWidth = landscape ? clamp(width * 0.4, 250, 360) : width;
+  const tickerRowHeight = 56;
   return {
     gap,
     headerRows: landscape ? 1 : 2,
@@ -18,7 +28,10 @@ function phoneMetrics({width, height, landscape}) {
     dockWidth,
     stripWidth: dockWidth - 2 * gap,
     stripHeight: TARGET + 16,
-    noteLines: 2,
+    phraseHeight: 56,
+    tickerRowHeight,
+    tickerHeight: tickerLength * tickerRowHeight + TICKER_FRAME,
+    noteLines: linesIn(tickerRowHeight),
   };
 }
 
@@ -29,7 +42,15 @@ function tabletMetrics({width, height, landscape}) {
   const headerRows = inner < 740 ? 2 : 1;
   const cardHeight =
     headerRows === 1 ? clamp(Math.min(height * 0.137, inner / 8), 84, 132) : clamp(height * 0.088, 84, 104);
-  const tickerWidth = landscape ? clamp(inner * 0.25, 232, 320) : Math.round(inner * 0.5);
+  const headerHeight = headerRows * (cardHeight + gap) + gap;
+
+  // The ticker stands beside the tiles in landscape, and beside the quick phrases, under the tiles, in portrait.
+  const phraseRowHeight = roomy ? 62 : 56;
+  const tickerHeight = landscape
+    ? height - BANNER_HEIGHT - headerHeight - phraseRowHeight - 2 * gap
+    : Math.max(height >= 940 ? 320 : 284, Math.round(height * 0.28));
+  const tickerWidth = landscape ? clamp(inner * 0.25, 240, 320) : Math.round(inner * 0.56);
+  const phraseHeight = landscape ? phraseRowHeight : (tickerHeight - 2 * gap) / 3;
   const gridWidth = landscape ? inner - tickerWidth - gap : inner;
   return {
     gap,
@@ -38,11 +59,13 @@ function tabletMetrics({width, height, landscape}) {
     clockSize: clamp(Math.min((cardHeight - 40) * 0.72, headerRows === 1 ? inner / 21 : 56), 30, 60),
     tileIcon: clamp(Math.min(gridWidth / 16, height / 16), 34, 56),
     tileText: clamp(gridWidth / 35, 17, 26),
-    tickerWidth,
     stripWidth: gridWidth,
     stripHeight: roomy ? 80 : TARGET + 16,
-    phraseHeight: roomy ? 62 : 56,
-    noteLines: landscape ? 3 : 2,
+    phraseHeight,
+    phraseLines: linesIn(phraseHeight),
+    tickerWidth,
+    tickerHeight,
+    noteLines: linesIn((tickerHeight - TICKER_FRAME) / tickerLength + 2),
   };
 }
 

@@ -11,7 +11,7 @@ import {NewestEntry, Ticker} from './Ticker';
 
 /** Two scrolling columns of tiles. The header, the energy strip and the newest entry stay pinned. */
 export function PhonePanel({metrics}) {
-  const {gap, landscape, dockWidth, tileHeight} = metrics;
+  const {gap, landscape, dockWidth, tileHeight, tickerHeight} = metrics;
   return (
     <View style={shapes.fill}>
       <Header metrics={metrics} />
@@ -33,8 +33,8 @@ export function PhonePanel({metrics}) {
               ))}
             </View>
           ))}
-          <QuickPhrases metrics={metrics} columns={2} rowStyle={styles.phrases} />
-          <Ticker metrics={metrics} style={styles.ticker} />
+          <QuickPhrases metrics={metrics} columns={2} />
+          <Ticker metrics={metrics} style={{height: tickerHeight}} />
         </ScrollView>
       </View>
     </View>
@@ -47,6 +47,4 @@ const styles = StyleSheet.create({
   dock: {borderTopWidth: 1, borderTopColor: colours.line},
   sideDock: {justifyContent: 'center'},
   tiles: {flexDirection: 'row'},
-  phrases: {minHeight: 56},
-  ticker: {height: 324},
 });

@@ -6,21 +6,21 @@ import {useRecords} from '../../state/Records';
 import {inRowsOf} from './Rows';
 
 // A phrase of up to this many characters takes one share of its row, and a longer one takes more.
-const SHARE = 36;
+const SHARE = 32;
 
 /** The first phrases of the user's list, in rows of `columns`. */
-export function QuickPhrases({metrics: {gap, width}, columns, rowStyle, style}) {
+export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, columns, style}) {
   const phrases = useRecords((data) => data.phrases).slice(0, quickPhraseCount);
   return (
     <View style={[{gap}, style]}>
       {inRowsOf(columns, phrases).map((row) => (
-        <View key={row[0].id} style={[styles.row, {gap}, rowStyle]}>
+        <View key={row[0].id} style={[styles.row, {gap, minHeight: phraseHeight}]}>
           {row.map(({id, text}) => (
             <Tile
               key={id}
               testID="quick-phrase"
               text={text}
-              textProps={{size: text.length > 26 || width < 900 ? 14 : 16, lines: columns > 2 ? 3 : 4, dense: true}}
+              textProps={{size: text.length > 26 || width < 900 ? 14 : 16, lines: phraseLines, dense: true}}
               onTap={(at) => logNote(text, at)}
               style={[styles.phrase, {flex: Math.max(1, text.length / SHARE)}]}
             />
@@ -33,5 +33,5 @@ export function QuickPhrases({metrics: {gap, width}, columns, rowStyle, style}) 
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  phrase: {paddingHorizontal: 6},
+  phrase: {minWidth: 92, paddingHorizontal: 5},
 });

@@ -31,7 +31,7 @@ function Grid({metrics}) {
 
 /** The whole panel in one view, with no scrolling. */
 export function TabletPanel({metrics}) {
-  const {gap, landscape, tickerWidth, phraseHeight, height} = metrics;
+  const {gap, landscape, tickerWidth, tickerHeight} = metrics;
   const body = [shapes.fill, {gap, paddingHorizontal: gap, paddingBottom: gap}];
   const ticker = <Ticker metrics={metrics} style={{width: tickerWidth}} />;
   return (
@@ -43,13 +43,13 @@ export function TabletPanel({metrics}) {
             <Grid metrics={metrics} />
             {ticker}
           </View>
-          <QuickPhrases metrics={metrics} columns={quickPhraseCount} rowStyle={{height: phraseHeight}} />
+          <QuickPhrases metrics={metrics} columns={quickPhraseCount} />
         </View>
       ) : (
         <View style={body}>
           <Grid metrics={metrics} />
-          <View style={[styles.lower, {gap, height: Math.max(296, height * 0.28)}]}>
-            <QuickPhrases metrics={metrics} columns={2} rowStyle={shapes.fill} style={shapes.fill} />
+          <View style={[styles.lower, {gap, height: tickerHeight}]}>
+            <QuickPhrases metrics={metrics} columns={2} style={shapes.fill} />
             {ticker}
           </View>
         </View>

@@ -60,18 +60,14 @@ export function Ticker({metrics: {noteLines, phone}, style}) {
 }
 
 /** The newest entry alone, which a phone keeps in view. */
-export function NewestEntry({metrics}) {
+export function NewestEntry({metrics: {noteLines, tickerRowHeight}}) {
   const [row] = useRows();
-  return row ? (
-    <TickerRow {...row} lines={metrics.noteLines} style={styles.pinned} />
-  ) : (
-    <NothingYet style={styles.pinned} />
-  );
+  const style = useMemo(() => ({height: tickerRowHeight}), [tickerRowHeight]);
+  return row ? <TickerRow {...row} lines={noteLines} style={style} /> : <NothingYet style={style} />;
 }
 
 const styles = StyleSheet.create({
   panel: {paddingHorizontal: 10, paddingBottom: 4},
   row: {...StyleSheet.flatten(shapes.ruled), height: `${100 / tickerLength}%`},
   empty: {...StyleSheet.flatten(shapes.ruled), flex: 1},
-  pinned: {height: 56},
 });

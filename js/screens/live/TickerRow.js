@@ -33,20 +33,27 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
   const name = nameRow(row);
   const remarks = remarksOn(row);
   const action = entry.deleted ? 'restore' : 'undo';
+  // A long note flows on from its time, to use the row's whole width.
+  const long = name.length > 28;
+  const time = (
+    <Hint dense size={long ? 14 : 15}>
+      {showSpan(toMs(entry.at) - toMs(startedAt))}
+    </Hint>
+  );
   const content = (
     <>
-      <Hint dense size={15}>
-        {showSpan(toMs(entry.at) - toMs(startedAt))}
-      </Hint>
+      {!long && time}
       <View style={styles.words}>
         <Label
           strong
           dense
-          size={name.length > 28 ? 14 : 16}
+          size={long ? 14 : 16}
           lines={lines - Math.min(remarks.length, 1)}
           colour={entry.deleted ? colours.muted : colours.text}
           style={entry.deleted && styles.undone}
         >
+          {long && time}
+          {long && '\u2002'}
           {name}
         </Label>
         {remarks.length > 0 && (
