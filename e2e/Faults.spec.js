@@ -1,7 +1,7 @@
 // A seeded run of faults. FAULT_KILLS sets how often the browser is killed, and FAULT_SEED picks another run.
 import {HOUR, MINUTE} from '../js/catalog/Limits';
 import {seededRandom} from '../js/__tests__/support/SeededRandom';
-import {events} from '../js/wording/General';
+import {common, events, marks} from '../js/wording/General';
 import {damages, targetsFor} from './faults/Damage';
 import {killDuring, planKill} from './faults/Kills';
 import {createLedger, logging} from './faults/Ledger';
@@ -12,7 +12,7 @@ import {seed, test} from './faults/Run';
 import {sabotage} from './faults/Sabotage';
 import {expect} from './support/Fixtures';
 import {control, tap} from './support/ShortCase';
-import {beginCase, endCase} from './support/Steps';
+import {beginCase, endCase, tapShowing} from './support/Steps';
 import {exportFile} from './support/Transfers';
 
 const kills = Number(process.env.FAULT_KILLS ?? 6);
@@ -42,7 +42,7 @@ async function expectSurvival(run) {
 
 async function recordUnsaved(run) {
   await record(run, 2);
-  await expect(control(run.page, 'ticker-row').first()).toContainText('Not saved');
+  await expect(control(run.page, 'ticker-row').first()).toContainText(marks.notSaved);
   await expect(unsavedNotice(run.page)).toBeVisible();
 }
 
@@ -137,6 +137,24 @@ test('entries are saved after the browser has closed the connection to storage',
   await expectSurvival(run);
 });
 
+test('a case begun while storage does not answer is saved, and closes the earlier one whole', async ({run}) => {
+  await record(run, 2);
+  const {file: earlier} = await audit(run);
+  await run.page.addInitScript(() => window.sabotage.stallWrites());
+  await run.device.openApp();
+  await tap(run.page, 'stop-waiting');
+  await beginCase(run.page);
+  run.ledger = createLedger();
+  await recordUnsaved(run);
+  await sabotage(run.page, 'heal');
+  await seeAllSaved(run);
+
+  await tap(run.page, 'open-cases');
+  await tapShowing(run.page, 'case-row', common.closed);
+  expect((await exportFile(run.page)).record).toMatchObject({case: {status: 'closed'}, entries: earlier.entries});
+  await expectSurvival(run);
+});
+
 for (const [damage, spoil] of Object.entries(damages)) {
   test(`one ${damage} value is reported and kept, and the rest opens`, async ({run}) => {
     await record(run, 2);
@@ -178,6 +196,17 @@ test.describe('with a second tab', () => {
       await tap(tab.page, 'take-over');
       await record(tab);
     }
+    await expectSurvival(run);
+  });
+
+  test('entries that a tab could not save are saved when it takes over again', async ({run}) => {
+    await sabotage(run.page, 'failWrites');
+    await recordUnsaved(run);
+    await recordElsewhere(run);
+    await sabotage(run.page, 'heal');
+    await tap(run.page, 'take-over');
+    await record(run);
+    await seeAllSaved(run);
     await expectSurvival(run);
   });
 
