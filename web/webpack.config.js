@@ -7,6 +7,7 @@ const {copyFiles} = require('./CopiedFiles');
 const {distDir, rootDir} = require('./Paths');
 
 const inRoot = (...parts) => path.join(rootDir, ...parts);
+const entry = inRoot('index.web.js');
 const packages = (...names) => names.map((name) => inRoot('node_modules', name) + path.sep);
 
 // Every supported browser (Safari 16 and later) runs the source as written, so Babel handles only JSX and worklets.
@@ -34,7 +35,7 @@ module.exports = (env, {mode}) => {
   const production = mode === 'production';
   return {
     context: rootDir,
-    entry: './index.web.js',
+    entry,
     target: ['web', 'es2022'],
     devtool: production ? false : 'cheap-module-source-map',
     output: {
@@ -85,6 +86,14 @@ module.exports = (env, {mode}) => {
       copyFiles,
       production && serviceWorker(),
     ],
+    // Chromium parses every function on the stack again when it takes a stack trace, as it does at launch under developer
+    // tools. So each module stays a function of its own, and a small second script is what starts them.
+    optimization: {
+      concatenateModules: false,
+      splitChunks: {
+        cacheGroups: {app: {name: 'app', chunks: 'initial', enforce: true, test: ({resource}) => resource !== entry}},
+      },
+    },
     performance: false,
     stats: {preset: 'errors-warnings', assets: true, assetsSpace: 40, cachedAssets: true, timings: true},
     devServer: {host: '127.0.0.1', static: false},
