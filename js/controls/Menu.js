@@ -93,7 +93,7 @@ export function Bar({layout: {insets}, actions}) {
 
 const styles = StyleSheet.create({
   rail: {backgroundColor: colours.teal, paddingLeft: 8, gap: 10},
-  caption: {minHeight: 84, alignItems: 'center', justifyContent: 'center', gap: 5},
+  caption: {minHeight: 84, marginHorizontal: -6, alignItems: 'center', justifyContent: 'center', gap: 5},
   label: {maxWidth: '100%'},
   middle: {flex: 1, justifyContent: 'center', overflow: 'hidden'},
   pill: {minHeight: 52, paddingHorizontal: 6},

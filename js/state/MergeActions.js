@@ -12,18 +12,20 @@ export function planFor({details, entries}, incoming, decisions) {
 
 /**
  * Merges in one write, all or nothing, planned against what is stored when its turn comes.
- * `describeMove` words the note that records a clock move.
+ * `preview` is `{record, plan}` as the user saw them, and serves if the record is still that one. `describeMove` words
+ * the note that records a clock move.
  */
-export function applyMerge({caseId, incoming, decisions, describeMove}) {
+export function applyMerge({preview, incoming, decisions, describeMove}) {
   const {deviceName} = repository().latest().settings;
   let settled = null;
   const merge = (record) => {
-    settled ??= settleMerge(planFor(record, incoming, decisions), {now: Date.now(), newId, deviceName, describeMove});
+    const plan = () => (record === preview.record ? preview.plan : planFor(record, incoming, decisions));
+    settled ??= settleMerge(plan(), {now: Date.now(), newId, deviceName, describeMove});
     const {entries, clockMoves} = settled;
     const remembersMore = JSON.stringify(clockMoves) !== JSON.stringify(record.details.clockMoves ?? []);
     return entries.length > 0 || remembersMore ? {entries, details: {clockMoves}} : null;
   };
-  return repository().attempt(recordChange(caseId, merge));
+  return repository().attempt(recordChange(preview.record.details.id, merge));
 }
 
 /** Deletes one copy of each pair of possible duplicates. */

@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {deferred} from '../../controls/Deferred';
 import {Hint, Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Tag, TrainingTag} from '../../controls/Tag';
 import {Target} from '../../controls/Target';
+import {Swipe} from '../../device/swipe';
 import {durationOf} from '../../record/Cases';
 import {toMs} from '../../record/Instants';
 import {useTickingNow} from '../../state/Clock';
@@ -14,9 +14,14 @@ import {showDateAndTime, showSpan} from '../../time/Display';
 import {words} from '../../wording';
 import {nameCase} from '../common/Naming';
 
-const Swipe = deferred(
-  async () => (await import('./Swipe')).Swipe,
-  ({children}) => children,
+const REACH = 120;
+
+const DeleteHint = () => (
+  <View aria-hidden style={styles.behind}>
+    <Label strong colour={colours.page}>
+      {words.common.delete}
+    </Label>
+  </View>
 );
 
 function Facts({details, clock24h, narrow}) {
@@ -44,7 +49,7 @@ function Facts({details, clock24h, narrow}) {
 export const CaseRow = memo(function Row({details, clock24h, narrow, onOpen, onDelete}) {
   const name = details.unreadable ? words.cases.unreadable : nameCase(details, clock24h);
   return (
-    <Swipe onSwipe={() => onDelete(details, name)}>
+    <Swipe behind={<DeleteHint />} reach={REACH} onSwipe={() => onDelete(details, name)}>
       <View style={styles.row}>
         <Target testID="case-row" onTap={() => onOpen(details)} style={styles.target}>
           {details.unreadable ? (
@@ -81,6 +86,7 @@ const styles = StyleSheet.create({
     borderTopColor: colours.line,
   },
   target: {flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 14, paddingRight: 6},
+  behind: {width: REACH, alignItems: 'center', justifyContent: 'center', backgroundColor: colours.red},
   stacked: {gap: 4},
   names: {gap: 2},
 });

@@ -5,13 +5,13 @@ import {useLayout} from '../../theme/Layout';
 import {TARGET} from '../../theme/Shapes';
 
 const SMALL_LINE = 17;
-// The ticker's title, padding and outline.
-const TICKER_FRAME = 44;
+const TICKER_TITLE = 38;
+const TICKER_EDGES = 6;
 
 const clamp = (value, least, most) => Math.round(Math.min(most, Math.max(least, value)));
 
-/** The lines of the smallest text that fit a box with an outline. */
-const linesIn = (height) => Math.floor((height - 4) / SMALL_LINE);
+/** The lines of the smallest text that fit a height. */
+const linesIn = (height) => Math.floor(height / SMALL_LINE);
 
 function phoneMetrics({width, height, landscape}) {
   const gap = 8;
@@ -30,7 +30,8 @@ function phoneMetrics({width, height, landscape}) {
     stripHeight: TARGET + 16,
     phraseHeight: 56,
     tickerRowHeight,
-    tickerHeight: tickerLength * tickerRowHeight + TICKER_FRAME,
+    tickerHeight: tickerLength * tickerRowHeight + TICKER_TITLE + TICKER_EDGES,
+    tickerTitled: true,
     noteLines: linesIn(tickerRowHeight),
   };
 }
@@ -41,15 +42,22 @@ function tabletMetrics({width, height, landscape}) {
   const inner = width - 2 * gap;
   const headerRows = inner < 740 ? 2 : 1;
   const cardHeight =
-    headerRows === 1 ? clamp(Math.min(height * 0.137, inner / 8), 84, 132) : clamp(height * 0.088, 84, 104);
+    headerRows === 1
+      ? clamp(Math.min(height * 0.137, inner / 8), 84, 132)
+      : roomy
+        ? clamp(height * 0.088, 84, 104)
+        : 80;
   const headerHeight = headerRows * (cardHeight + gap) + gap;
 
   // The ticker stands beside the tiles in landscape, and beside the quick phrases, under the tiles, in portrait.
   const phraseRowHeight = roomy ? 62 : 56;
   const tickerHeight = landscape
     ? height - BANNER_HEIGHT - headerHeight - phraseRowHeight - 2 * gap
-    : Math.max(height >= 940 ? 320 : 284, Math.round(height * 0.28));
-  const tickerWidth = landscape ? clamp(inner * 0.25, 240, 320) : Math.round(inner * 0.56);
+    : roomy
+      ? clamp(height * 0.29, 320, 400)
+      : clamp(height - 608, 250, 400);
+  const tickerTitled = landscape || roomy;
+  const tickerWidth = landscape ? clamp(inner * 0.25, 240, 320) : Math.round(inner * (roomy ? 0.56 : 0.51));
   const phraseHeight = landscape ? phraseRowHeight : (tickerHeight - 2 * gap) / 3;
   const gridWidth = landscape ? inner - tickerWidth - gap : inner;
   return {
@@ -62,10 +70,11 @@ function tabletMetrics({width, height, landscape}) {
     stripWidth: gridWidth,
     stripHeight: roomy ? 80 : TARGET + 16,
     phraseHeight,
-    phraseLines: linesIn(phraseHeight),
+    phraseLines: linesIn(phraseHeight - 4),
     tickerWidth,
     tickerHeight,
-    noteLines: linesIn((tickerHeight - TICKER_FRAME) / tickerLength + 2),
+    noteLines: linesIn((tickerHeight - TICKER_EDGES - (tickerTitled ? TICKER_TITLE : 0)) / tickerLength - 1),
+    tickerTitled,
   };
 }
 

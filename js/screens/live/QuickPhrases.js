@@ -33,5 +33,5 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  phrase: {minWidth: 92, paddingHorizontal: 5},
+  phrase: {minWidth: 84, paddingHorizontal: 4},
 });

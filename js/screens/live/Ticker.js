@@ -7,6 +7,7 @@ import {announce} from '../../device/speech';
 import {tickerRows} from '../../record/Ticker';
 import {usePanel} from '../../state/Panel';
 import {useActive, useRecords} from '../../state/Records';
+import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {nameRow, TickerRow} from './TickerRow';
@@ -44,15 +45,26 @@ const NothingYet = ({style}) => (
 );
 
 /** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
-export function Ticker({metrics: {noteLines, phone}, style}) {
+export function Ticker({metrics: {noteLines, phone, tickerTitled}, style}) {
   const rows = useRows();
   useAnnouncement(rows);
   return (
-    <Panel title={words.live.lastEntries} style={[styles.panel, style]}>
+    <Panel
+      role="group"
+      aria-label={words.live.lastEntries}
+      title={tickerTitled && words.live.lastEntries}
+      style={[styles.panel, style]}
+    >
       <View style={shapes.fill}>
-        {rows.length === 0 && <NothingYet style={styles.empty} />}
+        {rows.length === 0 && <NothingYet style={shapes.fill} />}
         {rows.map((row, index) => (
-          <TickerRow key={row.entry.id} {...row} lines={noteLines} echo={phone && index === 0} style={styles.row} />
+          <TickerRow
+            key={row.entry.id}
+            {...row}
+            lines={noteLines}
+            echo={phone && index === 0}
+            style={tickerTitled || index > 0 ? styles.row : styles.topRow}
+          />
         ))}
       </View>
     </Panel>
@@ -66,8 +78,10 @@ export function NewestEntry({metrics: {noteLines, tickerRowHeight}}) {
   return row ? <TickerRow {...row} lines={noteLines} style={style} /> : <NothingYet style={style} />;
 }
 
+const height = `${100 / tickerLength}%`;
+
 const styles = StyleSheet.create({
   panel: {paddingHorizontal: 10, paddingBottom: 4},
-  row: {...StyleSheet.flatten(shapes.ruled), height: `${100 / tickerLength}%`},
-  empty: {...StyleSheet.flatten(shapes.ruled), flex: 1},
+  row: {height, borderTopWidth: 1, borderTopColor: colours.line},
+  topRow: {height},
 });

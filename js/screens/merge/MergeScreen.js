@@ -60,7 +60,7 @@ export function MergeScreen({navigation, route}) {
 
   const merge = useOneAtATime(async () => {
     setMerging(record);
-    const apply = () => applyMerge({caseId, incoming, decisions, describeMove: words.clocks.note});
+    const apply = () => applyMerge({preview: {record, plan}, incoming, decisions, describeMove: words.clocks.note});
     try {
       await withProgress(words.files.saving, isLarge(incoming, record.entries), apply);
     } catch {
