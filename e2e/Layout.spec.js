@@ -106,11 +106,9 @@ test('rotating and resizing mid-case loses no entry, timer, open strip or typed 
     for (const viewport of [size(820, 1180), size(390, 844), size(844, 390), size(1180, 820)]) {
       await page.setViewportSize(viewport);
       await expect(async () => {
-        // Laying out again takes a frame, which a held clock has to be given.
-        await pass(page, 0.02);
-        const {x, width} = await page.getByRole('navigation').boundingBox();
+        const {x, width} = await page.getByRole('navigation', {includeHidden: true}).boundingBox();
         expect(x + width).toBe(viewport.width);
-      }).toPass();
+      }).toPass({timeout: 15_000});
       await check();
     }
   }

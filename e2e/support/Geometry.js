@@ -33,7 +33,7 @@ export const layoutFaults = (page) =>
   page.evaluate(() => {
     const SLACK = 1.5;
     const TARGETS = '[role=button], [role=radio], [role=switch], input, textarea';
-    // Toasts float over the screen on purpose, and what a swipe uncovers lies behind its row.
+    // Toasts float over the screen on purpose.
     const APART = '[inert], [aria-live], [aria-hidden=true], [role=status], [role=alert]:has([aria-label=Dismiss])';
     const inFront = (element) => element.checkVisibility() && !element.closest(APART);
     const root = [...document.querySelectorAll('[role=dialog]')].findLast(inFront) ?? document.body;
