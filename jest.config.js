@@ -6,5 +6,6 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/js'],
   testMatch: ['**/*.test.js'],
+  testTimeout: 120000,
   transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@notifee|@dr\\.pogodin|@?expo))'],
 };

@@ -5,8 +5,6 @@ import {createMemoryStore} from './support/MemoryStore';
 import {launchNativeApp, PHONE, TABLET} from './support/NativeApp';
 import {after, START} from './support/Samples';
 
-jest.setTimeout(240000);
-
 const fixture = (name) => ({name, content: fs.readFileSync(path.join(__dirname, 'fixtures/cases', name))});
 
 let store;

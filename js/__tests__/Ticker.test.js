@@ -1,10 +1,11 @@
 import {reviseEntry} from '../record/Entries';
 import {toMs} from '../record/Instants';
 import {wasAddedLater} from '../record/Marks';
-import {tickerRows} from '../record/Ticker';
+import {lastLogged, tickerRows} from '../record/Ticker';
 import {after, sampleEntry} from './support/Samples';
 
-const shownOf = (entries, undoable = {}) => tickerRows(entries, undoable).map((row) => row.entry);
+const rowsOf = (entries, undoable = {}) => tickerRows(lastLogged(entries, undoable), entries);
+const shownOf = (entries, undoable) => rowsOf(entries, undoable).map((row) => row.entry);
 
 it('lists the last five logged here in the order of logging, whatever their times or what was merged', () => {
   const own = [10, 20, 30, 40, 50, -3600].map((seconds) => sampleEntry('airway', seconds));
@@ -20,7 +21,7 @@ it('keeps an undone row only while it offers Restore', () => {
 
 it('numbers shocks by time, leaving out undone ones', () => {
   const entries = [sampleEntry('shock', 50), sampleEntry('shock', 5, {deleted: true}), sampleEntry('shock', 10)];
-  expect(tickerRows(entries, {}).map((row) => row.number)).toEqual([1, 2]);
+  expect(rowsOf(entries).map((row) => row.number)).toEqual([1, 2]);
 });
 
 it('marks the same tile or phrase within a second as a repeat', () => {
@@ -32,7 +33,7 @@ it('marks the same tile or phrase within a second as a repeat', () => {
     sampleEntry('note', 3.1, {text: 'b'}),
     sampleEntry('note', 3.2, {text: 'a'}),
   ];
-  expect(tickerRows(entries, {}).map((row) => row.repeat)).toEqual([true, false, false, false, true]);
+  expect(rowsOf(entries).map((row) => row.repeat)).toEqual([true, false, false, false, true]);
 });
 
 it('moves a stamp forward on a clock set back', () => {

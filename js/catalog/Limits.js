@@ -28,6 +28,7 @@ export const timings = {
   duplicateMs: 3 * SECOND,
   clockOffsetMaxMs: 2 * HOUR,
   staleAlarmMs: 5 * SECOND,
+  briefWaitMs: 100,
   slowWriteMs: SECOND,
   retryWriteMs: SECOND,
 };

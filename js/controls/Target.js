@@ -6,10 +6,21 @@ import {TARGET} from '../theme/Shapes';
 
 /**
  * The base of everything that can be tapped. `onTap` gets the time of touch-down in ms. `name` is for screen readers,
- * where the visible text does not say enough.
+ * where the visible text does not say enough. One that `waits` stays lit until the promise from `onTap` resolves, so
+ * that the release and its result take one repaint.
  */
-export function Target({name, role = 'button', onTap, disabled, style, pressedStyle = styles.pressed, ...props}) {
-  const [pressed, setPressed] = useState(false);
+export function Target({
+  name,
+  role = 'button',
+  onTap,
+  waits,
+  disabled,
+  style,
+  pressedStyle = styles.pressed,
+  ...props
+}) {
+  const [touches, setTouches] = useState(0);
+  const lift = () => setTouches((count) => count - 1);
   const shared = {role, 'aria-label': name, ...props};
   if (disabled) {
     return <View accessible aria-disabled {...shared} style={[styles.target, style, styles.disabled]} />;
@@ -18,8 +29,9 @@ export function Target({name, role = 'button', onTap, disabled, style, pressedSt
     <TouchArea
       {...shared}
       onTap={onTap}
-      onPressChange={setPressed}
-      style={[styles.target, style, pressed && pressedStyle]}
+      onTouch={() => setTouches((count) => count + 1)}
+      onRelease={(result) => (waits && result ? result.then(lift) : lift())}
+      style={[styles.target, style, touches > 0 && pressedStyle]}
     />
   );
 }

@@ -14,11 +14,11 @@ export function shockNumber(shock, entries) {
 }
 
 /**
- * Takes a case's entries in the order of storing and returns the ticker's rows, newest first: what was logged on this
- * device, whatever its time. `undoable` holds the ids that still offer Undo or Restore; an undone one keeps its row.
+ * Takes a case's entries in the order of storing and returns the latest that were logged on this device, newest first
+ * whatever their times. An undone one keeps its place while `undoable` has its id. There is one more than the ticker
+ * shows, since its last row may repeat that one.
  */
-export function tickerRows(entries, undoable) {
-  // One more than is shown, since the last row may repeat the entry before it.
+export function lastLogged(entries, undoable) {
   const latest = [];
   for (let index = entries.length - 1; index >= 0 && latest.length <= tickerLength; index--) {
     const entry = entries[index];
@@ -26,11 +26,15 @@ export function tickerRows(entries, undoable) {
       latest.push(entry);
     }
   }
+  return latest;
+}
+
+/** Takes the result of `lastLogged` and the case's entries. Returns the ticker's rows, `{entry, number, repeat}`. */
+export function tickerRows(latest, entries) {
   const repeats = findRepeats(inTimelineOrder(latest));
   return latest.slice(0, tickerLength).map((entry) => ({
     entry,
     number: entry.type === 'shock' && !entry.deleted ? shockNumber(entry, entries) : null,
     repeat: repeats.has(entry.id),
-    undoable: Boolean(undoable[entry.id]),
   }));
 }

@@ -3,7 +3,7 @@ import {createEntry, reviseEntry, stampOf} from '../record/Entries';
 import {toMs} from '../record/Instants';
 import {newId} from './Ids';
 import {askToStopTimer, closeStrip, offerUndo, openStrip, usePanel} from './Panel';
-import {activeRecord, recordChange, repository} from './Records';
+import {activeRecord, briefly, recordChange, repository} from './Records';
 
 let lastCreated = 0;
 
@@ -15,17 +15,17 @@ function creationTime() {
 }
 
 /** An entry made on this device, from `{caseId, type, at (ms), id?, energyJ?, text?}`. */
-export function entryMadeHere(fields) {
+export function entryMadeHere({id = newId(), ...fields}) {
   const source = repository().latest().settings.deviceName;
-  return {...createEntry({id: newId(), source, now: creationTime(), ...fields}), here: true};
+  return {...createEntry({id, source, now: creationTime(), ...fields}), here: true};
 }
 
-/** Stores a new entry (see `entryMadeHere`) and returns its id. */
+/** Stores a new entry (see `entryMadeHere`). */
 export function addEntry(fields) {
   const entry = entryMadeHere(fields);
-  repository().keep(recordChange(entry.caseId, () => ({entries: [entry]})));
+  const shown = repository().keep(recordChange(entry.caseId, () => ({entries: [entry]})));
   offerUndo(entry.id);
-  return entry.id;
+  return briefly(shown);
 }
 
 function changeEntry(caseId, entryId, change) {
@@ -44,13 +44,13 @@ export function editEntry({caseId, id}, changes) {
 }
 
 /** Logs a tile's event in the Active case. `at` is the touch-down, in ms. */
-export function logEvent(type, at) {
-  const {details, timer} = activeRecord(repository().latest());
-  const entryId = addEntry({caseId: details.id, type, at});
+export async function logEvent(type, at) {
+  const id = newId();
+  await addEntry({id, caseId: repository().latest().activeId, type, at});
   if (type === 'shock') {
-    openStrip(entryId, {isEdit: false});
+    openStrip(id, {isEdit: false});
   } else if (type === 'rosc' || type === 'rearrest') {
-    askToStopTimer(type === 'rosc' && timer.status === 'running');
+    askToStopTimer(type === 'rosc' && activeRecord(repository().latest())?.timer.status === 'running');
   }
 }
 
@@ -69,20 +69,18 @@ export function askForEnergy(entryId) {
 }
 
 /** Gives the strip's shock its energy. Straight after the tap that completes the entry; later it is an edit. */
-export function chooseEnergy({entryId, isEdit}, energyJ) {
+export async function chooseEnergy({entryId, isEdit}, energyJ) {
   const caseId = repository().latest().activeId;
-  if (isEdit) {
-    editEntry({caseId, id: entryId}, {energyJ});
-  } else {
-    changeEntry(caseId, entryId, (entry) => ({...entry, energyJ}));
-  }
+  const complete = (entry) => ({...entry, energyJ});
+  await briefly(isEdit ? editEntry({caseId, id: entryId}, {energyJ}) : changeEntry(caseId, entryId, complete));
   closeStripOf(entryId);
 }
 
 /** Undoes an entry from the ticker, or restores it. */
-export function setUndone(entry, deleted) {
-  editEntry(entry, {deleted});
+export async function setUndone(entry, deleted) {
+  const shown = editEntry(entry, {deleted});
   offerUndo(entry.id);
+  await briefly(shown);
   closeStripOf(entry.id);
   if (entry.type === 'rosc') {
     askToStopTimer(false);

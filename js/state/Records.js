@@ -1,4 +1,5 @@
 import {create} from 'zustand';
+import {timings} from '../catalog/Limits';
 import {countEvents} from '../record/Counters';
 import {toIso} from '../record/Instants';
 import {editCase} from '../storage/Changes';
@@ -42,6 +43,16 @@ export function connectRepository(options) {
   current = createRepository({...options, onChange});
   useRecords.setState({...current.latest(), troubled: false, unsavedIds: none});
 }
+
+/**
+ * Resolves when a write is shown, or after a moment if storage is slow. What a tap changes on screen waits for this,
+ * because a repaint in the middle of the write would make its result a frame late.
+ */
+export const briefly = (shown) =>
+  new Promise((resolve) => {
+    const timeout = setTimeout(resolve, timings.briefWaitMs);
+    shown.then(() => resolve(clearTimeout(timeout)));
+  });
 
 /** As `editCase`, for an edit that an export would show: it also marks the case as changed. */
 export function recordChange(caseId, edit) {

@@ -8,7 +8,7 @@ import {editCase} from '../storage/Changes';
 import {entryMadeHere} from './EntryActions';
 import {timerEndId} from './Ids';
 import {askToStopTimer, offerUndo} from './Panel';
-import {activeRecord, recordChange, repository, useRecords} from './Records';
+import {activeRecord, briefly, recordChange, repository, useRecords} from './Records';
 
 /** Counts the times that a timer has reached zero with the app open. The flash follows it. */
 export const useAlarmCount = create(() => 0);
@@ -45,7 +45,7 @@ function changeTimer(change) {
   const timer = change(activeRecord(repository().latest()).timer);
   askToStopTimer(false);
   prepareTone();
-  return repository().keep(editCase(timer.caseId, () => ({timer})));
+  return briefly(repository().keep(editCase(timer.caseId, () => ({timer}))));
 }
 
 // These act on the Active case's timer. `at` is the touch-down, in ms.

@@ -10,22 +10,22 @@ const LONGEST_PRESS_MS = 60 * 60 * 1000;
 /**
  * A View that calls `onTap(at)` on release, with the time of touch-down in ms. Each one has a native tap handler of its
  * own, since Pressable follows only one finger at a time. The `onTap` of the moment of touch-down is the one called.
+ * `onTouch()` and `onRelease(result of onTap)` mark the two ends of each touch.
  */
-export function TouchArea({onTap, onPressChange, ...props}) {
+export function TouchArea({onTap, onTouch, onRelease, ...props}) {
   const latest = useRef(null);
-  latest.current = {onTap, onPressChange};
+  latest.current = {onTap, onTouch, onRelease};
 
   const gesture = useMemo(() => {
     let release = null;
     const begin = (at) => {
       const tap = latest.current.onTap;
       release = () => tap(at);
-      latest.current.onPressChange(true);
+      latest.current.onTouch();
     };
     const finish = (tapped) => {
-      latest.current.onPressChange(false);
-      if (tapped) {
-        release?.();
+      if (release) {
+        latest.current.onRelease(tapped ? release() : undefined);
       }
       release = null;
     };

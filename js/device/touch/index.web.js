@@ -1,13 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {MAX_SLIDE} from './Slide';
 
+const pointerEvents = ['pointermove', 'pointerup', 'pointercancel'];
+
 const preventDefault = (event) => event.preventDefault();
 
 /** When the event happened, which is earlier than now if the page was busy. */
 const wallTimeOf = (event) => Math.round(Date.now() - Math.max(0, performance.now() - event.timeStamp));
 
 /** Follows one pointer from the window, so that its tap stands even if the element moves or goes during the press. */
-function followPress(down, {onTap, onPressChange}) {
+function followPress(down, {onTap, onTouch, onRelease}) {
   const at = wallTimeOf(down);
   const {pointerId, clientX, clientY} = down;
   const box = down.currentTarget.getBoundingClientRect();
@@ -19,21 +21,15 @@ function followPress(down, {onTap, onPressChange}) {
     event.clientY < Math.min(box.top, clientY) ||
     event.clientY > Math.max(box.bottom, clientY);
 
-  const following = new AbortController();
   const onEvent = (event) => {
     if (event.pointerId !== pointerId || (event.type === 'pointermove' && !isOff(event))) {
       return;
     }
-    following.abort();
-    onPressChange(false);
-    if (event.type === 'pointerup' && !isOff(event)) {
-      onTap(at);
-    }
+    pointerEvents.forEach((type) => window.removeEventListener(type, onEvent, true));
+    onRelease(event.type === 'pointerup' && !isOff(event) ? onTap(at) : undefined);
   };
-  for (const type of ['pointermove', 'pointerup', 'pointercancel']) {
-    window.addEventListener(type, onEvent, {capture: true, signal: following.signal});
-  }
-  onPressChange(true);
+  pointerEvents.forEach((type) => window.addEventListener(type, onEvent, true));
+  onTouch();
 }
 
 // The click that follows a touch would land on whatever the tap has just put under the finger.
@@ -41,14 +37,15 @@ const dropClick = (event) => event.cancelable && event.preventDefault();
 
 /**
  * A View that calls `onTap(at)` on release, with the time of touch-down in ms. Each finger is followed apart from the
- * others. The `onTap` of the moment of touch-down is the one that is called.
+ * others. The `onTap` of the moment of touch-down is the one that is called. `onTouch()` and `onRelease(result of
+ * onTap)` mark the two ends of each touch.
  */
-export function TouchArea({onTap, onPressChange, style, ...props}) {
+export function TouchArea({onTap, onTouch, onRelease, style, ...props}) {
   const onPointerDown = (event) => {
     // A screen reader's pointer has no size, and is followed by a click like a keyboard's.
     if (event.button === 0 && event.width + event.height > 0) {
       event.target.addEventListener('touchend', dropClick, {once: true});
-      followPress(event, {onTap, onPressChange});
+      followPress(event, {onTap, onTouch, onRelease});
     }
   };
   const onKeyDown = (event) => {

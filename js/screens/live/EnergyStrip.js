@@ -65,6 +65,7 @@ function Energies({strip, presets, captioned, tileWidth, phone}) {
             testID={`energy-${joules}`}
             text={words.common.joules(joules)}
             textProps={textProps}
+            waits
             onTap={() => chooseEnergy(strip, joules)}
             style={[styles.energy, {width: tileWidth}]}
           />

@@ -13,6 +13,7 @@ export function EventTile({type, metrics, style}) {
       testID={`log-${type}`}
       text={words.events[type]}
       textProps={{size: metrics.tileText, colour: colours.text, dense: true}}
+      waits
       onTap={(at) => logEvent(type, at)}
       style={[styles.tile, hasStrip && styles.withStrip, style]}
     >

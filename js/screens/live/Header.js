@@ -42,7 +42,8 @@ const Restart = memo(function RestartTile({durationS, terse}) {
       name={words.timer.restartName(showSpan(durationS * SECOND))}
       text={terse ? undefined : words.timer.restart}
       textProps={{size: 14, dense: true}}
-      onTap={(at) => restartTimer(at)}
+      waits
+      onTap={restartTimer}
       style={[styles.restart, terse && styles.smallRestart]}
       pressedStyle={styles.pressedRestart}
     >

@@ -21,6 +21,7 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
               testID="quick-phrase"
               text={text}
               textProps={{size: text.length > 26 || width < 900 ? 14 : 16, lines: phraseLines, dense: true}}
+              waits
               onTap={(at) => logNote(text, at)}
               style={[styles.phrase, {flex: Math.max(1, text.length / SHARE)}]}
             />

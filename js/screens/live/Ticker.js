@@ -1,10 +1,11 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
 import {tickerLength} from '../../catalog/Defaults';
 import {Hint} from '../../controls/Label';
 import {Panel} from '../../controls/Panel';
 import {announce} from '../../device/speech';
-import {tickerRows} from '../../record/Ticker';
+import {lastLogged, tickerRows} from '../../record/Ticker';
 import {usePanel} from '../../state/Panel';
 import {useActive, useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
@@ -17,10 +18,10 @@ function useRows() {
   const entries = useActive((record) => record.entries);
   const startedAt = useActive((record) => record.details.startedAt);
   const unsavedIds = useRecords((data) => data.unsavedIds);
-  const undoable = usePanel((panel) => panel.undoable);
+  const latest = usePanel(useShallow((panel) => lastLogged(entries, panel.undoable)));
   return useMemo(
-    () => tickerRows(entries, undoable).map((row) => ({...row, startedAt, unsaved: unsavedIds.has(row.entry.id)})),
-    [entries, undoable, startedAt, unsavedIds],
+    () => tickerRows(latest, entries).map((row) => ({...row, startedAt, unsaved: unsavedIds.has(row.entry.id)})),
+    [latest, entries, startedAt, unsavedIds],
   );
 }
 

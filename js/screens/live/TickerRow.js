@@ -5,6 +5,7 @@ import {IconButton} from '../../controls/Pill';
 import {Target} from '../../controls/Target';
 import {toMs} from '../../record/Instants';
 import {askForEnergy, setUndone} from '../../state/EntryActions';
+import {usePanel} from '../../state/Panel';
 import {colours} from '../../theme/Colours';
 import {TARGET} from '../../theme/Shapes';
 import {showSpan} from '../../time/Display';
@@ -29,7 +30,8 @@ function remarksOn({entry, repeat, unsaved}) {
 
 /** One of `tickerRows`. `echo` marks the second showing of a row that is also pinned. */
 export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...row}) {
-  const {entry, number, undoable} = row;
+  const {entry, number} = row;
+  const undoable = usePanel((panel) => panel.undoable[entry.id]);
   const name = nameRow(row);
   const remarks = remarksOn(row);
   const action = entry.deleted ? 'restore' : 'undo';
@@ -84,6 +86,7 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
           testID={echo ? undefined : action}
           icon={entry.deleted ? 'redo' : 'undo'}
           name={words.live[action](name)}
+          waits
           onTap={() => setUndone(entry, !entry.deleted)}
           style={styles.undo}
           pressedStyle={styles.pressedUndo}
