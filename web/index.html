@@ -39,7 +39,7 @@
         -webkit-text-size-adjust: 100%;
       }
       /* No double-tap zoom. Pinch zoom stays. */
-      * {
+      :where(*) {
         touch-action: manipulation;
       }
       #root {
@@ -55,6 +55,40 @@
       [tabindex='-1']:focus-visible {
         outline: none;
         box-shadow: none !important;
+      }
+      /* The defaults of js/device/plain, as React Native has them. Any style overrides these. */
+      :where(.box, .text) {
+        box-sizing: border-box;
+        min-width: 0;
+        min-height: 0;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(.box) {
+        display: flex;
+        flex: 0 0 auto;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+      }
+      :where(.text) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        text-align: start;
+      }
+      :where(.one-line, .few-lines) {
+        max-width: 100%;
+        overflow: clip;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        white-space: nowrap;
+      }
+      :where(.few-lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
       }
       [data-icon] {
         display: inline-block;

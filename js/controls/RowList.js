@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
+import {Box} from '../device/plain';
 import {shapes} from '../theme/Shapes';
 
 /**
@@ -32,7 +33,7 @@ export function RowList({rows, heightOf, renderRow, header, listRef, ...props}) 
       ListHeaderComponent={
         <View onLayout={({nativeEvent}) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
       }
-      renderItem={({item, index}) => <View style={{height: layouts[index].length}}>{renderRow(item)}</View>}
+      renderItem={({item, index}) => <Box style={{height: layouts[index].length}}>{renderRow(item)}</Box>}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Icon} from '../device/icons';
+import {Box} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {shapes} from '../theme/Shapes';
 import {Label} from './Label';
@@ -19,12 +20,12 @@ export function StatusCard({title, value, caption, size, inline, tone, valueTest
   const warns = tone === 'near' || tone === 'past';
   const ink = tone === 'done' || tone === 'past' ? colours.page : colours.text;
   return (
-    <View {...props} style={[shapes.card, styles.card, tones[tone], style]}>
-      <View accessible style={styles.figure}>
+    <Box {...props} style={[shapes.card, styles.card, tones[tone], style]}>
+      <Box accessible style={styles.figure}>
         <Label strong dense centred size={14} colour={ink}>
           {title}
         </Label>
-        <View style={inline ? styles.inline : shapes.centre}>
+        <Box style={inline ? styles.inline : shapes.centre}>
           {/* A card has room for h:mm:ss. */}
           <Label
             strong
@@ -36,17 +37,17 @@ export function StatusCard({title, value, caption, size, inline, tone, valueTest
             {value}
           </Label>
           {caption !== undefined && (
-            <View style={styles.caption}>
+            <Box style={styles.caption}>
               {warns && !inline && <Icon name="alert" size={16} color={ink} />}
               <Label strong dense size={14} colour={tone && tone !== 'running' ? ink : colours.muted}>
                 {caption}
               </Label>
-            </View>
+            </Box>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {Box} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {words} from '../wording';
 import {Label} from './Label';
@@ -15,11 +16,11 @@ const tones = {
 export function Tag({text, tone = 'plain', style, testID}) {
   const [backgroundColor, ink] = tones[tone];
   return (
-    <View testID={testID} style={[styles.tag, {backgroundColor}, style]}>
+    <Box testID={testID} style={[styles.tag, {backgroundColor}, style]}>
       <Label dense size={14} lines={1} strong={ink === colours.page} colour={ink}>
         {text}
       </Label>
-    </View>
+    </Box>
   );
 }
 

@@ -2,38 +2,27 @@ import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@rea
 import {createStackNavigator} from '@react-navigation/stack';
 import {memo, useEffect} from 'react';
 import {interceptBack} from '../device/back';
-import {CaseDetailsSheet} from '../screens/caseDetails/CaseDetailsSheet';
-import {CasesScreen} from '../screens/cases/CasesScreen';
 import {sheetNames, showCases, showLive} from '../screens/common/Routes';
-import {EntryEditorSheet} from '../screens/entryEditor/EntryEditorSheet';
-import {LiveScreen} from '../screens/live/LiveScreen';
-import {MergeScreen} from '../screens/merge/MergeScreen';
-import {NewCaseSheet} from '../screens/newCase/NewCaseSheet';
-import {PhraseEditorScreen} from '../screens/phraseEditor/PhraseEditorScreen';
-import {PhraseFormSheet} from '../screens/phraseEditor/PhraseFormSheet';
-import {PhrasesSheet} from '../screens/phrases/PhrasesSheet';
-import {SettingsScreen} from '../screens/settings/SettingsScreen';
-import {TimelineScreen} from '../screens/timeline/TimelineScreen';
-import {TimerSheet} from '../screens/timer/TimerSheet';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {CrashGuard} from './CrashGuard';
 
 const Stack = createStackNavigator();
 
+// A screen's modules run when it is first shown, which keeps them out of the launch.
 const routes = {
-  Cases: CasesScreen,
-  NewCase: NewCaseSheet,
-  Live: LiveScreen,
-  Phrases: PhrasesSheet,
-  Timer: TimerSheet,
-  Timeline: TimelineScreen,
-  EntryEditor: EntryEditorSheet,
-  CaseDetails: CaseDetailsSheet,
-  Merge: MergeScreen,
-  Settings: SettingsScreen,
-  PhraseEditor: PhraseEditorScreen,
-  PhraseForm: PhraseFormSheet,
+  Cases: () => require('../screens/cases/CasesScreen').CasesScreen,
+  NewCase: () => require('../screens/newCase/NewCaseSheet').NewCaseSheet,
+  Live: () => require('../screens/live/LiveScreen').LiveScreen,
+  Phrases: () => require('../screens/phrases/PhrasesSheet').PhrasesSheet,
+  Timer: () => require('../screens/timer/TimerSheet').TimerSheet,
+  Timeline: () => require('../screens/timeline/TimelineScreen').TimelineScreen,
+  EntryEditor: () => require('../screens/entryEditor/EntryEditorSheet').EntryEditorSheet,
+  CaseDetails: () => require('../screens/caseDetails/CaseDetailsSheet').CaseDetailsSheet,
+  Merge: () => require('../screens/merge/MergeScreen').MergeScreen,
+  Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
+  PhraseEditor: () => require('../screens/phraseEditor/PhraseEditorScreen').PhraseEditorScreen,
+  PhraseForm: () => require('../screens/phraseEditor/PhraseFormSheet').PhraseFormSheet,
 };
 
 const theme = {...DefaultTheme, colors: {...DefaultTheme.colors, primary: colours.teal, background: colours.page}};
@@ -70,10 +59,10 @@ export const Navigator = memo(function Routes() {
         screenOptions={screenOptions}
         screenLayout={guard}
       >
-        {Object.entries(routes).map(([name, component]) => (
+        {Object.entries(routes).map(([name, getComponent]) => (
           <Stack.Screen
             key={name}
-            {...{name, component}}
+            {...{name, getComponent}}
             options={sheetNames.includes(name) ? sheetOptions : undefined}
           />
         ))}

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
+import {SECOND} from '../catalog/Limits';
 import {deferred} from '../controls/Deferred';
 import {Progress, useProgress} from '../controls/Progress';
 import {useQuestion} from '../controls/Questions';
@@ -17,8 +18,11 @@ export function Workspace() {
   const question = useQuestion();
   const working = useProgress();
   useEffect(() => {
-    QuestionDialog.preload().catch(() => {});
-    return () => useQuestion.getState()?.answer(false);
+    const afterFirstScreen = setTimeout(() => QuestionDialog.preload().catch(() => {}), SECOND / 2);
+    return () => {
+      clearTimeout(afterFirstScreen);
+      useQuestion.getState()?.answer(false);
+    };
   }, []);
   const blocked = question !== null || working !== null;
   return (

@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {attributesFor} from '../plain/Attributes.web';
 import {MAX_SLIDE} from './Slide';
 
 const pointerEvents = ['pointermove', 'pointerup', 'pointercancel'];
@@ -58,11 +59,11 @@ export function TouchArea({onTap, onTouch, onRelease, style, ...props}) {
       }
     }
   };
+  const Element = props.role === 'button' ? 'button' : 'div';
   return (
-    <View
-      {...props}
-      tabIndex={props.tabIndex ?? 0}
-      style={[styles.area, style]}
+    <Element
+      {...attributesFor('box', {...props, style: [styles.area, style]})}
+      tabIndex={0}
       onPointerDown={onPointerDown}
       onKeyDown={onKeyDown}
       onClick={(event) => event.detail === 0 && onTap(Date.now())}

@@ -1,10 +1,11 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Tag, TrainingTag} from '../../controls/Tag';
 import {Target} from '../../controls/Target';
 import {Swipe} from '../../device/swipe';
+import {Box} from '../../device/plain';
 import {durationOf} from '../../record/Cases';
 import {toMs} from '../../record/Instants';
 import {useTickingNow} from '../../state/Clock';
@@ -17,32 +18,32 @@ import {nameCase} from '../common/Naming';
 const REACH = 120;
 
 const DeleteHint = () => (
-  <View aria-hidden style={styles.behind}>
+  <Box aria-hidden style={styles.behind}>
     <Label strong colour={colours.page}>
       {words.common.delete}
     </Label>
-  </View>
+  </Box>
 );
 
 function Facts({details, clock24h, narrow}) {
   const active = details.status === 'active';
   const now = useTickingNow(active ? toMs(details.startedAt) : null);
   return (
-    <View style={narrow ? styles.stacked : shapes.row}>
-      <View style={[styles.names, !narrow && shapes.fill]}>
+    <Box style={narrow ? styles.stacked : shapes.row}>
+      <Box style={[styles.names, !narrow && shapes.fill]}>
         <Label strong size={18} lines={1}>
           {showDateAndTime(details.startedAt, clock24h)}
         </Label>
         {details.label && <Label lines={1}>{details.label}</Label>}
-      </View>
-      <View style={shapes.row}>
+      </Box>
+      <Box style={shapes.row}>
         <Hint size={narrow ? 14 : 16} lines={1} style={shapes.shrink}>
           {`${showSpan(durationOf(details, now))} · ${words.cases.events(details.eventCount)}`}
         </Hint>
         {details.training && <TrainingTag />}
         <Tag tone={active ? 'active' : 'plain'} text={words.common[details.status]} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -50,7 +51,7 @@ export const CaseRow = memo(function Row({details, clock24h, narrow, onOpen, onD
   const name = details.unreadable ? words.cases.unreadable : nameCase(details, clock24h);
   return (
     <Swipe behind={<DeleteHint />} reach={REACH} onSwipe={() => onDelete(details, name)}>
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <Target testID="case-row" onTap={() => onOpen(details)} style={styles.target}>
           {details.unreadable ? (
             <>
@@ -70,7 +71,7 @@ export const CaseRow = memo(function Row({details, clock24h, narrow, onOpen, onD
           name={words.cases.deleteCase(name)}
           onTap={() => onDelete(details, name)}
         />
-      </View>
+      </Box>
     </Swipe>
   );
 });

@@ -1,8 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Hint, Label} from '../../controls/Label';
 import {Tag} from '../../controls/Tag';
 import {linesFor, widthOf} from '../../controls/TextSize';
+import {Box} from '../../device/plain';
 import {toMs} from '../../record/Instants';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
@@ -43,40 +44,40 @@ export function EntryLine({entry, marks, view}) {
   const {lines, marksBeside} = measureLine({entry, marks}, view);
   const detail = detailOf(entry).replace(/\s+/g, ' ');
   return (
-    <View style={styles.line}>
-      <View style={!stacksTimes(view) && styles.times}>
+    <Box style={styles.line}>
+      <Box style={!stacksTimes(view) && styles.times}>
         <Label style={{minWidth: clockWidth(view)}}>{showClock(entry.at, view.clock24h)}</Label>
         {view.start !== undefined && (
           <Hint size={stacksTimes(view) ? 14 : 16} style={styles.elapsed}>
             {showSpan(toMs(entry.at) - view.start)}
           </Hint>
         )}
-      </View>
+      </Box>
       <EventIcon type={entry.type} size={ICON} />
-      <View style={marksBeside ? styles.beside : styles.beneath}>
+      <Box style={marksBeside ? styles.beside : styles.beneath}>
         <Label strong size={TEXT} lines={lines} style={shapes.shrink}>
           {words.events[entry.type]}
           {detail !== '' && <Label size={TEXT}>{`\u2002 ${detail}`}</Label>}
         </Label>
         {marks.length > 0 && (
-          <View style={styles.marks}>
+          <Box style={styles.marks}>
             {marks.map((mark) => (
               <Tag key={mark.text} {...mark} style={styles.mark} />
             ))}
-          </View>
+          </Box>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
 /** A grey band that heads some rows of a list. */
 export const ListBand = ({text}) => (
-  <View style={styles.band}>
+  <Box style={styles.band}>
     <Label strong role="heading" aria-level={2} size={14}>
       {text}
     </Label>
-  </View>
+  </Box>
 );
 
 export const BAND_HEIGHT = 30;

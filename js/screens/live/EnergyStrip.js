@@ -5,6 +5,7 @@ import {Pill} from '../../controls/Pill';
 import {useQuestion} from '../../controls/Questions';
 import {Tile} from '../../controls/Tile';
 import {animatedView, useReducedMotion} from '../../device/motion';
+import {Box, selfContained} from '../../device/plain';
 import {shockNumber} from '../../record/Ticker';
 import {chooseEnergy} from '../../state/EntryActions';
 import {askToStopTimer, usePanel} from '../../state/Panel';
@@ -41,14 +42,14 @@ function Caption({entryId}) {
     return shock && !data.unsavedIds.has(entryId) ? words.live.shockSaved(name) : name;
   });
   return (
-    <View style={styles.caption}>
+    <Box style={styles.caption}>
       <Label strong dense lines={1}>
         {text}
       </Label>
       <Hint dense size={15}>
         {words.live.chooseEnergy}
       </Hint>
-    </View>
+    </Box>
   );
 }
 
@@ -56,9 +57,9 @@ function Energies({strip, presets, captioned, tileWidth, phone}) {
   const reducedMotion = useReducedMotion();
   const textProps = {size: Math.min(phone ? 22 : 26, Math.floor(tileWidth / 3.4)), colour: colours.text, dense: true};
   return (
-    <View role="group" aria-label={words.live.chooseEnergy} style={styles.open}>
+    <Box role="group" aria-label={words.live.chooseEnergy} style={styles.open}>
       {captioned && <Caption entryId={strip.entryId} />}
-      <View style={styles.energies}>
+      <Box style={styles.energies}>
         {presets.map((joules) => (
           <Tile
             key={joules}
@@ -70,21 +71,21 @@ function Energies({strip, presets, captioned, tileWidth, phone}) {
             style={[styles.energy, {width: tileWidth}]}
           />
         ))}
-      </View>
+      </Box>
       {!reducedMotion && <TimeLeft key={strip.opening} style={styles.timeLeft} />}
-    </View>
+    </Box>
   );
 }
 
 function StopTimerQuestion() {
   return (
-    <View role="alert" testID="dialog" style={styles.question}>
+    <Box role="alert" testID="dialog" style={styles.question}>
       <Label strong dense size={17} style={shapes.fill}>
         {words.live.stopTimerQuestion}
       </Label>
       <Pill testID="cancel" text={words.live.keepTimer} onTap={() => askToStopTimer(false)} style={styles.answer} />
       <Pill testID="confirm" text={words.live.stopTimer} kind="filled" onTap={resetTimer} />
-    </View>
+    </Box>
   );
 }
 
@@ -96,7 +97,7 @@ export function EnergyStrip({metrics}) {
   const presets = useSettings((settings) => settings.energyPresetsJ);
   const {height, ...arrangement} = arrange(presets.length, metrics);
   return (
-    <View testID="energy-strip" style={[styles.place, {height}]}>
+    <View testID="energy-strip" style={[styles.place, selfContained, {height}]}>
       {strip ? (
         <Energies strip={strip} presets={presets} phone={metrics.phone} {...arrangement} />
       ) : asks && !inDialog ? (

@@ -4,6 +4,7 @@ import {useShallow} from 'zustand/react/shallow';
 import {tickerLength} from '../../catalog/Defaults';
 import {Hint} from '../../controls/Label';
 import {Panel} from '../../controls/Panel';
+import {selfContained} from '../../device/plain';
 import {announce} from '../../device/speech';
 import {lastLogged, tickerRows} from '../../record/Ticker';
 import {usePanel} from '../../state/Panel';
@@ -45,28 +46,37 @@ const NothingYet = ({style}) => (
   </View>
 );
 
-/** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
-export function Ticker({metrics: {noteLines, phone, tickerTitled}, style}) {
+function TickerRows({metrics: {noteLines, phone, tickerTitled}}) {
   const rows = useRows();
   useAnnouncement(rows);
+  if (rows.length === 0) {
+    return <NothingYet style={shapes.fill} />;
+  }
+  return rows.map((row, index) => (
+    <TickerRow
+      key={row.entry.id}
+      {...row}
+      lines={noteLines}
+      echo={phone && index === 0}
+      style={tickerTitled || index > 0 ? styles.row : styles.topRow}
+    />
+  ));
+}
+
+/** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
+export function Ticker({metrics, style}) {
+  const {lastEntries} = words.live;
   return (
     <Panel
       role="group"
-      aria-label={words.live.lastEntries}
-      title={tickerTitled && words.live.lastEntries}
+      aria-label={lastEntries}
+      title={metrics.tickerTitled && lastEntries}
       style={[styles.panel, style]}
     >
       <View style={shapes.fill}>
-        {rows.length === 0 && <NothingYet style={shapes.fill} />}
-        {rows.map((row, index) => (
-          <TickerRow
-            key={row.entry.id}
-            {...row}
-            lines={noteLines}
-            echo={phone && index === 0}
-            style={tickerTitled || index > 0 ? styles.row : styles.topRow}
-          />
-        ))}
+        <View style={[StyleSheet.absoluteFill, selfContained]}>
+          <TickerRows metrics={metrics} />
+        </View>
       </View>
     </Panel>
   );
@@ -82,7 +92,7 @@ export function NewestEntry({metrics: {noteLines, tickerRowHeight}}) {
 const height = `${100 / tickerLength}%`;
 
 const styles = StyleSheet.create({
-  panel: {paddingHorizontal: 10, paddingBottom: 4},
-  row: {height, borderTopWidth: 1, borderTopColor: colours.line},
-  topRow: {height},
+  panel: {paddingHorizontal: 6, paddingBottom: 4},
+  row: {height, marginHorizontal: 4, borderTopWidth: 1, borderTopColor: colours.line},
+  topRow: {height, marginHorizontal: 4},
 });

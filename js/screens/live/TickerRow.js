@@ -1,8 +1,9 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Target} from '../../controls/Target';
+import {Box} from '../../device/plain';
 import {toMs} from '../../record/Instants';
 import {askForEnergy, setUndone} from '../../state/EntryActions';
 import {usePanel} from '../../state/Panel';
@@ -45,7 +46,7 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
   const content = (
     <>
       {!long && time}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Label
           strong
           dense
@@ -59,27 +60,27 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
           {name}
         </Label>
         {remarks.length > 0 && (
-          <View style={styles.remarks}>
+          <Box style={styles.remarks}>
             {remarks.map(([text, colour]) => (
               <Label key={text} strong dense size={14} colour={colour}>
                 {text}
               </Label>
             ))}
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
     </>
   );
   return (
-    <View testID={echo ? undefined : 'ticker-row'} style={[styles.row, style]}>
+    <Box testID={echo ? undefined : 'ticker-row'} style={[styles.row, style]}>
       {number ? (
         <Target onTap={() => askForEnergy(entry.id)} style={styles.content}>
           {content}
         </Target>
       ) : (
-        <View accessible style={styles.content}>
+        <Box accessible style={styles.content}>
           {content}
-        </View>
+        </Box>
       )}
       {undoable && (
         <IconButton
@@ -92,7 +93,7 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
           pressedStyle={styles.pressedUndo}
         />
       )}
-    </View>
+    </Box>
   );
 });
 

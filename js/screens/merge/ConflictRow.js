@@ -1,11 +1,12 @@
 import {Fragment, memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Hint, Label} from '../../controls/Label';
 import {Tag} from '../../controls/Tag';
 import {linesFor, widthOf} from '../../controls/TextSize';
 import {Tile} from '../../controls/Tile';
 import {Icon} from '../../device/icons';
+import {Box} from '../../device/plain';
 import {stampOf} from '../../record/Entries';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
@@ -64,12 +65,12 @@ function Version({conflict, side, view, onChoose}) {
   const stamp = showBeside(stampOf(entry), entry.at, view.clock24h);
   return (
     <Tile testID={`choose-${side}`} selected={chosen} onTap={() => onChoose(conflict.id, side)} style={styles.version}>
-      <View style={styles.side}>
+      <Box style={styles.side}>
         {chosen && <Icon name="check" size={18} color={ink} />}
         <Label strong size={15} colour={ink}>
           {stampOf(entry) > stampOf(other) ? words.merge.later(name) : name}
         </Label>
-      </View>
+      </Box>
       <Label strong centred size={TEXT} colour={ink} lines={contentLines(conflict, view)}>
         {partsOf(entry, conflict.differences, showVersionTime(entry, other, view.clock24h)).map(
           ([field, text], index) => (
@@ -94,8 +95,8 @@ export const ConflictRow = memo(function Row({conflict, view, onChoose}) {
   const {stored, differences, warning, clockMoveOnly} = conflict;
   const name = words.events[stored.type];
   return (
-    <View testID="conflict-row" style={styles.row}>
-      <View style={[styles.head, mayWarn(conflict) && styles.headWithWarning]}>
+    <Box testID="conflict-row" style={styles.row}>
+      <Box style={[styles.head, mayWarn(conflict) && styles.headWithWarning]}>
         <EventIcon type={stored.type} size={24} />
         <Label strong size={TEXT}>
           {name}
@@ -107,13 +108,13 @@ export const ConflictRow = memo(function Row({conflict, view, onChoose}) {
             {clockMoveOnly ? words.merge.movedClock : words.merge.differs(differences)}
           </Hint>
         )}
-      </View>
-      <View role="radiogroup" aria-label={name} style={styles.versions}>
+      </Box>
+      <Box role="radiogroup" aria-label={name} style={styles.versions}>
         {sides.map((side) => (
           <Version key={side} {...{conflict, side, view, onChoose}} />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

@@ -1,9 +1,10 @@
 import {memo, useCallback, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Heading} from '../../controls/Panel';
 import {Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
+import {Box} from '../../device/plain';
 import {groupPhrases} from '../../record/Phrases';
 import {logNote} from '../../state/EntryActions';
 import {useRecords} from '../../state/Records';
@@ -24,13 +25,13 @@ const Groups = memo(function PhraseGroups({onPick}) {
     return <Hint size={16}>{words.phrases.none}</Hint>;
   }
   return groups.map(({group, phrases}) => (
-    <View key={group} style={styles.group}>
+    <Box key={group} style={styles.group}>
       <Heading aria-level={3} size={16}>
         {group}
       </Heading>
-      <View style={styles.phrases}>
+      <Box style={styles.phrases}>
         {phrases.map(({id, text}) => (
-          <View key={id} style={[styles.cell, {width: `${Math.floor(1000 / columns) / 10}%`}]}>
+          <Box key={id} style={[styles.cell, {width: `${Math.floor(1000 / columns) / 10}%`}]}>
             <Tile
               testID="phrase"
               text={text}
@@ -38,10 +39,10 @@ const Groups = memo(function PhraseGroups({onPick}) {
               onTap={(at) => onPick(text, at)}
               style={styles.phrase}
             />
-          </View>
+          </Box>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   ));
 });
 
@@ -66,7 +67,7 @@ export function PhrasesSheet({navigation}) {
       {note ? (
         <TypedNote note={note} onChange={setNote} onLog={logAndClose} />
       ) : (
-        <View style={shapes.wrap}>
+        <Box style={shapes.wrap}>
           <Pill
             testID="type-note"
             icon="pencil-outline"
@@ -74,7 +75,7 @@ export function PhrasesSheet({navigation}) {
             onTap={(at) => setNote({at, text: ''})}
           />
           <Pill testID="edit-phrases" text={words.phrases.edit} onTap={() => navigation.navigate('PhraseEditor')} />
-        </View>
+        </Box>
       )}
       <Groups onPick={pick} />
     </RouteSheet>
