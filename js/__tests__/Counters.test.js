@@ -1,4 +1,4 @@
-import {countEvents, intervalWarning} from '../record/Counters';
+import {addCounts, countEvents, intervalWarning, isArrestOver} from '../record/Counters';
 import {sampleEntry} from './support/Samples';
 
 it('counts types, not notes or deleted entries, in any order', () => {
@@ -11,7 +11,15 @@ it('counts types, not notes or deleted entries, in any order', () => {
     sampleEntry('note', 400, {text: 'Shock'}),
     sampleEntry('note', 500, {text: 'ROSC'}),
   ];
-  expect(countEvents(entries)).toEqual({shocks: 1, doses: 2, lastDose: last.at, arrestOver: false});
+  expect(countEvents(entries)).toEqual({
+    events: 5,
+    shocks: 1,
+    doses: 2,
+    lastDose: last.at,
+    lastSign: last.at,
+    lastEnd: '',
+  });
+  expect(addCounts(countEvents(entries.slice(0, 1)), countEvents(entries.slice(1)))).toEqual(countEvents(entries));
 });
 
 it.each([
@@ -19,7 +27,7 @@ it.each([
   [['adrenaline', 'termination', 'airway', 'cpr_pause'], true],
   ...['rearrest', 'cpr_start', 'shock', 'adrenaline'].map((type) => [['rosc', type], false]),
 ])('after %j the arrest is over: %s', (types, over) => {
-  expect(countEvents(types.map((type, index) => sampleEntry(type, index))).arrestOver).toBe(over);
+  expect(isArrestOver(countEvents(types.map((type, index) => sampleEntry(type, index))))).toBe(over);
 });
 
 it('warns from 30 s before the interval, and not once the arrest is over', () => {

@@ -37,7 +37,7 @@ async function recording(entryCount = 0, fields = {}) {
   const log = (on = app) => {
     const entry = make(entries.length);
     entries.push(entry);
-    on.keep(editCase(id, () => ({entries: [entry]})));
+    on.keep(editCase(id, () => ({added: [entry]})));
     return entry;
   };
   return {store, app, id, entries, make, log};

@@ -1,36 +1,36 @@
 import {SECOND, timings} from '../catalog/Limits';
 
-const endsArrest = new Set(['rosc', 'termination']);
-const showsArrest = new Set(['rearrest', 'cpr_start', 'shock', 'adrenaline']);
+const later = (a, b) => (a > b ? a : b);
 
 /**
- * Takes a case's entries in any order and returns what the header shows: the two counts, the last dose (ISO or null)
- * and whether the latest sign is that the arrest is over.
+ * Takes entries in any order. Returns how many events, shocks and doses they hold, and the times (ISO, or '') of the
+ * last dose, the last end of the arrest and the last sign of one.
  */
 export function countEvents(entries) {
-  let shocks = 0;
-  let doses = 0;
-  let lastDose = '';
-  let lastEnd = '';
-  let lastSign = '';
-  for (const {type, at, deleted} of entries) {
-    if (deleted) {
-      continue;
-    }
-    if (type === 'shock') {
-      shocks += 1;
-    } else if (type === 'adrenaline') {
-      doses += 1;
-      lastDose = at > lastDose ? at : lastDose;
-    }
-    if (at > lastSign && showsArrest.has(type)) {
-      lastSign = at;
-    } else if (at > lastEnd && endsArrest.has(type)) {
-      lastEnd = at;
-    }
-  }
-  return {shocks, doses, lastDose: lastDose || null, arrestOver: lastEnd > lastSign};
+  const live = entries.filter((entry) => !entry.deleted);
+  const timesOf = (...types) => live.filter((entry) => types.includes(entry.type)).map((entry) => entry.at);
+  const doses = timesOf('adrenaline');
+  return {
+    events: live.length,
+    shocks: timesOf('shock').length,
+    doses: doses.length,
+    lastDose: doses.reduce(later, ''),
+    lastEnd: timesOf('rosc', 'termination').reduce(later, ''),
+    lastSign: timesOf('rearrest', 'cpr_start', 'shock', 'adrenaline').reduce(later, ''),
+  };
 }
+
+/** The counts of two sets of entries taken together. */
+export const addCounts = (a, b) => ({
+  events: a.events + b.events,
+  shocks: a.shocks + b.shocks,
+  doses: a.doses + b.doses,
+  lastDose: later(a.lastDose, b.lastDose),
+  lastEnd: later(a.lastEnd, b.lastEnd),
+  lastSign: later(a.lastSign, b.lastSign),
+});
+
+export const isArrestOver = ({lastEnd, lastSign}) => lastEnd > lastSign;
 
 /**
  * Returns 'near', 'past' or null for the time since the last dose. It is null once the arrest is over, because red

@@ -23,7 +23,7 @@ export function entryMadeHere({id = newId(), ...fields}) {
 /** Stores a new entry (see `entryMadeHere`). */
 export function addEntry(fields) {
   const entry = entryMadeHere(fields);
-  const shown = repository().keep(recordChange(entry.caseId, () => ({entries: [entry]})));
+  const shown = repository().keep(recordChange(entry.caseId, () => ({added: [entry]})));
   offerUndo(entry.id);
   return briefly(shown);
 }

@@ -4,7 +4,7 @@ import {timings} from '../catalog/Limits';
 const atRest = {strip: null, asksToStopTimer: false, undoable: {}};
 
 /**
- * What the Live panel shows for a while and never stores. `strip` is `{entryId, isEdit}` while the energy strip is
+ * What the Live panel shows for a while and never stores. `strip` is `{entryId, isEdit, openedAt}` while the energy strip is
  * open; `undoable` has the ids whose ticker row offers Undo or Restore.
  */
 export const usePanel = create(() => atRest);
@@ -20,7 +20,7 @@ export function closeStrip() {
 export function openStrip(entryId, {isEdit}) {
   clearTimeout(stripTimeout);
   stripTimeout = setTimeout(closeStrip, timings.energyStripMs);
-  usePanel.setState(({strip}) => ({strip: {entryId, isEdit, opening: (strip?.opening ?? 0) + 1}}));
+  usePanel.setState({strip: {entryId, isEdit, openedAt: Date.now()}});
 }
 
 export const askToStopTimer = (asksToStopTimer) => usePanel.setState({asksToStopTimer});

@@ -1,6 +1,5 @@
 import {create} from 'zustand';
 import {timings} from '../catalog/Limits';
-import {countEvents} from '../record/Counters';
 import {toIso} from '../record/Instants';
 import {editCase} from '../storage/Changes';
 import {unsavedEntryIds} from '../storage/Differences';
@@ -22,15 +21,6 @@ export const activeRecord = (data) => data.records[data.activeId];
 
 /** Selects from the Active case's record. Only for components that are shown while there is one. */
 export const useActive = (select) => useRecords((data) => select(activeRecord(data)));
-
-let counted = {entries: null};
-
-/** Selects from the Active case's counts, which are worked out once for all who ask. */
-export const useCounts = (select) =>
-  useActive(({entries}) => {
-    counted = counted.entries === entries ? counted : {entries, counts: countEvents(entries)};
-    return select(counted.counts);
-  });
 
 let current = null;
 

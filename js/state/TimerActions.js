@@ -26,7 +26,7 @@ export function settleTimer() {
   if (data.settings.logTimerEnd) {
     const entry = entryMadeHere({id: timerEndId(timer), caseId, type: 'timer_end', at: zeroOf(timer)});
     const isLogged = ({entries}) => entries.some(({id}) => id === entry.id);
-    repository().keep(recordChange(caseId, (record) => (isLogged(record) ? done : {...done, entries: [entry]})));
+    repository().keep(recordChange(caseId, (record) => (isLogged(record) ? done : {...done, added: [entry]})));
     offerUndo(entry.id);
   } else {
     repository().keep(editCase(caseId, () => done));

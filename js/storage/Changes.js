@@ -1,6 +1,6 @@
 import {withOneActive} from '../record/Cases';
 import {idleTimer} from '../record/Countdown';
-import {entriesOf, putEntries} from './Pages';
+import {appendEntries, contentsOf, putEntries} from './Pages';
 
 // The changes that a repository accepts, each a pure function of its data:
 // `{settings, phrases, activeId, records: {[caseId]: record, or null once deleted}, listing, faults}`.
@@ -15,17 +15,23 @@ function withRecord(data, record) {
   return {...data, records, activeId: status === 'active' ? id : (other?.details.id ?? null)};
 }
 
-function amended(record, {details, entries = [], timer = record.timer}) {
-  if (!details && entries.length === 0) {
-    return {...record, timer};
+function amended(record, {details, added = [], entries = [], timer = record.timer}) {
+  if (added.length + entries.length > 0) {
+    const contents = contentsOf(appendEntries(putEntries(record.pages, entries), added));
+    return {
+      ...record,
+      ...contents,
+      details: {...record.details, ...details, eventCount: contents.counts.events},
+      timer,
+    };
   }
-  const pages = putEntries(record.pages, entries);
-  const all = entries.length > 0 ? entriesOf(pages) : record.entries;
-  const eventCount = all.reduce((count, entry) => (entry.deleted ? count : count + 1), 0);
-  return {...record, details: {...record.details, ...details, eventCount}, timer, pages, entries: all};
+  return {...record, details: details ? {...record.details, ...details} : record.details, timer};
 }
 
-/** `edit(record)` returns any of `{details: changed fields, entries: new or changed ones, timer}`, or null. */
+/**
+ * `edit(record)` returns null, or any of `{details: changed fields, entries: new or changed ones, timer}` and
+ * `added`: entries whose ids are known to be new, which need no search.
+ */
 export const editCase = (caseId, edit) => (data) => {
   const record = data.records[caseId];
   const edits = record && edit(record);
@@ -36,8 +42,8 @@ export const addCase =
   (details, entries = []) =>
   (data) => {
     const faults = {timer: null, pages: 0};
-    const empty = {details, timer: idleTimer(details.id), pages: [], entries: [], faults};
-    return withRecord(data, amended(empty, {details, entries}));
+    const empty = {details: {...details, eventCount: 0}, timer: idleTimer(details.id), faults, ...contentsOf([])};
+    return withRecord(data, amended(empty, {added: entries}));
   };
 
 export const removeCase = (caseId) => (data) => ({

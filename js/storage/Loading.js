@@ -3,7 +3,7 @@ import {idleTimer} from '../record/Countdown';
 import {compareEntries} from '../record/Entries';
 import {toMs} from '../record/Instants';
 import {caseKey, pageKey, parseKey, timerKey} from './Keys';
-import {entriesOf, withoutTwins} from './Pages';
+import {contentsOf, withoutTwins} from './Pages';
 import {caseRow, pageRow, timerRow} from './RowSchemas';
 
 /** Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user has checked it. */
@@ -23,7 +23,7 @@ function detailsFromEntries(caseId, entries, activeId) {
 export const keysOfCase = (rows, caseId) => rows.keys().filter((key) => key.includes(caseId));
 
 /**
- * Reads one case as `{details, timer, pages, entries, faults}`, with whatever of it is readable.
+ * Reads one case as `{details, timer, pages, entries, counts, faults}`, with whatever of it is readable.
  * Returns null if too little is.
  */
 export async function loadRecord(rows, caseId, activeId) {
@@ -38,7 +38,7 @@ export async function loadRecord(rows, caseId, activeId) {
     ...Array.from({length: pageCount}, (_, page) => [pageKey(caseId, page), pageRow]),
   ]);
   const pages = withoutTwins(pageRows.map((row) => row.value ?? null));
-  const entries = entriesOf(pages);
+  const {entries, counts} = contentsOf(pages);
   if (details.fault === 'unread' || (!details.value && entries.length === 0)) {
     return null;
   }
@@ -47,6 +47,7 @@ export async function loadRecord(rows, caseId, activeId) {
     timer: timer.value ?? idleTimer(caseId),
     pages,
     entries,
+    counts,
     faults: {timer: timer.fault ?? null, pages: pages.filter((page) => !page).length},
   };
 }

@@ -1,3 +1,4 @@
+import {addCounts, countEvents} from '../record/Counters';
 import {stampOf} from '../record/Entries';
 
 // A case's entries are stored in pages, so that a tap writes the same amount at any size and no row nears Android's
@@ -5,13 +6,26 @@ import {stampOf} from '../record/Entries';
 
 export const PAGE_SIZE = 100;
 
-/** All readable entries, in the order of storing. */
-export const entriesOf = (pages) => [].concat(...pages.filter(Boolean));
+const entriesOf = (pages) => [].concat(...pages.filter(Boolean));
 
 /**
- * Returns the pages with each entry in the place of the one with its id, or at the end. Pages that this leaves alone
- * stay the same objects, which is how a write knows what to store.
+ * Returns the pages with new entries at the end. Here and in `putEntries`, pages that are left alone stay the same
+ * objects, which is how a write knows what to store.
  */
+export function appendEntries(pages, entries) {
+  const next = [...pages];
+  const rest = [...entries];
+  const room = PAGE_SIZE - (next.at(-1)?.length ?? PAGE_SIZE);
+  if (room > 0 && rest.length > 0) {
+    next.push([...next.pop(), ...rest.splice(0, room)]);
+  }
+  while (rest.length > 0) {
+    next.push(rest.splice(0, PAGE_SIZE));
+  }
+  return next;
+}
+
+/** Returns the pages with each entry in the place of the one with its id, or at the end. It looks at the newest first. */
 export function putEntries(pages, entries) {
   const unplaced = new Map(entries.map((entry) => [entry.id, entry]));
   const replace = (old) => {
@@ -19,17 +33,26 @@ export function putEntries(pages, entries) {
     unplaced.delete(old.id);
     return entry ? {...entry, here: old.here} : old;
   };
-  const next = pages.map((page) => (page?.some((old) => unplaced.has(old.id)) ? page.map(replace) : page));
+  const next = [...pages];
+  for (let page = next.length - 1; page >= 0 && unplaced.size > 0; page--) {
+    if (next[page]?.some((old) => unplaced.has(old.id))) {
+      next[page] = next[page].map(replace);
+    }
+  }
+  return appendEntries(next, unplaced.values());
+}
 
-  const added = [...unplaced.values()];
-  const room = PAGE_SIZE - (next.at(-1)?.length ?? PAGE_SIZE);
-  if (room > 0 && added.length > 0) {
-    next.push([...next.pop(), ...added.splice(0, room)]);
-  }
-  while (added.length > 0) {
-    next.push(added.splice(0, PAGE_SIZE));
-  }
-  return next;
+const countsByPage = new WeakMap();
+
+/** `countEvents` for a whole case. Only a page that has changed is counted again. */
+function countPages(pages) {
+  const counted = pages.filter(Boolean).map((page) => {
+    if (!countsByPage.has(page)) {
+      countsByPage.set(page, countEvents(page));
+    }
+    return countsByPage.get(page);
+  });
+  return counted.reduce(addCounts, countEvents([]));
 }
 
 /** Keeps the later version of an id that stands twice, as when a file was merged in while a page was unreadable. */
@@ -42,3 +65,6 @@ export function withoutTwins(pages) {
   }
   return pages.map((page) => page && page.filter((entry) => latest.get(entry.id) === entry));
 }
+
+/** The parts of a record that follow from its pages: all readable entries in the order of storing, and their counts. */
+export const contentsOf = (pages) => ({pages, entries: entriesOf(pages), counts: countPages(pages)});

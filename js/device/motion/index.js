@@ -4,9 +4,9 @@ export {useReducedMotion};
 
 /**
  * Makes a View that plays keyframes from when it mounts, off the JavaScript thread, and then holds the last frame.
- * `frames` maps percentages to `{opacity}` or `{transform}` with the transform as CSS text.
+ * `frames` maps percentages to styles.
  */
-export function animatedView({frames, durationMs, count = 1, easing = 'linear'}) {
+export function animatedView({frames, durationMs, count, easing}) {
   const animation = {
     animationName: frames,
     animationDuration: durationMs,

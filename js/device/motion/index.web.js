@@ -11,7 +11,7 @@ function subscribe(onChange) {
 export const useReducedMotion = () => useSyncExternalStore(subscribe, () => reducedMotion.matches);
 
 /** As in index.js, with the browser's own keyframes, so that the Live panel does not wait for Reanimated to load. */
-export function animatedView({frames, durationMs, count = 1, easing = 'linear'}) {
+export function animatedView({frames, durationMs, count, easing}) {
   const {animation} = StyleSheet.create({
     animation: {
       animationKeyframes: [frames],

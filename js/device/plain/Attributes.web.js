@@ -1,8 +1,22 @@
 import {StyleSheet} from 'react-native';
 
+// The compiled form of each list of styles seen so far, as a tree keyed by the style objects.
+const compiled = {next: new WeakMap()};
+
+function compile(style) {
+  let node = compiled;
+  for (const part of [style].flat(Infinity).filter(Boolean)) {
+    if (!node.next.has(part)) {
+      node.next.set(part, {next: new WeakMap()});
+    }
+    node = node.next.get(part);
+  }
+  return (node.result ??= StyleSheet(style));
+}
+
 /** The DOM attributes for React Native props, on an element of a class from web/index.html. Only ARIA passes through. */
 export function attributesFor(baseClass, {style, testID, children, role, ...props}) {
-  const [className, inlineStyle] = StyleSheet(style);
+  const [className, inlineStyle] = compile(style);
   const attributes = {
     className: `${baseClass} ${className}`,
     style: inlineStyle,

@@ -6,6 +6,11 @@ const pointerEvents = ['pointermove', 'pointerup', 'pointercancel'];
 
 const preventDefault = (event) => event.preventDefault();
 
+// These come with every touch's release. React would search the whole tree for their handlers, while the write waits.
+for (const type of ['gotpointercapture', 'lostpointercapture', 'pointerout']) {
+  window.addEventListener(type, (event) => event.target.closest?.('.box') && event.stopPropagation(), true);
+}
+
 /** When the event happened, which is earlier than now if the page was busy. */
 const wallTimeOf = (event) => Math.round(Date.now() - Math.max(0, performance.now() - event.timeStamp));
 
@@ -26,6 +31,7 @@ function followPress(down, {onTap, onTouch, onRelease}) {
     if (event.pointerId !== pointerId || (event.type === 'pointermove' && !isOff(event))) {
       return;
     }
+    event.stopPropagation();
     pointerEvents.forEach((type) => window.removeEventListener(type, onEvent, true));
     onRelease(event.type === 'pointerup' && !isOff(event) ? onTap(at) : undefined);
   };

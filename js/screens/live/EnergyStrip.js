@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {timings} from '../../catalog/Limits';
+import {SECOND, timings} from '../../catalog/Limits';
 import {Hint, Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {useQuestion} from '../../controls/Questions';
 import {Tile} from '../../controls/Tile';
-import {animatedView, useReducedMotion} from '../../device/motion';
 import {Box, selfContained} from '../../device/plain';
 import {shockNumber} from '../../record/Ticker';
+import {useTickingNow} from '../../state/Clock';
 import {chooseEnergy} from '../../state/EntryActions';
 import {askToStopTimer, usePanel} from '../../state/Panel';
 import {activeRecord, useRecords, useSettings} from '../../state/Records';
@@ -19,10 +19,13 @@ const PADDING = 6;
 const GAP = 5;
 const CAPTION_WIDTH = 132;
 
-const TimeLeft = animatedView({
-  frames: {'0%': {transform: 'translateX(0%)'}, '100%': {transform: 'translateX(-100%)'}},
-  durationMs: timings.energyStripMs,
-});
+/** Shortens once a second. A bar that glides keeps the browser drawing, which makes every tap meanwhile later. */
+function TimeLeft({openedAt}) {
+  const spent = Math.floor((useTickingNow(openedAt) - openedAt) / SECOND) * SECOND;
+  return (
+    <View style={[styles.timeLeft, {width: `${100 * Math.min(1, Math.max(0, 1 - spent / timings.energyStripMs))}%`}]} />
+  );
+}
 
 /** Fits the presets into the strip: in one row if they can be, and after a caption if that fits too. */
 function arrange(count, {stripWidth, stripHeight, phone}) {
@@ -54,7 +57,6 @@ function Caption({entryId}) {
 }
 
 function Energies({strip, presets, captioned, tileWidth, phone}) {
-  const reducedMotion = useReducedMotion();
   const textProps = {size: Math.min(phone ? 22 : 26, Math.floor(tileWidth / 3.4)), colour: colours.text, dense: true};
   return (
     <Box role="group" aria-label={words.live.chooseEnergy} style={styles.open}>
@@ -72,7 +74,7 @@ function Energies({strip, presets, captioned, tileWidth, phone}) {
           />
         ))}
       </Box>
-      {!reducedMotion && <TimeLeft key={strip.opening} style={styles.timeLeft} />}
+      <TimeLeft openedAt={strip.openedAt} />
     </Box>
   );
 }
@@ -117,7 +119,7 @@ const styles = StyleSheet.create({
   caption: {width: CAPTION_WIDTH, justifyContent: 'center', paddingLeft: 8},
   energies: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: GAP},
   energy: {paddingHorizontal: 0},
-  timeLeft: {position: 'absolute', left: 0, right: 0, bottom: 0, height: 4, backgroundColor: colours.brown},
+  timeLeft: {position: 'absolute', left: 0, bottom: 0, height: 4, backgroundColor: colours.brown},
   question: {
     flex: 1,
     flexDirection: 'row',

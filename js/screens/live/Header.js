@@ -1,14 +1,13 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useShallow} from 'zustand/react/shallow';
 import {SECOND} from '../../catalog/Limits';
 import {StatusCard} from '../../controls/StatusCard';
 import {Tile} from '../../controls/Tile';
 import {Icon} from '../../device/icons';
-import {intervalWarning} from '../../record/Counters';
+import {intervalWarning, isArrestOver} from '../../record/Counters';
 import {toMs} from '../../record/Instants';
 import {useTickingNow} from '../../state/Clock';
-import {useActive, useCounts, useSettings} from '../../state/Records';
+import {useActive, useSettings} from '../../state/Records';
 import {restartTimer} from '../../state/TimerActions';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
@@ -73,7 +72,8 @@ function Countdown({size, terse}) {
 }
 
 function SinceAdrenaline({size, terse}) {
-  const [lastDose, arrestOver] = useCounts(useShallow((counts) => [counts.lastDose, counts.arrestOver]));
+  const lastDose = useActive(({counts}) => counts.lastDose || null);
+  const arrestOver = useActive(({counts}) => counts.lastDose !== '' && isArrestOver(counts));
   const {adrenalineIntervalS, clock24h} = useSettings((settings) => settings);
   const origin = lastDose && toMs(lastDose);
   const since = Math.max(0, useTickingNow(origin) - origin);
@@ -94,7 +94,7 @@ function SinceAdrenaline({size, terse}) {
 }
 
 function Count({title, of, testID, size, terse}) {
-  const count = useCounts((counts) => counts[of]);
+  const count = useActive(({counts}) => counts[of]);
   return (
     <StatusCard
       {...{title, size}}
