@@ -1,4 +1,4 @@
-import {durationOf, ending, entryTimeProblem, newStartProblem, reopening} from '../record/Cases';
+import {durationOf, ending, entryTimeLimits, entryTimeProblem, newStartProblem, reopening} from '../record/Cases';
 import {inTimelineOrder} from '../record/Entries';
 import {toIso, toMs} from '../record/Instants';
 import {summarise} from '../record/Summary';
@@ -29,7 +29,9 @@ describe('ending a case', () => {
 });
 
 it('allows an entry from an hour before the start until now', () => {
-  const problems = [-3600.001, -3600, 900, 900.001].map((s) => entryTimeProblem(after(s), closed, after(900)));
+  const problems = [-3600.001, -3600, 900, 900.001].map((s) =>
+    entryTimeProblem(toIso(after(s)), entryTimeLimits(closed, after(900))),
+  );
   expect(problems).toEqual(['longBeforeStart', null, null, 'future']);
 });
 

@@ -1,40 +1,72 @@
-import {useMemo, useState} from 'react';
-import {FlatList, useWindowDimensions, View} from 'react-native';
-import {Box} from '../device/plain';
+import {memo, useDeferredValue, useImperativeHandle, useMemo, useRef, useState} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Box, selfContained} from '../device/plain';
 import {shapes} from '../theme/Shapes';
 
+// A list of up to this many rows is drawn whole, so that a screen reader or the browser's search can reach all of it.
+const SHORT_LIST = 100;
+// A longer one is drawn this far, in points, beyond each edge of the window, and redrawn each time it moves a step.
+const MARGIN = 1400;
+const STEP = 200;
+
+/** The index of the row that holds a point, given where each row starts. */
+const rowAt = (starts, y) =>
+  Math.max(
+    0,
+    starts.findLastIndex((start) => start <= y),
+  );
+
 /**
- * A long list whose row heights are known beforehand, so that it opens at once and can jump anywhere.
- * `heightOf(row)` must be a stable function, and is scaled for large system text. Each row has a `key`.
- * `header` scrolls with the rows.
+ * A long list whose row heights are known beforehand, so that it draws only what is near and can jump anywhere.
+ * Each row has a `key`. `heightOf(row)` must be a stable function, and is scaled for large system text.
+ * `header` scrolls with the rows, `empty` stands in for them, and `ref` gets `showRow(index)`.
  */
-export function RowList({rows, heightOf, renderRow, header, listRef, ...props}) {
-  const [headerHeight, setHeaderHeight] = useState(0);
+export function RowList({rows, heightOf, renderRow, header, empty, ref, ...props}) {
   const window = useWindowDimensions();
   const scale = Math.min(Math.max(window.fontScale, 1), 2);
-  const layouts = useMemo(() => {
-    let offset = headerHeight;
-    return rows.map((row, index) => {
-      const length = Math.ceil(heightOf(row) * scale);
-      offset += length;
-      return {index, length, offset: offset - length};
-    });
-  }, [rows, heightOf, headerHeight, scale]);
-  const firstUnseen = layouts.findIndex(({offset}) => offset > window.height);
+  const starts = useMemo(() => {
+    let y = 0;
+    return [0, ...rows.map((row) => (y += Math.ceil(heightOf(row) * scale)))];
+  }, [rows, heightOf, scale]);
+
+  const scroller = useRef(null);
+  const headerHeight = useRef(0);
+  useImperativeHandle(ref, () => ({
+    showRow: (index) => scroller.current.scrollTo({y: headerHeight.current + starts[index], animated: false}),
+  }));
+
+  const [top, setTop] = useState(0);
+  const onScroll = ({nativeEvent}) =>
+    setTop(Math.floor((nativeEvent.contentOffset.y - headerHeight.current) / STEP) * STEP);
+  // The first paint has only the rows in view.
+  const margin = useDeferredValue(rows.length <= SHORT_LIST ? Infinity : MARGIN, 0);
+  const first = Math.min(rowAt(starts, top - margin), rows.length);
+  const end = Math.min(rowAt(starts, top + window.height + margin) + 1, rows.length);
+
   return (
-    <FlatList
-      ref={listRef}
-      data={rows}
+    <ScrollView
+      ref={scroller}
       style={shapes.fill}
-      getItemLayout={(_, index) => layouts[index]}
-      initialNumToRender={Math.max(1, firstUnseen < 0 ? rows.length : firstUnseen)}
+      onScroll={onScroll}
       scrollEventThrottle={16}
       keyboardShouldPersistTaps="always"
-      ListHeaderComponent={
-        <View onLayout={({nativeEvent}) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
-      }
-      renderItem={({item, index}) => <Box style={{height: layouts[index].length}}>{renderRow(item)}</Box>}
       {...props}
-    />
+    >
+      <View onLayout={({nativeEvent}) => (headerHeight.current = nativeEvent.layout.height)}>{header}</View>
+      {rows.length === 0 && empty}
+      <View style={{height: starts.at(-1)}}>
+        {rows.slice(first, end).map((row, index) => (
+          <Placed key={row.key} {...{row, renderRow}} top={starts[first + index]} bottom={starts[first + index + 1]} />
+        ))}
+      </View>
+    </ScrollView>
   );
 }
+
+const Placed = memo(function PlacedRow({row, renderRow, top, bottom}) {
+  return <Box style={[styles.row, selfContained, {top, height: bottom - top}]}>{renderRow(row)}</Box>;
+});
+
+const styles = StyleSheet.create({
+  row: {position: 'absolute', left: 0, right: 0},
+});

@@ -4,20 +4,20 @@ import {colours} from '../theme/Colours';
 import {words} from '../wording';
 import {Label} from './Label';
 
-const tones = {
-  plain: [colours.section, colours.text],
-  caution: [colours.sand, colours.text],
-  alarm: [colours.red, colours.page],
-  active: [colours.green, colours.page],
-  training: [colours.purple, colours.page],
-};
+const tones = StyleSheet.create({
+  plain: {backgroundColor: colours.section},
+  caution: {backgroundColor: colours.sand},
+  alarm: {backgroundColor: colours.red},
+  active: {backgroundColor: colours.green},
+  training: {backgroundColor: colours.purple},
+});
 
 /** A short mark. `tone` is one of `tones`. */
 export function Tag({text, tone = 'plain', style, testID}) {
-  const [backgroundColor, ink] = tones[tone];
+  const dark = tone !== 'plain' && tone !== 'caution';
   return (
-    <Box testID={testID} style={[styles.tag, {backgroundColor}, style]}>
-      <Label dense size={14} lines={1} strong={ink === colours.page} colour={ink}>
+    <Box testID={testID} style={[styles.tag, tones[tone], style]}>
+      <Label dense size={14} lines={1} strong={dark} colour={dark ? colours.page : colours.text}>
         {text}
       </Label>
     </Box>

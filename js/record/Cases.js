@@ -59,14 +59,21 @@ export function endOf(details, now) {
 /** The length of a case in ms. */
 export const durationOf = (details, now) => endOf(details, now) - toMs(details.startedAt);
 
-// Each of these takes instants in ms and returns the name of the rule that they break, or null.
+/** The first and last time (ISO) that an entry of a case may be given. */
+export const entryTimeLimits = (details, now) => ({
+  first: toIso(toMs(details.startedAt) - limits.entryBeforeStartMs),
+  last: toIso(now),
+});
 
-export function entryTimeProblem(at, details, now) {
-  if (at > now) {
+/** Takes a time (ISO) and `entryTimeLimits`. Returns the name of the rule that it breaks, or null. */
+export function entryTimeProblem(at, {first, last}) {
+  if (at > last) {
     return 'future';
   }
-  return at < toMs(details.startedAt) - limits.entryBeforeStartMs ? 'longBeforeStart' : null;
+  return at < first ? 'longBeforeStart' : null;
 }
+
+// Each of these takes instants in ms and returns the name of the rule that they break, or null.
 
 export function newStartProblem(startedAt, now) {
   if (startedAt > now) {

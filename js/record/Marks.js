@@ -7,13 +7,17 @@ export function findRepeats(ordered) {
   const lastTimes = new Map();
   for (const {id, source, type, text, at} of ordered) {
     const tap = `${type}/${source}/${text}`;
-    if (toMs(at) - lastTimes.get(tap) <= timings.repeatMs) {
+    const ms = toMs(at);
+    if (ms - lastTimes.get(tap) <= timings.repeatMs) {
       repeats.add(id);
     }
-    lastTimes.set(tap, toMs(at));
+    lastTimes.set(tap, ms);
   }
   return repeats;
 }
 
-/** Whether an entry was made well after the moment that it records. */
-export const wasAddedLater = (entry) => toMs(entry.createdAt) - toMs(entry.at) > timings.addedLaterMs;
+const minuteOf = (iso) => iso.slice(0, 16);
+
+/** Whether an entry was made well after the moment that it records. Most were made in the same minute. */
+export const wasAddedLater = ({at, createdAt}) =>
+  minuteOf(at) !== minuteOf(createdAt) && toMs(createdAt) - toMs(at) > timings.addedLaterMs;

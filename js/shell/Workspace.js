@@ -5,6 +5,7 @@ import {deferred} from '../controls/Deferred';
 import {Progress, useProgress} from '../controls/Progress';
 import {useQuestion} from '../controls/Questions';
 import {Toasts} from '../controls/Toasts';
+import {listCasesAhead} from '../state/CaseActions';
 import {shapes} from '../theme/Shapes';
 import {useDuties} from './Duties';
 import {Flash} from './Flash';
@@ -18,7 +19,10 @@ export function Workspace() {
   const question = useQuestion();
   const working = useProgress();
   useEffect(() => {
-    const afterFirstScreen = setTimeout(() => QuestionDialog.preload().catch(() => {}), SECOND / 2);
+    const afterFirstScreen = setTimeout(() => {
+      QuestionDialog.preload().catch(() => {});
+      listCasesAhead();
+    }, SECOND / 4);
     return () => {
       clearTimeout(afterFirstScreen);
       useQuestion.getState()?.answer(false);

@@ -50,6 +50,9 @@ export async function openCase(caseId) {
 
 export const listCases = () => repository().listCases();
 
+/** Reads the case list ahead of need, a little at a time so that no tap waits for it. */
+export const listCasesAhead = () => repository().listCases(() => new Promise((resolve) => setTimeout(resolve, 5)));
+
 /** Every case's details, newest first, with unreadable ones last. */
 export function allCases({listing, records, activeId}) {
   const unopened = listing.filter(({id}) => !(id in records));

@@ -6,6 +6,8 @@ import {caseKey, pageKey, parseKey, timerKey} from './Keys';
 import {contentsOf, withoutTwins} from './Pages';
 import {caseRow, pageRow, timerRow} from './RowSchemas';
 
+const GENTLE_BATCH = 40;
+
 /** Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user has checked it. */
 function detailsFromEntries(caseId, entries, activeId) {
   const [first] = [...entries].sort(compareEntries);
@@ -52,11 +54,20 @@ export async function loadRecord(rows, caseId, activeId) {
   };
 }
 
-/** Reads every case's details. One that cannot be read is `{id, unreadable: true}`. */
-export async function loadListing(rows) {
+/**
+ * Reads every case's details. One that cannot be read is `{id, unreadable: true}`. With a `pause`, it reads a few at
+ * a time and awaits that in between.
+ */
+export async function loadListing(rows, pause) {
   const ids = [...new Set(rows.keys().map((key) => parseKey(key)?.caseId))].filter(Boolean);
-  const found = await rows.read(ids.map((id) => [caseKey(id), caseRow]));
-  return found.map((row, index) => row.value ?? {id: ids[index], unreadable: true});
+  const listing = [];
+  while (ids.length > 0) {
+    const some = ids.splice(0, pause ? GENTLE_BATCH : Infinity);
+    const found = await rows.read(some.map((id) => [caseKey(id), caseRow]));
+    found.forEach((row, index) => listing.push(row.value ?? {id: some[index], unreadable: true}));
+    await pause?.();
+  }
+  return listing;
 }
 
 /** Finds the Active case without the `active` key. */

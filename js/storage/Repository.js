@@ -122,11 +122,11 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     /** Whether storage holds anything of a case, readable or not. Rejects if it cannot tell. */
     holds: async (caseId) => (await driver.getAllKeys()).some((key) => key.includes(caseId)),
 
-    /** Fills `listing` with the stored cases' details. A case in `records` may be newer than its line there. */
-    async listCases() {
+    /** Fills `listing` (see `loadListing`). A case in `records` may be newer than its line there. */
+    async listCases(pause) {
       if (!queue.latest().listing) {
-        const listing = await loadListing(rows);
-        queue.absorb((saved) => ({...saved, listing}));
+        const listing = await loadListing(rows, pause);
+        queue.absorb((saved) => (saved.listing ? saved : {...saved, listing}));
       }
     },
   };

@@ -1,13 +1,14 @@
 import {StyleSheet} from 'react-native';
 
 // The compiled form of each list of styles seen so far, as a tree keyed by the style objects.
-const compiled = {next: new WeakMap()};
+const compiled = {};
 
 function compile(style) {
   let node = compiled;
   for (const part of [style].flat(Infinity).filter(Boolean)) {
+    node.next ??= new WeakMap();
     if (!node.next.has(part)) {
-      node.next.set(part, {next: new WeakMap()});
+      node.next.set(part, {});
     }
     node = node.next.get(part);
   }

@@ -1,10 +1,6 @@
-import {Text} from 'react-native';
-
-/** A View for layout alone, with no events, ref or absolutely placed children. */
-export {View as Box} from 'react-native';
-
-/** Text with no events or ref. `look` is `{color, fontSize, lineHeight}`. */
-export const PlainText = ({look, style, ...props}) => <Text {...props} style={[look, style]} />;
+// `Box` is a View for layout alone, with no events or ref, that its absolutely placed children cannot rely on.
+// `PlainText` is a Text with no events or ref.
+export {Text as PlainText, View as Box} from 'react-native';
 
 /** For a View whose size is set from outside and whose content stays inside. Only a browser needs telling. */
 export const selfContained = null;

@@ -6,10 +6,15 @@ import {attributesFor} from './Attributes.web';
 
 export const Box = (props) => <div {...attributesFor('box', props)} />;
 
-export function PlainText({look: {color, fontSize, lineHeight}, numberOfLines: lines, ...props}) {
+export function PlainText({numberOfLines: lines, ...props}) {
   const attributes = attributesFor(lines ? `text ${lines === 1 ? 'one-line' : 'few-lines'}` : 'text', props);
-  const style = {color, fontSize, lineHeight: `${lineHeight}px`, WebkitLineClamp: lines, ...attributes.style};
-  return <span dir="auto" {...attributes} style={style} />;
+  return (
+    <span
+      dir="auto"
+      {...attributes}
+      style={lines > 1 ? {...attributes.style, WebkitLineClamp: lines} : attributes.style}
+    />
+  );
 }
 
 export const {selfContained} = StyleSheet.create({selfContained: {contain: 'strict'}});

@@ -27,7 +27,7 @@ export function CaseList({cases, arrivedId, navigation}) {
   const arrivedIndex = rows.findIndex(({key}) => key === arrivedId);
   useEffect(() => {
     if (arrivedIndex > 0) {
-      list.current.scrollToIndex({index: arrivedIndex, animated: false});
+      list.current.showRow(arrivedIndex);
     }
   }, [arrivedIndex]);
 
@@ -45,5 +45,5 @@ export function CaseList({cases, arrivedId, navigation}) {
   );
 
   const renderRow = ({details}) => <CaseRow {...{details, clock24h, narrow}} onOpen={open} onDelete={confirmDelete} />;
-  return <RowList listRef={list} rows={rows} heightOf={heightOf} renderRow={renderRow} windowSize={7} />;
+  return <RowList ref={list} rows={rows} heightOf={heightOf} renderRow={renderRow} />;
 }

@@ -23,7 +23,7 @@ const ICON = 26;
 const ELAPSED = 60;
 
 const stacksTimes = (view) => view.width < 560;
-const clockWidth = (view) => (view.clock24h ? 68 : 94);
+const clockWidth = ({clock24h}) => (clock24h ? 68 : 94);
 
 /** How a row lays out: the lines of its text, whether its marks fit beside that, and its height. */
 export function measureLine({entry, marks}, view) {
@@ -46,7 +46,7 @@ export function EntryLine({entry, marks, view}) {
   return (
     <Box style={styles.line}>
       <Box style={!stacksTimes(view) && styles.times}>
-        <Label style={{minWidth: clockWidth(view)}}>{showClock(entry.at, view.clock24h)}</Label>
+        <Label style={view.clock24h ? styles.clock24 : styles.clock12}>{showClock(entry.at, view.clock24h)}</Label>
         {view.start !== undefined && (
           <Hint size={stacksTimes(view) ? 14 : 16} style={styles.elapsed}>
             {showSpan(toMs(entry.at) - view.start)}
@@ -93,6 +93,8 @@ const styles = StyleSheet.create({
     borderTopColor: colours.line,
   },
   times: {flexDirection: 'row', gap: GAP},
+  clock24: {minWidth: clockWidth({clock24h: true})},
+  clock12: {minWidth: clockWidth({clock24h: false})},
   elapsed: {minWidth: ELAPSED},
   beside: {flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
   beneath: {flex: 1, gap: 3},

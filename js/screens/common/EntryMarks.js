@@ -1,12 +1,19 @@
-import {entryTimeProblem} from '../../record/Cases';
-import {toMs} from '../../record/Instants';
+import {entryTimeLimits, entryTimeProblem} from '../../record/Cases';
 import {words} from '../../wording';
 
-/** Turns `[applies, text, tone]` rows into the marks of an EntryLine. */
-export const marksFrom = (rows) => rows.filter(([applies]) => applies).map(([, text, tone]) => ({text, tone}));
+/** The marks that an EntryLine can show, each as a Tag takes it. */
+export const marks = {
+  notSaved: {text: words.marks.notSaved, tone: 'alarm'},
+  duplicate: {text: words.marks.duplicate, tone: 'caution'},
+  outOfRange: {text: words.marks.outOfRange, tone: 'caution'},
+  repeat: {text: words.marks.repeat, tone: 'caution'},
+  edited: {text: words.marks.edited},
+  addedLater: {text: words.marks.addedLater},
+  deleted: {text: words.marks.deleted},
+};
 
-/** The rows for `marksFrom` that the Timeline and the merge preview share. */
-export const cautionsFor = (entry, {details, flaggedIds, now}) => [
-  [flaggedIds.has(entry.id), words.marks.duplicate, 'caution'],
-  [entryTimeProblem(toMs(entry.at), details, now), words.marks.outOfRange, 'caution'],
-];
+/** Returns a function from an entry of a case to the marks that the Timeline and the merge preview share. */
+export function cautionsIn(details, flaggedIds) {
+  const limits = entryTimeLimits(details, Date.now());
+  return ({id, at}) => [flaggedIds.has(id) && marks.duplicate, entryTimeProblem(at, limits) && marks.outOfRange];
+}

@@ -6,7 +6,7 @@ import {Pill} from '../../controls/Pill';
 import {ask} from '../../controls/Questions';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
 import {tell} from '../../controls/Toasts';
-import {endOf, entryTimeProblem} from '../../record/Cases';
+import {endOf, entryTimeLimits, entryTimeProblem} from '../../record/Cases';
 import {toIso, toMs} from '../../record/Instants';
 import {readEnergy, readText} from '../../record/TypedInput';
 import {addEntry, editEntry} from '../../state/EntryActions';
@@ -39,7 +39,7 @@ export function EntryEditorSheet({navigation, route}) {
 
   function save() {
     setTried(true);
-    const at = time.accept((instant) => entryTimeProblem(instant, details, Date.now()));
+    const at = time.accept((instant) => entryTimeProblem(toIso(instant), entryTimeLimits(details, Date.now())));
     if (at === null || !typed.type || energy.problem || note.problem) {
       tell(words.entryEditor.refused, {testID: 'toast'});
       return;

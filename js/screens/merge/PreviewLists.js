@@ -9,18 +9,18 @@ import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {BAND_HEIGHT, EntryLine, ListBand, measureLine} from '../common/EntryLine';
-import {cautionsFor, marksFrom} from '../common/EntryMarks';
+import {cautionsIn, marks} from '../common/EntryMarks';
 import {conflictHeight, ConflictRow} from './ConflictRow';
 
 const GAP = 12;
 
 /** The plan as the sections that have rows, each `{title, rows}`. */
 function sectionsOf({added, conflicts, duplicates}, incoming, details) {
-  const context = {details, flaggedIds: duplicates.flaggedIds, now: Date.now()};
+  const cautionsFor = cautionsIn(details, duplicates.flaggedIds);
   const entryRow = (entry) => ({
     key: entry.id,
     entry,
-    marks: marksFrom([[entry.deleted, words.marks.deleted], ...cautionsFor(entry, context)]),
+    marks: [entry.deleted && marks.deleted, ...cautionsFor(entry)].filter(Boolean),
   });
   const listedIds = new Set([...added, ...conflicts].map(({id}) => id));
   const skipped = incoming.filter(({id}) => !listedIds.has(id)).sort(compareEntries);
@@ -41,7 +41,7 @@ function Rows({rows, width, onChoose, ...props}) {
       row.band ? BAND_HEIGHT : row.conflict ? conflictHeight(row.conflict, view) : measureLine(row, view).height,
     [view],
   );
-  function renderRow({band, conflict, entry, marks}) {
+  function renderRow({band, conflict, ...row}) {
     if (band) {
       return <ListBand text={band} />;
     }
@@ -49,11 +49,11 @@ function Rows({rows, width, onChoose, ...props}) {
       <ConflictRow {...{conflict, view, onChoose}} />
     ) : (
       <View accessible testID="incoming-row" style={shapes.fill}>
-        <EntryLine {...{entry, marks, view}} />
+        <EntryLine entry={row.entry} marks={row.marks} view={view} />
       </View>
     );
   }
-  return <RowList {...{rows, heightOf, renderRow}} {...props} windowSize={7} focusable />;
+  return <RowList {...{rows, heightOf, renderRow}} {...props} focusable />;
 }
 
 /** What the file brings, under `overview`: in two panels where there is room, else in one scrolling list. */
@@ -71,9 +71,7 @@ export function PreviewLists({plan, incoming, details, overview, roomy, onChoose
 
   if (!columns[0].title) {
     const empty = <Message body={words.merge.nothing} />;
-    return (
-      <Rows rows={columns[0].rows} width={width} onChoose={onChoose} header={overview} ListEmptyComponent={empty} />
-    );
+    return <Rows rows={columns[0].rows} width={width} onChoose={onChoose} header={overview} empty={empty} />;
   }
   return (
     <>

@@ -1,4 +1,4 @@
-import {memo, useCallback, useRef, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Heading} from '../../controls/Panel';
@@ -15,10 +15,14 @@ import {words} from '../../wording';
 import {RouteSheet} from '../common/RouteSheet';
 import {TypedNote} from './TypedNote';
 
+const SCREENFUL = 30;
+
 const phraseText = {colour: colours.text};
 
 const Groups = memo(function PhraseGroups({onPick}) {
-  const groups = groupPhrases(useRecords((data) => data.phrases));
+  const all = useRecords((data) => data.phrases);
+  // The first paint has only as many as can be in view.
+  const groups = groupPhrases(all.slice(0, useDeferredValue(Infinity, SCREENFUL)));
   const {width, railWidth} = useLayout();
   const columns = Math.min(6, Math.max(2, Math.floor((width + railWidth) / 190)));
   if (groups.length === 0) {

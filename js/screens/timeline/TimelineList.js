@@ -53,7 +53,7 @@ export const TimelineList = memo(function List({details, entries, onEdit}) {
         heightOf={heightOf}
         header={phone && overview}
         renderRow={(row) => <Row {...{row, view, onEdit}} />}
-        ListEmptyComponent={<Message body={words.timeline.empty} />}
+        empty={<Message body={words.timeline.empty} />}
       />
     </>
   );

@@ -1,32 +1,29 @@
-import {toMs} from '../../record/Instants';
+import {toIso} from '../../record/Instants';
 import {findRepeats, wasAddedLater} from '../../record/Marks';
 import {dayOf, nextDayAfter, showDay} from '../../time/Display';
-import {words} from '../../wording';
-import {cautionsFor, marksFrom} from '../common/EntryMarks';
+import {cautionsIn, marks} from '../common/EntryMarks';
 
-/** The list's rows: `{key, entry, marks}` for each entry, and `{key, band}` where the day changes. */
+/** The list's rows: `{key, entry, marks}` for each entry, and `{key, band}` where the day is not the one before it. */
 export function timelineRows({details, ordered, flaggedIds, unsavedIds, deviceName}) {
   const repeats = findRepeats(ordered);
-  const context = {details, flaggedIds, now: Date.now()};
+  const cautionsFor = cautionsIn(details, flaggedIds);
+  const beginsOnStartDay = ordered.length > 0 && dayOf(ordered[0].at) === dayOf(details.startedAt);
+  let dayEnds = beginsOnStartDay ? toIso(nextDayAfter(details.startedAt)) : '';
   const rows = [];
-  let dayEnds =
-    ordered.length > 0 && dayOf(ordered[0].at) === dayOf(details.startedAt)
-      ? nextDayAfter(details.startedAt)
-      : -Infinity;
   for (const entry of ordered) {
-    if (toMs(entry.at) >= dayEnds) {
+    if (entry.at >= dayEnds) {
       rows.push({key: entry.at, band: showDay(entry.at)});
-      dayEnds = nextDayAfter(entry.at);
+      dayEnds = toIso(nextDayAfter(entry.at));
     }
-    const marks = marksFrom([
-      [unsavedIds.has(entry.id), words.marks.notSaved, 'alarm'],
-      ...cautionsFor(entry, context),
-      [repeats.has(entry.id), words.marks.repeat, 'caution'],
-      [entry.editedAt, words.marks.edited],
-      [wasAddedLater(entry), words.marks.addedLater],
-      [!entry.here && entry.source !== deviceName, entry.source],
-    ]);
-    rows.push({key: entry.id, entry, marks});
+    const own = [
+      unsavedIds.has(entry.id) && marks.notSaved,
+      ...cautionsFor(entry),
+      repeats.has(entry.id) && marks.repeat,
+      entry.editedAt && marks.edited,
+      wasAddedLater(entry) && marks.addedLater,
+      !entry.here && entry.source !== deviceName && {text: entry.source},
+    ];
+    rows.push({key: entry.id, entry, marks: own.filter(Boolean)});
   }
   return rows;
 }
