@@ -33,22 +33,26 @@ export async function launchNativeApp(os, store, size = TABLET) {
       detector = detector.parent;
     }
     const {handlerTag} = detector.props.gesture;
-    const report = async (...states) => {
+    const report = async (dx, ...states) => {
       await act(async () => {
         for (let step = 1; step < states.length; step++) {
           DeviceEventEmitter.emit('onGestureHandlerStateChange', {
             handlerTag,
             oldState: states[step - 1],
             state: states[step],
+            x: 10,
+            y: 10,
+            absoluteX: 500 + dx,
+            absoluteY: 500,
           });
         }
       });
       await pass();
     };
-    await report(State.UNDETERMINED, State.BEGAN);
+    await report(0, State.UNDETERMINED, State.BEGAN);
     return {
-      lift: () => report(State.BEGAN, State.ACTIVE, State.END),
-      scroll: () => report(State.BEGAN, State.CANCELLED),
+      lift: (dx = 0) => report(dx, State.BEGAN, State.ACTIVE, State.END),
+      scroll: () => report(0, State.BEGAN, State.CANCELLED),
     };
   }
 
