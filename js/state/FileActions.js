@@ -24,7 +24,8 @@ export async function importCase(record) {
   let closed = false;
   await repository().attempt((data) => {
     closed = record.case.status === 'active' && data.activeId !== null;
-    const details = {...record.case, ...(closed && closingAtLastEntry(record.case, entries)), unexported: false};
+    const needsEnd = closed || (record.case.status === 'closed' && record.case.endedAt === null);
+    const details = {...record.case, ...(needsEnd && closingAtLastEntry(record.case, entries)), unexported: false};
     return addCase(details, entries)(data);
   });
   return closed;
@@ -34,12 +35,14 @@ export async function importCase(record) {
 export async function exportCase(caseId) {
   const {details, entries, faults} = repository().latest().records[caseId];
   const files = writeRecordFiles({case: details, entries}, Date.now());
-  if (!(await deliverFiles(files))) {
+  const marksExport = details.unexported && faults.pages === 0;
+  const mark = (unexported) => {
+    const ifUnchanged = (record) => (record.details.updatedAt === details.updatedAt ? {details: {unexported}} : null);
+    return marksExport && repository().keep(editCase(caseId, ifUnchanged));
+  };
+  if (!(await deliverFiles(files, () => mark(true)))) {
     return 0;
   }
-  if (details.unexported && faults.pages === 0) {
-    const markExported = (record) => (record.details === details ? {details: {unexported: false}} : null);
-    repository().keep(editCase(caseId, markExported));
-  }
+  mark(false);
   return files.length;
 }

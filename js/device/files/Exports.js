@@ -11,9 +11,10 @@ let exportCount = 0;
 
 /**
  * Writes `[{name, text}]` to the cache and opens one share sheet for them all. Resolves true once the sheet has
- * started, or false if it was dismissed at once. Rejects if a write or the sheet fails.
+ * started, or false if it was dismissed at once. Rejects if a write or the sheet fails. `onDismissed` is called if the
+ * sheet says later that it was dismissed.
  */
-export async function deliverFiles(files) {
+export async function deliverFiles(files, onDismissed) {
   // A folder for each export, because the receiving app may still be reading the previous one.
   const folder = `${EXPORTS}/${Date.now()}-${++exportCount}/cardiac-arrest-record`;
   await mkdir(folder);
@@ -22,7 +23,13 @@ export async function deliverFiles(files) {
     await writeFile(`${folder}/${name}`, text, 'utf8');
     uris.push(uriOf(`${folder}/${name}`));
   }
-  return settleWithin(openShareSheet(uris, uriOf(folder)), SHEET_REFUSAL_MS, true);
+  const shared = openShareSheet(uris, uriOf(folder));
+  const started = await settleWithin(shared, SHEET_REFUSAL_MS, true);
+  shared.then(
+    (done) => started && !done && onDismissed?.(),
+    () => {},
+  );
+  return started;
 }
 
 /** Removes every earlier export. Rejects if there is none. */

@@ -2,7 +2,7 @@ import {never} from './Answers';
 
 /**
  * The native sides of the share sheets. `offers` holds, for each sheet opened, the `[{name, text}]` in it.
- * `answer` is 'shared', 'dismissed', 'failed' or 'never'.
+ * `answer` is 'shared', 'dismissed', 'failed', 'never', or a promise of whether it was shared.
  */
 export function createSheet(disk) {
   const sheet = {answer: 'shared', offers: []};
@@ -17,6 +17,9 @@ export function createSheet(disk) {
         .filter(([path]) => targets.some((target) => `${path}/`.startsWith(`${target}/`)))
         .map(([path, bytes]) => ({name: path.split('/').pop(), text: bytes.toString()})),
     );
+    if (typeof sheet.answer !== 'string') {
+      return sheet.answer;
+    }
     return sheet.answer === 'never' ? never() : Promise.resolve(sheet.answer === 'shared');
   }
 
