@@ -1,4 +1,5 @@
 import {StyleSheet, TextInput, View} from 'react-native';
+import {useSpokenAlert} from '../device/speech';
 import {colours} from '../theme/Colours';
 import {fonts, shapes, TARGET} from '../theme/Shapes';
 import {words} from '../wording';
@@ -18,11 +19,15 @@ export const boxStyle = {
 
 /** States the rule that a typed value broke, if it broke one. */
 export function Problem({problem}) {
-  return problem ? (
-    <Label role="alert" testID="message" size={15} colour={colours.red}>
-      {words.rules[problem.rule](problem)}
-    </Label>
-  ) : null;
+  const text = problem ? words.rules[problem.rule](problem) : null;
+  useSpokenAlert(text);
+  return (
+    text && (
+      <Label role="alert" testID="message" size={15} colour={colours.red}>
+        {text}
+      </Label>
+    )
+  );
 }
 
 /** A control with its label above it. */
@@ -38,12 +43,12 @@ export function Labelled({label, style, children}) {
 }
 
 /** A labelled text box, with its hint or problem beneath and the children beside it. */
-export function Field({label, name = label, hint, problem, invalid = Boolean(problem), style, children, ...input}) {
+export function Field({label, hint, problem, invalid = Boolean(problem), style, children, ...input}) {
   return (
     <Labelled label={label} style={style}>
       <View style={shapes.row}>
         <TextInput
-          aria-label={name}
+          aria-label={label}
           aria-invalid={invalid}
           autoComplete="off"
           autoCorrect={false}

@@ -1,10 +1,11 @@
 import {KeyboardAvoidingView, ScrollView} from 'react-native';
+import {useLayout} from '../theme/Layout';
 import {shapes} from '../theme/Shapes';
 
 /** Scrolls a screen's fields, and keeps them clear of the keyboard. */
 export function FormScroller({contentStyle, children}) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={shapes.fill}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useLayout().insets.top} style={shapes.fill}>
       <ScrollView
         keyboardShouldPersistTaps="always"
         keyboardDismissMode="interactive"

@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Dialog, MD3LightTheme, ThemeProvider} from 'react-native-paper';
 import {colours} from '../theme/Colours';
 import {words} from '../wording';
@@ -19,10 +19,13 @@ const theme = {
 /** The one dialog, for a question from `ask`. */
 export function QuestionDialog({question: {title, body, confirm, cancel = words.common.cancel, danger, answer}}) {
   const decline = () => answer(false);
+  const {width, height} = useWindowDimensions();
+  // In points, because on iOS Paper gives the width and the limits to different layers.
+  const size = {width: Math.min(480, 0.9 * width), maxHeight: 0.92 * height};
   return (
     <ThemeProvider theme={theme}>
       <View {...useDismissal(title, decline)} style={StyleSheet.absoluteFill} testID="dialog">
-        <Dialog visible onDismiss={decline} style={styles.dialog}>
+        <Dialog visible onDismiss={decline} style={[styles.dialog, size]}>
           <Dialog.Content style={styles.content}>
             <ScrollView contentContainerStyle={styles.text} focusable>
               <Label strong role="heading" aria-level={2} size={22}>
@@ -42,7 +45,7 @@ export function QuestionDialog({question: {title, body, confirm, cancel = words.
 }
 
 const styles = StyleSheet.create({
-  dialog: {alignSelf: 'center', width: '90%', maxWidth: 480, maxHeight: '92%', marginVertical: 0, borderRadius: 22},
+  dialog: {alignSelf: 'center', marginVertical: 0, borderRadius: 22},
   content: {flexShrink: 1},
   text: {gap: 12},
   actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 12, padding: 24, paddingTop: 0},

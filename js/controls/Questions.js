@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {create} from 'zustand';
 
 /** The question that the dialog shows, or null. */
@@ -6,6 +7,7 @@ export const useQuestion = create(() => null);
 /** Shows `{title, body?, confirm, cancel?, danger?}` in the dialog, and resolves with whether it was confirmed. */
 export function ask(question) {
   useQuestion.getState()?.answer(false);
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (confirmed) => {
       useQuestion.setState(null, true);

@@ -6,7 +6,7 @@ import {shapes} from '../theme/Shapes';
 // A list of up to this many rows is drawn whole, so that a screen reader or the browser's search can reach all of it.
 const SHORT_LIST = 100;
 // A longer one is drawn this far, in points, beyond each edge of the window, and redrawn each time it moves a step.
-const MARGIN = 1400;
+const MARGIN = 2200;
 const STEP = 200;
 
 /** The index of the row that holds a point, given where each row starts. */

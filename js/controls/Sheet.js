@@ -17,11 +17,24 @@ const discardQuestion = {
 
 /**
  * A pop-up over a dark scrim that starts `top` points down the window. Its button, the scrim, Back and Escape close it,
- * after a question if it is `dirty` with typed text. `footer` stays in view while the children scroll.
+ * after a question if it is `dirty` with typed text. All but the button, which is seldom hit by accident, also ask if
+ * something else has `changed`. `footer` stays in view while the children scroll.
  */
-export function Sheet({title, tag, top = 0, maxWidth = 680, dirty, focused = true, onClose, footer, children}) {
+export function Sheet({
+  title,
+  tag,
+  top = 0,
+  maxWidth = 680,
+  dirty,
+  changed,
+  focused = true,
+  onClose,
+  footer,
+  children,
+}) {
   const {insets, phone, railWidth} = useLayout();
-  const dismiss = async () => (!dirty || (await ask(discardQuestion))) && onClose();
+  const closeUnless = (asks) => async () => (!asks || (await ask(discardQuestion))) && onClose();
+  const dismiss = closeUnless(dirty || changed);
   const modalProps = useDismissal(title, dismiss, {enabled: focused});
   const margin = phone ? 8 : 20;
   const clear = {
@@ -50,7 +63,7 @@ export function Sheet({title, tag, top = 0, maxWidth = 680, dirty, focused = tru
               icon="close"
               name={words.common.close}
               testID={focused ? 'go-back' : undefined}
-              onTap={dismiss}
+              onTap={closeUnless(dirty)}
             />
           </View>
           <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[styles.body, phone && styles.narrow]}>

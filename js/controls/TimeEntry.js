@@ -15,13 +15,15 @@ const stepsS = [-600, -300, -60, -10, -1, 1, 10];
  * The state of a TimeEntry that starts at an instant (ms). `accept(check)` returns the instant that it stands for, or
  * shows why not and returns null. `check` names the rule that an instant breaks; a time left alone is not checked.
  */
-export function useTimeDraft(initial, clock24h) {
+export function useTimeDraft(startsAt, clock24h) {
+  const [initial] = useState(startsAt);
   const draftAt = (near) => ({near, text: showClock(near, clock24h), day: null});
   const [draft, setDraft] = useState(() => draftAt(initial));
   const reading = readTime({...draft, clock24h});
   return {
     ...draft,
     instant: reading.value ?? draft.near,
+    changed: reading.value !== initial,
     accept(check) {
       const rule = reading.problem?.rule ?? (reading.value === initial ? null : check(reading.value));
       setDraft({...draft, problem: rule && {rule}});

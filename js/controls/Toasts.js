@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Toast from 'react-native-toast-message';
+import {useSpokenAlert} from '../device/speech';
 import {colours} from '../theme/Colours';
 import {useLayout} from '../theme/Layout';
 import {shapes} from '../theme/Shapes';
@@ -30,6 +31,7 @@ export const dropMessage = () => showing && showing !== 'band' && Toast.hide();
 
 function Passing({isVisible, type, text1, props}) {
   const {phone, landscape} = useLayout();
+  useSpokenAlert(isVisible && text1);
   return (
     isVisible && (
       <View
@@ -45,10 +47,9 @@ function Passing({isVisible, type, text1, props}) {
   );
 }
 
-const config = {
-  passing: (toast) => <Passing {...toast} />,
-  band: (toast) => <Passing {...toast} />,
-  standing: ({isVisible, text1, hide}) =>
+function Standing({isVisible, text1, hide}) {
+  useSpokenAlert(isVisible && text1);
+  return (
     isVisible && (
       <View role="alert" testID="message" style={[styles.toast, styles.standing]}>
         <Label colour={colours.page} style={shapes.shrink}>
@@ -63,7 +64,14 @@ const config = {
           pressedStyle={styles.pressed}
         />
       </View>
-    ),
+    )
+  );
+}
+
+const config = {
+  passing: (toast) => <Passing {...toast} />,
+  band: (toast) => <Passing {...toast} />,
+  standing: (toast) => <Standing {...toast} />,
 };
 
 export function Toasts() {

@@ -1,9 +1,11 @@
 import {useEffect} from 'react';
+import {SECOND} from '../catalog/Limits';
 import {tellClearOfTiles} from '../controls/Toasts';
 import {keepAwake} from '../device/awake';
 import {clearOldFiles} from '../device/files';
 import {prepareTone} from '../device/tone';
 import {startOffline} from '../device/updates';
+import {listCasesAhead} from '../state/CaseActions';
 import {useRecords} from '../state/Records';
 import {watchTimer} from '../state/TimerActions';
 import {words} from '../wording';
@@ -28,5 +30,7 @@ export function useDuties() {
   useEffect(() => {
     clearOldFiles();
     startOffline();
+    const afterFirstScreen = setTimeout(listCasesAhead, SECOND / 4);
+    return () => clearTimeout(afterFirstScreen);
   }, []);
 }

@@ -49,6 +49,8 @@ export async function logEvent(type, at) {
   await addEntry({id, caseId: repository().latest().activeId, type, at});
   if (type === 'shock') {
     openStrip(id, {isEdit: false});
+    // Otherwise the question would return as the strip closes, with Stop where an energy was.
+    askToStopTimer(false);
   } else if (type === 'rosc' || type === 'rearrest') {
     askToStopTimer(type === 'rosc' && activeRecord(repository().latest())?.timer.status === 'running');
   }

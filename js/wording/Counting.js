@@ -1,6 +1,8 @@
+/** "5,000". */
+export const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** "1 entry", "5,000 entries". */
-export const counted = (count, one, many = `${one}s`) =>
-  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
+export const counted = (count, one, many = `${one}s`) => `${grouped(count)} ${count === 1 ? one : many}`;
 
 export const entries = (count) => counted(count, 'entry', 'entries');
 

@@ -1,4 +1,4 @@
-const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+import {grouped} from './Counting';
 
 // What a field is called on screen. The sentence adds its key, for whoever mends the file.
 const fieldNames = {

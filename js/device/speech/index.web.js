@@ -1,5 +1,3 @@
-const AFTER_REPAINT_MS = 100;
-
 // A live region must be in the page before it changes. Each announcement is a new child, so a repeat is spoken too.
 const region = document.createElement('div');
 region.setAttribute('aria-live', 'polite');
@@ -7,6 +5,7 @@ Object.assign(region.style, {position: 'fixed', width: '1px', height: '1px', top
 document.body.append(region);
 
 /** Has a screen reader say something, if one is running. */
-export function announce(text) {
-  setTimeout(() => region.replaceChildren(text), AFTER_REPAINT_MS);
-}
+export const announce = (text) => region.replaceChildren(text);
+
+/** A browser speaks an element with the alert role by itself. */
+export function useSpokenAlert() {}

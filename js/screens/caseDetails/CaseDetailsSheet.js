@@ -7,6 +7,7 @@ import {correctCase} from '../../state/CaseActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {words} from '../../wording';
 import {CaseFields, readLabel} from '../common/CaseFields';
+import {leave, whileInFront} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 
 export function CaseDetailsSheet({navigation, route}) {
@@ -17,7 +18,7 @@ export function CaseDetailsSheet({navigation, route}) {
   const start = useTimeDraft(toMs(details.startedAt), clock24h);
   const end = useTimeDraft(endOf(details, Date.now()), clock24h);
 
-  function save() {
+  const save = whileInFront(navigation, () => {
     const now = Date.now();
     const label = readLabel(values.label);
     const startedAt = start.accept((instant) => correctedStartProblem(instant, closed ? end.instant : null, now));
@@ -25,14 +26,15 @@ export function CaseDetailsSheet({navigation, route}) {
     if (!label.problem && startedAt !== null && endedAt !== null) {
       const times = {startedAt: toIso(startedAt), endedAt: closed ? toIso(endedAt) : null};
       correctCase(details.id, {label: label.value, training: values.training, ...times});
-      navigation.goBack();
+      leave(navigation);
     }
-  }
+  });
 
   return (
     <RouteSheet
       title={words.cases.details}
       dirty={values.label !== (details.label ?? '')}
+      changed={start.changed || end.changed || values.training !== details.training}
       footer={<Pill testID="case-save" kind="filled" text={words.common.save} onTap={save} />}
     >
       <CaseFields values={values} onChange={setValues} onSubmit={save} testIDPrefix="case" />

@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {create} from 'zustand';
 import {Sheet} from '../../controls/Sheet';
 import {TrainingTag} from '../../controls/Tag';
+import {leave} from './InFront';
 
 /** How far down the window the Live panel's clocks end. */
 export const useClocksEdge = create(() => 0);
@@ -17,7 +18,7 @@ export function RouteSheet({overLive, training, ...props}) {
       tag={training && <TrainingTag />}
       top={overLive ? clocksEdge : 0}
       focused={focused}
-      onClose={() => navigation.goBack()}
+      onClose={() => leave(navigation)}
     />
   );
 }

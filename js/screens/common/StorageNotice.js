@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
+import {useSpokenAlert} from '../../device/speech';
 import {readAgain} from '../../state/Launch';
 import {lostEntriesAtMost, useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
@@ -24,6 +25,7 @@ export function StorageNotice({caseId, offersRetry}) {
   const unsaved = useRecords((data) => (data.troubled ? words.storage.unsaved(data.unsavedIds.size) : null));
   const unread = useRecords((data) => describeUnread(data, caseId));
   const {menu} = useLayout();
+  useSpokenAlert(unread);
   if (!unsaved && !unread) {
     return null;
   }

@@ -13,6 +13,7 @@ import {addEntry, editEntry} from '../../state/EntryActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {showClock, showDay} from '../../time/Display';
 import {words} from '../../wording';
+import {leave, whileInFront} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 import {EnergyChoice, EventChoice} from './Choices';
 
@@ -37,7 +38,7 @@ export function EntryEditorSheet({navigation, route}) {
   const energy = takesEnergy && typed.energy.trim() ? readEnergy(typed.energy) : {value: null};
   const note = readText(typed.note, limits.noteLength, {required: isNote});
 
-  function save() {
+  const save = whileInFront(navigation, () => {
     setTried(true);
     const at = time.accept((instant) => entryTimeProblem(toIso(instant), entryTimeLimits(details, Date.now())));
     if (at === null || !typed.type || energy.problem || note.problem) {
@@ -50,14 +51,14 @@ export function EntryEditorSheet({navigation, route}) {
     } else if (at !== original.at || energy.value !== entry.energyJ || typed.note !== original.note) {
       editEntry(entry, {at: toIso(at), ...content});
     }
-    navigation.goBack();
-  }
+    leave(navigation);
+  });
 
   async function remove() {
     const {deleteTitle: title, deleteBody: body} = words.entryEditor;
     if (await ask({title, body, confirm: words.common.delete, danger: true})) {
       editEntry(entry, {deleted: true});
-      navigation.goBack();
+      leave(navigation);
     }
   }
 
@@ -74,6 +75,7 @@ export function EntryEditorSheet({navigation, route}) {
       title={entry ? words.events[entry.type] : words.timeline.addEntry}
       training={details.training}
       dirty={typed.note !== original.note}
+      changed={time.changed || typed.energy !== original.energy || typed.type !== original.type}
       footer={footer}
     >
       <TimeEntry draft={time} onSubmit={save} />

@@ -5,6 +5,7 @@ import {Pill} from '../../controls/Pill';
 import {useQuestion} from '../../controls/Questions';
 import {Tile} from '../../controls/Tile';
 import {Box, selfContained} from '../../device/plain';
+import {useSpokenAlert} from '../../device/speech';
 import {shockNumber} from '../../record/Ticker';
 import {useTickingNow} from '../../state/Clock';
 import {chooseEnergy} from '../../state/EntryActions';
@@ -80,6 +81,7 @@ function Energies({strip, presets, captioned, tileWidth, phone}) {
 }
 
 function StopTimerQuestion() {
+  useSpokenAlert(words.live.stopTimerQuestion);
   return (
     <Box role="alert" testID="dialog" style={styles.question}>
       <Label strong dense size={17} style={shapes.fill}>

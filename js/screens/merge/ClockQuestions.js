@@ -33,9 +33,11 @@ export function ClockQuestion({question, decidedMs, onMove}) {
   );
 }
 
-/** Takes a move by hand for one of a plan's `movableSources`. */
+/** Takes a move by hand for one of a plan's `movableSources`. It starts from the suggested amount, if there is one. */
 export function MoveByHand({movable, onMove}) {
-  const [typed, setTyped] = useState({text: ''});
+  const [typed, setTyped] = useState({
+    text: movable.suggestedMs ? String(Math.round(Math.abs(movable.suggestedMs) / SECOND)) : '',
+  });
   const move = (sign) => () => {
     const {value, problem} = readSeconds(typed.text, range);
     setTyped({...typed, problem});

@@ -8,6 +8,7 @@ import {useRecords} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
 import {isLarge, refuse} from '../common/FileFlows';
+import {leave} from '../common/InFront';
 import {useOneAtATime} from '../common/OneAtATime';
 import {Screen} from '../common/Screen';
 import {Title} from '../common/Title';
@@ -94,7 +95,7 @@ export function MergeScreen({navigation, route}) {
       text: words.common.cancel,
       icon: 'close',
       testID: 'merge-cancel',
-      onTap: () => navigation.goBack(),
+      onTap: () => leave(navigation),
       disabled: merging !== null,
     },
   ];

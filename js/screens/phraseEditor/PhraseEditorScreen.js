@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {quickPhraseCount} from '../../catalog/Defaults';
 import {Hint} from '../../controls/Label';
@@ -9,13 +9,24 @@ import {useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {words} from '../../wording';
 import {useBackAction} from '../common/BackAction';
+import {leave} from '../common/InFront';
 import {Screen} from '../common/Screen';
 import {Title} from '../common/Title';
 import {PhraseRow} from './PhraseRow';
 
 const ROW_HEIGHT = 56;
 
+/** Dragging needs Reanimated, which a browser loads only here. The arrows work without it. */
+function useDraggable() {
+  const [loaded, setLoaded] = useState({});
+  useEffect(() => {
+    import('./Draggable').then(setLoaded, () => {});
+  }, []);
+  return loaded.Draggable;
+}
+
 export function PhraseEditorScreen({navigation}) {
+  const Draggable = useDraggable();
   const rows = withHeadings(useRecords((data) => data.phrases));
   const edit = useCallback((phraseId) => navigation.navigate('PhraseForm', {phraseId}), [navigation]);
   const add = {
@@ -25,7 +36,7 @@ export function PhraseEditorScreen({navigation}) {
     testID: 'add-phrase',
     onTap: () => edit(null),
   };
-  const back = useBackAction(() => navigation.goBack());
+  const back = useBackAction(() => leave(navigation));
   return (
     <Screen actions={[add]} lastActions={[back]}>
       <Title text={words.phrases.edit} />
@@ -38,7 +49,7 @@ export function PhraseEditorScreen({navigation}) {
           </Hint>
           {rows.map(({id, text, group}) =>
             id ? (
-              <PhraseRow key={id} id={id} text={text} height={ROW_HEIGHT} onEdit={edit} />
+              <PhraseRow key={id} id={id} text={text} height={ROW_HEIGHT} onEdit={edit} Draggable={Draggable} />
             ) : (
               <View key={group} style={styles.group}>
                 <Heading dense lines={2}>

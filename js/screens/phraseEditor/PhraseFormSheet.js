@@ -11,6 +11,7 @@ import {deletePhrase, savePhrase} from '../../state/PreferenceActions';
 import {useRecords} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
+import {leave, whileInFront} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 
 /** Adds a phrase, or renames, regroups or deletes the one named by `phraseId`. */
@@ -24,20 +25,20 @@ export function PhraseFormSheet({navigation, route}) {
   const text = readText(typed.text, limits.phraseLength, {required});
   const group = readText(typed.group, limits.groupLength, {required});
 
-  function save() {
+  const save = whileInFront(navigation, () => {
     setRequired(true);
     if (text.value && group.value) {
       savePhrase({id: original.id, text: text.value, group: group.value});
-      navigation.goBack();
+      leave(navigation);
     }
-  }
+  });
 
   async function remove() {
     if (
       await ask({title: words.phrases.deleteTitle, body: original.text, confirm: words.common.delete, danger: true})
     ) {
       deletePhrase(original.id);
-      navigation.goBack();
+      leave(navigation);
     }
   }
 

@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {deferred} from '../../controls/Deferred';
 import {Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Target} from '../../controls/Target';
@@ -10,18 +9,16 @@ import {colours} from '../../theme/Colours';
 import {shapes, TARGET} from '../../theme/Shapes';
 import {words} from '../../wording';
 
-const Draggable = deferred(
-  async () => (await import('./Draggable')).Draggable,
-  ({handle, style, children}) => (
-    <View style={style}>
-      {handle}
-      {children}
-    </View>
-  ),
+/** A row that cannot be dragged yet. */
+const Still = ({handle, style, children}) => (
+  <View style={style}>
+    {handle}
+    {children}
+  </View>
 );
 
 /** Every row of the editor is `height` high, headings too, so the length of a drag says how many it passed. */
-export const PhraseRow = memo(function Row({id, text, height, onEdit}) {
+export const PhraseRow = memo(function Row({id, text, height, onEdit, Draggable = Still}) {
   const handle = (
     <View style={[shapes.centre, styles.handle]}>
       <Icon name="drag" size={28} color={colours.muted} />

@@ -12,6 +12,7 @@ import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
+import {leave, whileInFront} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 import {TypedNote} from './TypedNote';
 
@@ -59,7 +60,7 @@ export function PhrasesSheet({navigation}) {
   const logAndClose = useCallback(
     (text, at) => {
       logNote(text, at);
-      navigation.goBack();
+      leave(navigation);
     },
     [navigation],
   );
@@ -69,7 +70,7 @@ export function PhrasesSheet({navigation}) {
   return (
     <RouteSheet overLive title={words.phrases.title} maxWidth={1200} dirty={dirty}>
       {note ? (
-        <TypedNote note={note} onChange={setNote} onLog={logAndClose} />
+        <TypedNote note={note} onChange={setNote} onLog={whileInFront(navigation, logAndClose)} />
       ) : (
         <Box style={shapes.wrap}>
           <Pill

@@ -13,6 +13,7 @@ import {useSettings} from '../../state/Records';
 import {words} from '../../wording';
 import {useAlertStatus} from '../common/AlertStatus';
 import {useBackAction} from '../common/BackAction';
+import {leave} from '../common/InFront';
 import {Screen} from '../common/Screen';
 import {Title} from '../common/Title';
 import {AdrenalineInterval} from './AdrenalineInterval';
@@ -47,7 +48,7 @@ function BackgroundAlerts() {
 
 export function SettingsScreen({navigation}) {
   useEffect(() => prepareTone(), []);
-  const back = useBackAction(() => navigation.goBack());
+  const back = useBackAction(() => leave(navigation));
   const phrases = {
     text: words.phrases.edit,
     short: words.phrases.title,

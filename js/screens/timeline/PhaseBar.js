@@ -2,8 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Label} from '../../controls/Label';
 import {widthOf} from '../../controls/TextSize';
+import {Box} from '../../device/plain';
 import {toMs} from '../../record/Instants';
 import {colours} from '../../theme/Colours';
+import {shapes} from '../../theme/Shapes';
 import {showSpan} from '../../time/Display';
 import {words} from '../../wording';
 
@@ -33,11 +35,11 @@ export function PhaseBar({summary: {start, end, phases, shocks, doses}, width}) 
     return null;
   }
   return (
-    <View accessible role="img" aria-label={drawn.map(namePhase).join(', ')} testID="phase-bar" style={styles.bar}>
+    <View accessible role="img" aria-label={drawn.map(namePhase).join(', ')} testID="phase-bar" style={shapes.fill}>
       {placeIcons([...shocks, ...doses], xOf, width).map(({entry, left}) => (
-        <View key={entry.id} style={[styles.icon, {left}]}>
+        <Box key={entry.id} style={[styles.icon, {left}]}>
           <EventIcon type={entry.type} size={ICON} />
-        </View>
+        </Box>
       ))}
       {drawn.map((phase) => {
         const place = {left: xOf(phase.from), width: xOf(phase.to) - xOf(phase.from)};
@@ -45,13 +47,13 @@ export function PhaseBar({summary: {start, end, phases, shocks, doses}, width}) 
           (name) => widthOf(name, 14) <= place.width,
         );
         return (
-          <View key={phase.from} style={[styles.phase, place, {backgroundColor: fills[phase.kind]}]}>
+          <Box key={phase.from} style={[styles.phase, place, {backgroundColor: fills[phase.kind]}]}>
             {text && (
               <Label strong dense size={14} lines={1}>
                 {text}
               </Label>
             )}
-          </View>
+          </Box>
         );
       })}
     </View>
@@ -59,7 +61,6 @@ export function PhaseBar({summary: {start, end, phases, shocks, doses}, width}) 
 }
 
 const styles = StyleSheet.create({
-  bar: {height: 54},
   icon: {position: 'absolute', top: 0},
   phase: {position: 'absolute', bottom: 0, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 4},
 });

@@ -38,7 +38,7 @@ function Figure({title, value, caption, flagged, size, testID, style}) {
   );
 }
 
-export function SummaryPanel({details, ordered, duplicates, view: {width, clock24h}}) {
+export function SummaryPanel({details, ordered, duplicates, drawsBar, view: {width, clock24h}}) {
   const now = useTickingNow(details.status === 'active' ? toMs(details.startedAt) : null);
   const fixedNow = details.status === 'active' ? now : null;
   const summary = useMemo(() => summarise(details, ordered, fixedNow), [details, ordered, fixedNow]);
@@ -78,13 +78,16 @@ export function SummaryPanel({details, ordered, duplicates, view: {width, clock2
         <Figure testID="summary-rosc" title={words.summary.rosc} size={size} {...times(roscs)} style={styles.wide} />
         <Figure testID="summary-total" title={words.summary.total} size={size} value={showSpan(end - start)} />
       </View>
-      <PhaseBar summary={summary} width={width - 2 * (MARGIN + PADDING + 1)} />
+      <View style={styles.bar}>
+        {drawsBar && <PhaseBar summary={summary} width={width - 2 * (MARGIN + PADDING + 1)} />}
+      </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {gap: 4, marginHorizontal: MARGIN, marginBottom: 10, paddingHorizontal: PADDING, paddingVertical: 12},
+  bar: {height: 54},
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 10},
   figure: {flexGrow: 1, flexBasis: 88},
   doses: {flexBasis: 114},

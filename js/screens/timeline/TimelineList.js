@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo} from 'react';
 import {Message} from '../../controls/Message';
 import {RowList} from '../../controls/RowList';
 import {Target} from '../../controls/Target';
@@ -13,6 +13,8 @@ import {BAND_HEIGHT, EntryLine, ListBand, measureLine} from '../common/EntryLine
 import {DuplicatesNotice} from './DuplicatesNotice';
 import {SummaryPanel} from './SummaryPanel';
 import {timelineRows} from './TimelineRows';
+
+const FIRST_ROWS = 200;
 
 const Row = memo(function TimelineRow({row: {band, entry, marks}, view, onEdit}) {
   return band ? (
@@ -31,16 +33,19 @@ export const TimelineList = memo(function List({details, entries, onEdit}) {
   const unsavedIds = useRecords((data) => data.unsavedIds);
   const ordered = useMemo(() => inTimelineOrder(entries), [entries]);
   const duplicates = useMemo(() => findDuplicates(ordered), [ordered]);
+  // The first paint of a long case has only its first rows, and no bar.
+  const whole = useDeferredValue(true, ordered.length <= FIRST_ROWS);
+  const listed = useMemo(() => (whole ? ordered : ordered.slice(0, FIRST_ROWS)), [ordered, whole]);
   const rows = useMemo(
-    () => timelineRows({details, ordered, flaggedIds: duplicates.flaggedIds, unsavedIds, deviceName}),
-    [details, ordered, duplicates, unsavedIds, deviceName],
+    () => timelineRows({details, ordered: listed, flaggedIds: duplicates.flaggedIds, unsavedIds, deviceName}),
+    [details, listed, duplicates, unsavedIds, deviceName],
   );
   const view = useMemo(() => ({width, clock24h, start: toMs(details.startedAt)}), [width, clock24h, details.startedAt]);
   const heightOf = useCallback((row) => (row.band ? BAND_HEIGHT : measureLine(row, view).height), [view]);
 
   const overview = (
     <>
-      <SummaryPanel {...{details, ordered, duplicates, view}} />
+      <SummaryPanel {...{details, ordered, duplicates, view}} drawsBar={whole} />
       <DuplicatesNotice caseId={details.id} duplicates={duplicates} />
     </>
   );

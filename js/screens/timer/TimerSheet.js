@@ -11,6 +11,7 @@ import {useActive, useSettings} from '../../state/Records';
 import {pauseTimer, resetTimer, setTimerDuration, startTimer} from '../../state/TimerActions';
 import {showPreset} from '../../time/Display';
 import {words} from '../../wording';
+import {leave} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 
 function captionOf(seconds, intervalS) {
@@ -43,7 +44,7 @@ export function TimerSheet({navigation}) {
   function start(at) {
     if (!custom.text.trim() || chooseCustom(at)) {
       startTimer(at);
-      navigation.goBack();
+      leave(navigation);
     }
   }
 
