@@ -4,6 +4,10 @@ process.env.TZ = 'Europe/London';
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
+  // The source that Metro bundles. In the compiled copy, the worklets plugin does not recognise the gestures.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+  },
   roots: ['<rootDir>/js'],
   testMatch: ['**/*.test.js'],
   testTimeout: 120000,
