@@ -10,7 +10,7 @@ import {words} from '../../wording';
 
 // Work on less than this is over before a spinner could be read.
 const LARGE_FILE_BYTES = 256 * 1024;
-export const isLarge = (...entryLists) => entryLists.reduce((count, entries) => count + entries.length, 0) > 1000;
+export const isLarge = (...entryLists) => entryLists.reduce((count, entries) => count + entries.length, 0) >= 1000;
 
 export const refuse = (cause) => tellUntilDismissed(words.files.unchanged(cause));
 

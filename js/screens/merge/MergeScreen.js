@@ -52,9 +52,13 @@ export function MergeScreen({navigation, route}) {
     [plan, incoming],
   );
 
+  const large = isLarge(incoming, record.entries);
   const decide = useCallback(
-    (kind, key, value) => setDecisions((all) => ({...all, [kind]: {...all[kind], [key]: value}})),
-    [],
+    (kind, key, value) =>
+      withProgress(words.files.comparing, large, () =>
+        setDecisions((all) => ({...all, [kind]: {...all[kind], [key]: value}})),
+      ),
+    [large],
   );
   const chooseVersion = useCallback((entryId, side) => decide('versions', entryId, side), [decide]);
   const move = (source, moveMs) => decide('moves', source, moveMs);
@@ -63,7 +67,7 @@ export function MergeScreen({navigation, route}) {
     setMerging(record);
     const apply = () => applyMerge({preview: {record, plan}, incoming, decisions, describeMove: words.clocks.note});
     try {
-      await withProgress(words.files.saving, isLarge(incoming, record.entries), apply);
+      await withProgress(words.files.saving, large, apply);
     } catch {
       setMerging(null);
       refuse(words.files.notStored);
