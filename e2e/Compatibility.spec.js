@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {version} from '../package.json';
 import {rootDir} from '../web/Paths';
-import {openWithRows, readRows} from './faults/RawRows';
+import {openWithRows, readRows} from './support/RawRows';
 import {useEverything} from './faults/ReleaseUse';
 import {holdClock} from './support/Clock';
 import {expect, test} from './support/Fixtures';

@@ -6,7 +6,7 @@ import {damages, targetsFor} from './faults/Damage';
 import {killDuring, planKill} from './faults/Kills';
 import {createLedger, logging} from './faults/Ledger';
 import {mergeRefused, mergeWhole} from './faults/Merging';
-import {readRows} from './faults/RawRows';
+import {readRows} from './support/RawRows';
 import {audit, record, seeAllSaved, seeOnTicker, unsavedNotice} from './faults/Recording';
 import {seed, test} from './faults/Run';
 import {sabotage} from './faults/Sabotage';

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import {launchOptions} from '../support/Browser';
 import {installSabotage, SIGNAL} from './Sabotage';
-import {openWithRows, STORE} from './RawRows';
+import {openWithRows, STORE} from '../support/RawRows';
 
 // The storage library leaves the promise of an aborted transaction unhandled, beside the one that the app handles.
 const isAbortedWrite = ({name}) => name === 'AbortError' || name === 'QuotaExceededError';

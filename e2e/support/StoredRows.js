@@ -1,22 +1,9 @@
 import {expect} from './Fixtures';
-
-const place = {database: 'cardiac-arrest-record', store: 'entries'};
+import {readRows} from './RawRows';
 
 /** Every stored value by its key, as read from the browser's database. */
-export async function storedRows(page) {
-  const pairs = await page.evaluate(async ({database, store}) => {
-    const outcome = (request) =>
-      new Promise((resolve, reject) =>
-        Object.assign(request, {onsuccess: () => resolve(request.result), onerror: reject}),
-      );
-    const connection = await outcome(indexedDB.open(database));
-    const table = connection.transaction(store).objectStore(store);
-    const [keys, texts] = await Promise.all([outcome(table.getAllKeys()), outcome(table.getAll())]);
-    connection.close();
-    return keys.map((key, index) => [key, texts[index]]);
-  }, place);
-  return Object.fromEntries(pairs.map(([key, text]) => [key, JSON.parse(text)]));
-}
+export const storedRows = async (page) =>
+  Object.fromEntries(Object.entries(await readRows(page)).map(([key, text]) => [key, JSON.parse(text)]));
 
 /** The stored entries of the only case, in the order of storing. */
 export async function storedEntries(page) {
