@@ -206,3 +206,35 @@ test('a merge into an Active case keeps its timer, its ticker and what arrives d
   await log(page, 'airway');
   await expectRows(page, 'ticker-row', ['Airway', 'Timer ended', 'CPR start']);
 });
+
+test('a device that merges the aligned record back is told that its own start and end stay', async ({page}) => {
+  await launch(page);
+  await importAndOpen(page, peaTablet);
+  await mergeFile(page, peaPhone);
+  await tap(page, 'confirm', 'clock-move');
+  await expect(control(page, 'start-stays')).toHaveCount(0);
+  await applyMerge(page);
+  const aligned = await exportFile(page);
+
+  await tap(page, 'go-back', 'delete-case', 'confirm');
+  await expect(control(page, 'case-row')).toHaveCount(0);
+  await importAndOpen(page, peaPhone);
+  await mergeFile(page, aligned.file);
+  await tap(page, 'confirm');
+  await expect(control(page, 'start-stays')).toContainText(/move (39|4[012]) s earlier/);
+});
+
+test('events from another day are pointed out before and after the merge @phone', async ({page}) => {
+  await launch(page);
+  await importAndOpen(page, reference('vf-midnight.json'));
+  await mergeFile(page, peaPhone);
+  await tap(page, 'confirm');
+  await expect(control(page, 'after-end')).toContainText('20 events after the end');
+  await applyMerge(page);
+  await tap(page, 'correct-end');
+  await enter(page, 'end-time-input', '14:12:00');
+  await enter(page, 'end-date-input', '2026-03-12');
+  await tap(page, 'case-save');
+  await expect(control(page, 'summary-total')).toContainText('14:20:00');
+  await expect(control(page, 'after-end')).toHaveCount(0);
+});

@@ -183,3 +183,10 @@ test.describe('in London', () => {
     await expectRetimed(page, '01:58:00', /01:58:00.*08:00/, '2026-10-25T00:58:00.000Z');
   });
 });
+
+test('an Active case opens at its last entry @phone', async ({page}) => {
+  await launchIntoCase(page);
+  await logApart(page, 2, ...Array.from({length: 8}, () => ['cpr_start', 'cpr_pause']).flat(), 'airway');
+  await tap(page, 'open-timeline');
+  await expect(showing(page, 'timeline-row', 'Airway')).toBeInViewport();
+});

@@ -1,4 +1,12 @@
-import {durationOf, ending, entryTimeLimits, entryTimeProblem, newStartProblem, reopening} from '../record/Cases';
+import {
+  countAfterEnd,
+  durationOf,
+  ending,
+  entryTimeLimits,
+  entryTimeProblem,
+  newStartProblem,
+  reopening,
+} from '../record/Cases';
 import {inTimelineOrder} from '../record/Entries';
 import {toIso, toMs} from '../record/Instants';
 import {summarise} from '../record/Summary';
@@ -33,6 +41,16 @@ it('allows an entry from an hour before the start until now', () => {
     entryTimeProblem(toIso(after(s)), entryTimeLimits(closed, after(900))),
   );
   expect(problems).toEqual(['longBeforeStart', null, null, 'future']);
+});
+
+it('counts the events after a Closed case’s end, but not notes or deleted ones', () => {
+  const entries = [
+    sampleEntry('shock', 600),
+    sampleEntry('rosc', 601),
+    sampleEntry('note', 700),
+    sampleEntry('shock', 800, {deleted: true}),
+  ];
+  expect([countAfterEnd(closed, entries), countAfterEnd(sampleCase(), entries)]).toEqual([1, 0]);
 });
 
 it('allows a start from 24 hours ago until now', () => {

@@ -31,9 +31,12 @@ export function RowList({rows, heightOf, renderRow, header, empty, ref, ...props
 
   const scroller = useRef(null);
   const headerHeight = useRef(0);
-  useImperativeHandle(ref, () => ({
-    showRow: (index) => scroller.current.scrollTo({y: headerHeight.current + starts[index], animated: false}),
-  }));
+  // The header's height is not known until it has been laid out, so the last row is found by the end of the list.
+  const showRow = (index) =>
+    index < rows.length
+      ? scroller.current.scrollTo({y: headerHeight.current + starts[index], animated: false})
+      : scroller.current.scrollToEnd({animated: false});
+  useImperativeHandle(ref, () => ({showRow}));
 
   const [top, setTop] = useState(0);
   const onScroll = ({nativeEvent}) =>

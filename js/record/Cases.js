@@ -59,6 +59,10 @@ export function endOf(details, now) {
 /** The length of a case in ms. */
 export const durationOf = (details, now) => endOf(details, now) - toMs(details.startedAt);
 
+/** How many events fall after a Closed case's end. Notes do not count, since one is often made afterwards. */
+export const countAfterEnd = ({status, endedAt}, entries) =>
+  status === 'closed' ? entries.filter(({at, type, deleted}) => at > endedAt && type !== 'note' && !deleted).length : 0;
+
 /** The first and last time (ISO) that an entry of a case may be given. */
 export const entryTimeLimits = (details, now) => ({
   first: toIso(toMs(details.startedAt) - limits.entryBeforeStartMs),

@@ -65,6 +65,9 @@ export const clocks = {
       : `This would move ${entries(total)}.`,
   move: (moveMs) => `Move ${shift(moveMs)}`,
   keep: 'Keep its times',
+  startStays: 'This case’s start and end stay on the old clock',
+  startStaysBody: (moveMs) =>
+    `Its entries move ${shift(moveMs)}. After merging, move the start and end as much under Case details, or the elapsed times will be out.`,
   byHand: 'Set clocks',
   byHandShort: 'Clocks',
   byHandField: ({source, entryCount}) => `Move ${entries(entryCount)} from ${source} by (seconds or m:ss)`,

@@ -17,13 +17,14 @@ import {matchVersions} from './Versions';
  * - `skippedCount`, `conflicts` (see `listConflicts`) and `duplicates` (see `findDuplicates`) of the merged record;
  * - `clockQuestions`: `[{source, moveMs, reason, against, total, pairedIfMoved, pairedUnmoved, answered}]`;
  * - `movableSources`: `[{source, entryCount, moveMs, suggestedMs}]`, whose move can be set by hand;
+ * - `caseClockMoveMs`: how far this merge moves the entries of the device whose clock gave the case its start and end;
  * - `unanswered`: whether the merge must wait for a clock question;
  * - `settlement`: what `settleMerge` needs.
  */
 export function planMerge({stored, incoming, decisions = {}}) {
-  const {caseId, createdOn} = stored;
+  const {caseId, createdOn, clockMoves = []} = stored;
   const rows = matchVersions(stored, incoming, decisions.versions ?? {});
-  const clocks = planClocks(rows, {createdOn, clockMoves: stored.clockMoves ?? []}, decisions.moves ?? {});
+  const clocks = planClocks(rows, {createdOn, clockMoves}, decisions.moves ?? {});
   const moved = new Map(
     clocks
       .filter(({moveMs}) => moveMs !== 0)
@@ -49,6 +50,7 @@ export function planMerge({stored, incoming, decisions = {}}) {
         moveMs,
         suggestedMs: suggestion?.moveMs ?? null,
       })),
+    caseClockMoveMs: (knownMs.get(createdOn) ?? 0) - (clockMoves.find(({source}) => source === createdOn)?.moveMs ?? 0),
     unanswered: clockQuestions.some(({answered}) => !answered),
     settlement: {caseId, clocks, changes: results.filter((row) => row.overridden || row.entry !== row.stored)},
   };

@@ -1,5 +1,6 @@
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Callout} from '../../controls/Callout';
 import {withProgress} from '../../controls/Progress';
 import {StatusCard} from '../../controls/StatusCard';
 import {tell} from '../../controls/Toasts';
@@ -7,6 +8,7 @@ import {applyMerge, planFor} from '../../state/MergeActions';
 import {useRecords} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
+import {AfterEndNotice} from '../common/AfterEndNotice';
 import {isLarge, refuse} from '../common/FileFlows';
 import {leave} from '../common/InFront';
 import {useOneAtATime} from '../common/OneAtATime';
@@ -93,6 +95,7 @@ export function MergeScreen({navigation, route}) {
       testID: 'merge-apply',
       onTap: merge,
       main: true,
+      mainOnBar: true,
       disabled: plan.unanswered || merging !== null,
     },
     {
@@ -114,6 +117,15 @@ export function MergeScreen({navigation, route}) {
           onMove={move}
         />
       ))}
+      {plan.caseClockMoveMs !== 0 && (
+        <Callout
+          testID="start-stays"
+          icon="clock-alert-outline"
+          title={words.clocks.startStays}
+          body={words.clocks.startStaysBody(plan.caseClockMoveMs)}
+        />
+      )}
+      <AfterEndNotice details={record.details} entries={plan.added} />
       {byHand &&
         plan.movableSources.map((movable) => <MoveByHand key={movable.source} movable={movable} onMove={move} />)}
     </>

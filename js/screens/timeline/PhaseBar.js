@@ -17,7 +17,9 @@ const namePhase = ({kind, from, to}) => `${words.summary.phases[kind]} ${showSpa
 /** The icons over the bar, from left to right. Those that would overlap shift a little, or else are left out. */
 function placeIcons(entries, xOf, width) {
   const placed = [];
-  const wanted = entries.map((entry) => ({entry, x: xOf(toMs(entry.at)) - ICON / 2})).sort((a, b) => a.x - b.x);
+  const wanted = entries
+    .map((entry) => ({entry, x: Math.max(0, xOf(toMs(entry.at)) - ICON / 2)}))
+    .sort((a, b) => a.x - b.x);
   for (const {entry, x} of wanted) {
     const left = Math.max(Math.min(x, width - ICON), (placed.at(-1)?.left ?? -ICON) + ICON * 0.8, 0);
     if (left - x <= ICON && left <= width - ICON) {

@@ -1,5 +1,6 @@
-import {memo, useCallback, useDeferredValue, useMemo} from 'react';
+import {memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
 import {Message} from '../../controls/Message';
+import {Pill} from '../../controls/Pill';
 import {RowList} from '../../controls/RowList';
 import {Target} from '../../controls/Target';
 import {inTimelineOrder} from '../../record/Entries';
@@ -9,6 +10,7 @@ import {useRecords, useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
+import {AfterEndNotice} from '../common/AfterEndNotice';
 import {BAND_HEIGHT, EntryLine, ListBand, measureLine} from '../common/EntryLine';
 import {DuplicatesNotice} from './DuplicatesNotice';
 import {SummaryPanel} from './SummaryPanel';
@@ -26,9 +28,10 @@ const Row = memo(function TimelineRow({row: {band, entry, marks}, view, onEdit})
   );
 });
 
-/** The summary and the entries. On a phone the summary scrolls away with them. */
-export const TimelineList = memo(function List({details, entries, onEdit}) {
-  const {width, phone} = useLayout();
+/** The summary and the entries. In a small window the summary scrolls away with them. */
+export const TimelineList = memo(function List({details, entries, onEdit, onEditCase}) {
+  const {width, height, phone} = useLayout();
+  const pinned = !phone && height >= 720;
   const {clock24h, deviceName} = useSettings((settings) => settings);
   const unsavedIds = useRecords((data) => data.unsavedIds);
   const ordered = useMemo(() => inTimelineOrder(entries), [entries]);
@@ -43,20 +46,33 @@ export const TimelineList = memo(function List({details, entries, onEdit}) {
   const view = useMemo(() => ({width, clock24h, start: toMs(details.startedAt)}), [width, clock24h, details.startedAt]);
   const heightOf = useCallback((row) => (row.band ? BAND_HEIGHT : measureLine(row, view).height), [view]);
 
+  // During a case, the entry to look at or correct is nearly always one of the last.
+  const list = useRef(null);
+  const [opensAt] = useState(details.status === 'active' && whole ? rows.length : 0);
+  useEffect(() => {
+    if (opensAt > 0) {
+      list.current.showRow(opensAt);
+    }
+  }, [opensAt]);
+
   const overview = (
     <>
       <SummaryPanel {...{details, ordered, duplicates, view}} drawsBar={whole} />
+      <AfterEndNotice details={details} entries={ordered}>
+        <Pill testID="correct-end" text={words.timeline.correctEnd} onTap={onEditCase} />
+      </AfterEndNotice>
       <DuplicatesNotice caseId={details.id} duplicates={duplicates} />
     </>
   );
   return (
     <>
-      {!phone && overview}
+      {pinned && overview}
       <RowList
+        ref={list}
         testID="timeline-list"
         rows={rows}
         heightOf={heightOf}
-        header={phone && overview}
+        header={!pinned && overview}
         renderRow={(row) => <Row {...{row, view, onEdit}} />}
         empty={<Message body={words.timeline.empty} />}
       />

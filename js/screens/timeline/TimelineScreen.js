@@ -24,6 +24,7 @@ export function TimelineScreen({navigation, route}) {
   const text = words.timeline;
 
   const edit = useCallback((entryId) => navigation.navigate('EntryEditor', {caseId, entryId}), [navigation, caseId]);
+  const editCase = useCallback(() => navigation.navigate('CaseDetails', {caseId}), [navigation, caseId]);
   const exportJson = useOneAtATime(() => exportFile(record));
   const reopen = useOneAtATime(async () => {
     if (await makeWayForCase()) {
@@ -59,14 +60,9 @@ export function TimelineScreen({navigation, route}) {
   return (
     <Screen details={details} actions={actions.filter(Boolean)} lastActions={[back]}>
       <Title text={text.title} detail={facts.filter(Boolean).join(' · ')}>
-        <IconButton
-          testID="edit-case"
-          icon="pencil-outline"
-          name={words.cases.editDetails}
-          onTap={() => navigation.navigate('CaseDetails', {caseId})}
-        />
+        <IconButton testID="edit-case" icon="pencil-outline" name={words.cases.editDetails} onTap={editCase} />
       </Title>
-      <TimelineList details={details} entries={entries} onEdit={edit} />
+      <TimelineList details={details} entries={entries} onEdit={edit} onEditCase={editCase} />
     </Screen>
   );
 }
