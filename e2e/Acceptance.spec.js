@@ -117,7 +117,7 @@ test.describe('acceptance check', {tag: '@phone'}, () => {
     await startTimer(page, 'timer-preset-120');
     await pass(page, 30);
     await tap(page, 'open-timer', 'timer-pause', 'go-back');
-    await expect(control(page, 'timer-card')).toContainText('Paused');
+    await expect(control(page, 'timer-card')).toContainText(/paused/i);
     await restart(page, 500);
     await expect(control(page, 'countdown')).toHaveText('01:30');
     await startTimer(page);

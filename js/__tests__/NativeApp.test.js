@@ -118,6 +118,15 @@ describe.each([
     expect(app.texts('dialog')).toEqual([]);
   });
 
+  it('keeps the strip’s place inert for a moment before it asks about the timer', async () => {
+    await startCase();
+    await app.tap('timer-restart', 'log-shock', 'log-rosc');
+    await app.pass(6000);
+    expect([app.texts('energy-360'), app.texts('dialog')]).toEqual([[], []]);
+    await app.pass(500);
+    expect(app.texts('dialog')[0]).toMatch('Stop the timer?');
+  });
+
   it('still warns of unexported changes after the share sheet is dismissed late', async () => {
     await startCase();
     app.device.sheet.answer = new Promise((resolve) => setTimeout(resolve, 5000, false));

@@ -21,6 +21,7 @@ export const limits = {
 
 export const timings = {
   energyStripMs: 5 * SECOND,
+  lateTapMs: 1.5 * SECOND,
   undoMs: 10 * SECOND,
   repeatMs: SECOND,
   addedLaterMs: MINUTE,

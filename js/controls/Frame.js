@@ -7,7 +7,7 @@ import {Bar, Rail} from './Menu';
 
 /**
  * A whole screen: its content, the banner and the menu (see Menu.js). `details` is the case that it shows. `notice`
- * stands where it moves nothing: in the rail, or above a phone's banner.
+ * stands in the rail, or above a phone's banner.
  */
 export function Frame({details, actions = [], lastActions = [], notice, inert, covered, children}) {
   const layout = useLayout();
@@ -22,7 +22,7 @@ export function Frame({details, actions = [], lastActions = [], notice, inert, c
     <View inert={inert} style={[styles.frame, !phone && styles.beside]}>
       <View role="main" style={[shapes.fill, clear]}>
         <View style={shapes.fill}>{children}</View>
-        {phone && notice}
+        {phone && <View>{notice}</View>}
         <Banner training={phone && details?.training} testID={covered ? undefined : 'aid-banner'} />
       </View>
       {phone ? (

@@ -8,15 +8,16 @@ import {Pill} from './Pill';
 import {TrainingTag} from './Tag';
 import {Target} from './Target';
 
-// An action is `{text, short?, icon, onTap, testID, main?, disabled?}`. `short` is its text where there is less room.
+// An action is `{text, short?, icon, onTap, testID, main?, mainOnBar?, disabled?}`. `short` is its text where there is
+// less room. A `main` one stands out on a rail, and a `mainOnBar` one on a phone's bar.
 
 export const BAR_HEIGHT = 56;
 
-function StackedAction({action: {text, short = text, icon, main, ...props}, style}) {
+function StackedAction({action: {text, short = text, icon, main, onTap, testID, disabled}, style}) {
   const ink = main ? colours.teal : colours.page;
   return (
     <Target
-      {...props}
+      {...{onTap, testID, disabled}}
       name={text}
       style={[styles.stacked, main && styles.stackedMain, style]}
       pressedStyle={main ? undefined : styles.stackedPressed}
@@ -85,7 +86,7 @@ export function Bar({layout: {insets}, actions}) {
   return (
     <View role="navigation" aria-label={words.common.menu} style={[styles.bar, frame]}>
       {actions.map((action) => (
-        <StackedAction key={action.text} action={{...action, main: false}} style={shapes.fill} />
+        <StackedAction key={action.text} action={{...action, main: action.mainOnBar}} style={shapes.fill} />
       ))}
     </View>
   );

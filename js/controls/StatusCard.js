@@ -22,7 +22,7 @@ export function StatusCard({title, value, caption, size, inline, tone, valueTest
   return (
     <Box {...props} style={[shapes.card, styles.card, tones[tone], style]}>
       <Box accessible style={styles.figure}>
-        <Label strong dense centred size={14} colour={ink}>
+        <Label strong dense centred size={14} lines={1} colour={ink}>
           {title}
         </Label>
         <Box style={inline ? styles.inline : shapes.centre}>

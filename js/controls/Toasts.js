@@ -83,6 +83,7 @@ export function Toasts() {
         type="passing"
         position="bottom"
         swipeable={false}
+        keyboardOffset={0}
         bottomOffset={insets.bottom + (phone ? BAR_HEIGHT : 0)}
       />
     </View>

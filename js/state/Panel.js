@@ -1,7 +1,7 @@
 import {create} from 'zustand';
 import {timings} from '../catalog/Limits';
 
-const atRest = {strip: null, asksToStopTimer: false, undoable: {}};
+const atRest = {strip: null, resting: false, asksToStopTimer: false, undoable: {}};
 
 /**
  * What the Live panel shows for a while and never stores. `strip` is `{entryId, isEdit, openedAt}` while the energy strip is
@@ -14,7 +14,13 @@ const undoTimeouts = new Map();
 
 export function closeStrip() {
   clearTimeout(stripTimeout);
-  usePanel.setState({strip: null});
+  const {strip, asksToStopTimer} = usePanel.getState();
+  // A question that has waited for the strip's place waits a moment more, so that a late tap on an energy is not its answer.
+  const resting = Boolean(strip) && asksToStopTimer;
+  if (resting) {
+    stripTimeout = setTimeout(closeStrip, timings.lateTapMs);
+  }
+  usePanel.setState({strip: null, resting});
 }
 
 export function openStrip(entryId, {isEdit}) {

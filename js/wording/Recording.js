@@ -64,7 +64,7 @@ export const live = {
 
 export const timer = {
   title: 'Timer',
-  titleWith: (caption) => `Timer · ${caption}`,
+  titleWith: (caption) => `Timer ${caption.toLowerCase()}`,
   done: 'Done',
   of: (duration) => `of ${duration}`,
   paused: 'Paused',

@@ -47,7 +47,7 @@ export function CasesScreen({navigation}) {
 
   const start = {text: words.cases.newCase, icon: 'plus', testID: 'new-case', onTap: newCase};
   const actions = [
-    ...(empty ? [] : [{...start, main: true}]),
+    ...(empty ? [] : [{...start, main: true, mainOnBar: true}]),
     {
       text: words.cases.importJson,
       short: words.cases.importShort,

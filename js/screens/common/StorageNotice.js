@@ -44,7 +44,7 @@ export function StorageNotice({caseId, offersRetry}) {
 const styles = StyleSheet.create({
   notice: {gap: 6, padding: 6, backgroundColor: colours.sand},
   unsaved: {backgroundColor: colours.red, borderColor: colours.page},
-  bar: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
+  bar: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
   rail: {borderRadius: 10, borderWidth: 1, borderColor: colours.sand},
   narrowRail: {borderRadius: 10, borderWidth: 1, borderColor: colours.sand, paddingHorizontal: 1},
   text: {flexShrink: 1},

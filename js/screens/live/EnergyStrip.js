@@ -93,10 +93,13 @@ function StopTimerQuestion() {
   );
 }
 
-/** A place of fixed size for the energies after a shock, or else the question after ROSC. It is inert at rest. */
-export function EnergyStrip({metrics}) {
+/**
+ * A place of fixed size for the energies after a shock, or else the question after ROSC. It is inert at rest,
+ * when it can hold a `notice`.
+ */
+export function EnergyStrip({metrics, notice}) {
   const strip = usePanel((panel) => panel.strip);
-  const asks = usePanel((panel) => panel.asksToStopTimer);
+  const asks = usePanel((panel) => panel.asksToStopTimer && !panel.resting);
   const inDialog = useQuestion((question) => question !== null);
   const presets = useSettings((settings) => settings.energyPresetsJ);
   const {height, ...arrangement} = arrange(presets.length, metrics);
@@ -107,9 +110,12 @@ export function EnergyStrip({metrics}) {
       ) : asks && !inDialog ? (
         <StopTimerQuestion />
       ) : (
-        <Hint dense centred>
-          {words.live.stripAtRest}
-        </Hint>
+        <>
+          <Hint dense centred>
+            {words.live.stripAtRest}
+          </Hint>
+          {notice && <View style={StyleSheet.absoluteFill}>{notice}</View>}
+        </>
       )}
     </View>
   );

@@ -54,10 +54,9 @@ const Restart = memo(function RestartTile({durationS, terse}) {
 function Countdown({size, terse}) {
   const timer = useActive((record) => record.timer);
   const {reading, caption} = useTimerReading(timer);
-  const saysMore = timer.status === 'done' || timer.status === 'paused';
   return (
     <StatusCard
-      title={terse && saysMore ? words.timer.titleWith(caption) : words.timer.title}
+      title={terse && timer.status !== 'running' ? words.timer.titleWith(caption) : words.timer.title}
       value={reading}
       caption={terse ? undefined : caption}
       size={size}

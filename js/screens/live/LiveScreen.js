@@ -52,7 +52,7 @@ export function LiveScreen({navigation}) {
   const Panel = metrics.phone ? PhonePanel : TabletPanel;
   return (
     <Screen recording details={details} actions={actions} lastActions={[end]}>
-      {details.id && <Panel metrics={metrics} />}
+      {details.id && <Panel metrics={metrics} caseId={details.id} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {tileRows} from '../../catalog/EventTypes';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
+import {StorageNotice} from '../common/StorageNotice';
 import {EnergyStrip} from './EnergyStrip';
 import {EventTile} from './EventTile';
 import {Header} from './Header';
@@ -10,7 +11,7 @@ import {inRowsOf} from './Rows';
 import {NewestEntry, Ticker} from './Ticker';
 
 /** Two scrolling columns of tiles. The header, the energy strip and the newest entry stay pinned. */
-export function PhonePanel({metrics}) {
+export function PhonePanel({metrics, caseId}) {
   const {gap, landscape, dockWidth, tileHeight, tickerHeight} = metrics;
   return (
     <View style={shapes.fill}>
@@ -22,7 +23,7 @@ export function PhonePanel({metrics}) {
             {width: dockWidth, paddingHorizontal: gap, paddingTop: gap},
           ]}
         >
-          <EnergyStrip metrics={metrics} />
+          <EnergyStrip metrics={metrics} notice={<StorageNotice caseId={caseId} />} />
           <NewestEntry metrics={metrics} />
         </View>
         <ScrollView testID="tile-scroller" style={shapes.fill} contentContainerStyle={{gap, padding: gap}}>

@@ -4,6 +4,7 @@ import {Hint} from '../../controls/Label';
 import {Heading} from '../../controls/Panel';
 import {Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
+import {tellClearOfTiles} from '../../controls/Toasts';
 import {Box} from '../../device/plain';
 import {groupPhrases} from '../../record/Phrases';
 import {logNote} from '../../state/EntryActions';
@@ -51,6 +52,11 @@ const Groups = memo(function PhraseGroups({onPick}) {
   ));
 });
 
+async function logAndSay(text, at) {
+  await logNote(text, at);
+  tellClearOfTiles(words.live.logged(text));
+}
+
 export function PhrasesSheet({navigation}) {
   const [note, setNote] = useState(null);
   const dirty = Boolean(note?.text.trim());
@@ -65,7 +71,7 @@ export function PhrasesSheet({navigation}) {
     [navigation],
   );
   // A phrase tapped in the middle of typing is logged without losing what was typed.
-  const pick = useCallback((text, at) => (isTyping.current ? logNote : logAndClose)(text, at), [logAndClose]);
+  const pick = useCallback((text, at) => (isTyping.current ? logAndSay : logAndClose)(text, at), [logAndClose]);
 
   return (
     <RouteSheet overLive title={words.phrases.title} maxWidth={1200} dirty={dirty}>

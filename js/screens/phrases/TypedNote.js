@@ -16,6 +16,9 @@ export function TypedNote({note, onChange, onLog}) {
   return (
     <Field
       autoFocus
+      multiline
+      numberOfLines={3}
+      blurOnSubmit
       testID="note-input"
       label={words.phrases.noteAt(showClock(note.at, clock24h))}
       value={note.text}

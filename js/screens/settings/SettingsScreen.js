@@ -95,7 +95,7 @@ export function SettingsScreen({navigation}) {
 
 const styles = StyleSheet.create({
   sections: {flexDirection: 'row', flexWrap: 'wrap', gap: 14, padding: 14, paddingTop: 0},
-  section: {flexGrow: 1, flexShrink: 1, flexBasis: 380, paddingHorizontal: 16, paddingBottom: 16},
+  section: {flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 320, paddingHorizontal: 16, paddingBottom: 16},
   fields: {gap: 12},
   alerts: {gap: 6},
   button: {alignSelf: 'flex-start'},
