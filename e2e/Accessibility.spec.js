@@ -123,6 +123,7 @@ test('a screen reader finds each tile by name, logs with it, and hears the entry
   }
   await page.getByRole('button', {name: 'Adrenaline', exact: true}).evaluate((tile) => tile.click());
   await expectRows(page, 'ticker-row', ['Adrenaline']);
+  await pass(page, 1);
   await expect(page.locator('[aria-live]').filter({hasText: 'Logged Adrenaline'})).toBeAttached();
   await expect(page.getByRole('button', {name: 'Undo Adrenaline'})).toBeVisible();
 });

@@ -1,3 +1,6 @@
+// In the same frame as a new entry, the change would make the browser lay out the whole page and not only the ticker.
+const AFTER_REPAINT_MS = 100;
+
 // A live region must be in the page before it changes. Each announcement is a new child, so a repeat is spoken too.
 const region = document.createElement('div');
 region.setAttribute('aria-live', 'polite');
@@ -5,7 +8,9 @@ Object.assign(region.style, {position: 'fixed', width: '1px', height: '1px', top
 document.body.append(region);
 
 /** Has a screen reader say something, if one is running. */
-export const announce = (text) => region.replaceChildren(text);
+export function announce(text) {
+  setTimeout(() => region.replaceChildren(text), AFTER_REPAINT_MS);
+}
 
 /** A browser speaks an element with the alert role by itself. */
 export function useSpokenAlert() {}
