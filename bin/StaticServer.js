@@ -4,7 +4,10 @@ const sirv = require('sirv');
 
 const loopback = '127.0.0.1';
 
-/** A request handler for the build in `dir`. Files in static/ are named by their content; the rest are checked each time. */
+/**
+ * A request handler for the build in `dir`. Files in static/ are named by their content; the rest are
+ * checked each time.
+ */
 function buildHandler(dir) {
   return sirv(dir, {
     // Reads the folder at each request, so that a new build is served without a restart.

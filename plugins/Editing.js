@@ -2,7 +2,10 @@ const fs = require('node:fs');
 const path = require('node:path');
 const {withDangerousMod} = require('expo/config-plugins');
 
-/** Replaces the first match in a template's text. Throws if there is none, so that a new template cannot skip an edit. */
+/**
+ * Replaces the first match in a template's text. Throws if there is none, so that a new template
+ * cannot skip an edit.
+ */
 function replaceOnce(text, pattern, replacement) {
   const edited = text.replace(pattern, replacement);
   if (edited === text) {

@@ -21,7 +21,10 @@ function lightenStyles(mod) {
   return mod;
 }
 
-/** Keeps Android light whatever the system's setting, and has it start on plain white instead of the template's logo. */
+/**
+ * Keeps Android light whatever the system's setting, and has it start on plain white instead of the
+ * template's logo.
+ */
 module.exports = function withLightTheme(config) {
   config = withAndroidStyles(config, lightenStyles);
   config = withFiles(config, 'android', () =>

@@ -58,7 +58,10 @@ export function createLedger(entries = []) {
     /** The entries of the last audit and of the merges since. */
     known: () => [...states.at(-1).known.values()],
 
-    /** Checks an export's entries, and goes on from them. Returns how many changes were in doubt, and how many landed. */
+    /**
+     * Checks an export's entries, and goes on from them. Returns how many changes were in doubt, and
+     * how many landed.
+     */
     audit(exported) {
       const gaps = states.map((state) => differences(exported, state));
       const nearest = gaps.reduce((best, gap) => (gap.length <= best.length ? gap : best));

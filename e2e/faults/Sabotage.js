@@ -1,7 +1,10 @@
 /** Starts the console messages by which the page tells of each write: `<SIGNAL> begun`, then `<SIGNAL> committed`. */
 export const SIGNAL = 'write';
 
-/** Runs in the page before the app, and gives it `window.sabotage`. The faults are made in the browser's own IndexedDB. */
+/**
+ * Runs in the page before the app, and gives it `window.sabotage`. The faults are made in the
+ * browser's own IndexedDB.
+ */
 export function installSabotage({database, table, signal}) {
   const {transaction} = IDBDatabase.prototype;
   const {put, getAllKeys} = IDBObjectStore.prototype;

@@ -3,7 +3,10 @@ import {startServer} from './Server';
 
 export {expect};
 
-/** Playwright's `test`, with the production build at `baseURL`. An uncaught error or a policy violation fails the test. */
+/**
+ * Playwright's `test`, with the production build at `baseURL`. An uncaught error or a policy violation
+ * fails the test.
+ */
 export const test = base.extend({
   sharedServer: [
     // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.

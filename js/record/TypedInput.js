@@ -1,7 +1,8 @@
 import {limits} from '../catalog/Limits';
 import {characterCount} from './Schema';
 
-// Each reader takes what a user typed and returns `{value}`, or `{problem}` with the rule that it breaks and its limits.
+// Each reader takes what a user typed and returns `{value}`, or `{problem}` with the rule that it
+// breaks and its limits.
 
 const plain = (text) => text.normalize('NFKC').trim();
 const within = (value, rule, {min, max}) => (value >= min && value <= max ? {value} : {problem: {rule, min, max}});

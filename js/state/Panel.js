@@ -4,8 +4,8 @@ import {timings} from '../catalog/Limits';
 const atRest = {strip: null, resting: false, asksToStopTimer: false, undoable: {}};
 
 /**
- * What the Live panel shows for a while and never stores. `strip` is `{entryId, isEdit, openedAt}` while the energy strip is
- * open; `undoable` has the ids whose ticker row offers Undo or Restore.
+ * What the Live panel shows for a while and never stores. `strip` is `{entryId, isEdit, openedAt}` while the energy
+ * strip is open, and its place is `resting` just after. `undoable` has the ids whose row offers Undo or Restore.
  */
 export const usePanel = create(() => atRest);
 
@@ -15,7 +15,8 @@ const undoTimeouts = new Map();
 export function closeStrip() {
   clearTimeout(stripTimeout);
   const {strip, asksToStopTimer} = usePanel.getState();
-  // A question that has waited for the strip's place waits a moment more, so that a late tap on an energy is not its answer.
+  // A question that has waited for the strip's place waits a moment more, so that a late tap on an
+  // energy is not its answer.
   const resting = Boolean(strip) && asksToStopTimer;
   if (resting) {
     stripTimeout = setTimeout(closeStrip, timings.lateTapMs);

@@ -8,7 +8,10 @@ import {caseRow, pageRow, timerRow} from './RowSchemas';
 
 const GENTLE_BATCH = 40;
 
-/** Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user has checked it. */
+/**
+ * Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user
+ * has checked it.
+ */
 function detailsFromEntries(caseId, entries, activeId) {
   const [first] = [...entries].sort(compareEntries);
   const start = toMs(first.at);

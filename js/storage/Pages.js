@@ -25,7 +25,10 @@ export function appendEntries(pages, entries) {
   return next;
 }
 
-/** Returns the pages with each entry in the place of the one with its id, or at the end. It looks at the newest first. */
+/**
+ * Returns the pages with each entry in the place of the one with its id, or at the end. It looks at
+ * the newest first.
+ */
 export function putEntries(pages, entries) {
   const unplaced = new Map(entries.map((entry) => [entry.id, entry]));
   const replace = (old) => {

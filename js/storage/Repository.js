@@ -103,7 +103,10 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       }
     },
 
-    /** Notes that another tab is writing, so that nothing read so far is written back until `open` has read it again. */
+    /**
+     * Notes that another tab is writing, so that nothing read so far is written back until `open` has
+     * read it again.
+     */
     standAside() {
       Object.keys(queue.latest().records).forEach((caseId) => stale.add(caseId));
       [SETTINGS, PHRASES].forEach((key) => unread.add(key));

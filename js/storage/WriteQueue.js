@@ -111,7 +111,10 @@ export function createWriteQueue({initial, persist, onChange}) {
     /** Queues a change and retries it until it is stored. Resolves once it is shown, saved or not. */
     keep: (change) => enqueue({change, value: change(latest()), slow: setTimeout(reportTrouble, timings.slowWriteMs)}),
 
-    /** Applies a change to what is stored at its turn, in a write of its own. If that fails it rejects, and is dropped. */
+    /**
+     * Applies a change to what is stored at its turn, in a write of its own. If that fails it rejects,
+     * and is dropped.
+     */
     attempt: (change) => enqueue({change, value: latest(), once: true}),
 
     /** Takes in something that was read from storage. Waiting changes are applied again on top of it. */

@@ -26,7 +26,10 @@ window.addEventListener('popstate', onTraverse);
 window.addEventListener('pointerup', raiseGuard, true);
 window.addEventListener('keyup', raiseGuard, true);
 
-/** Offers each Back press to `handler`, newest first, which returns true if it dealt with it. Returns an unsubscribe. */
+/**
+ * Offers each Back press to `handler`, newest first, which returns true if it dealt with it. Returns
+ * an unsubscribe.
+ */
 export function interceptBack(handler) {
   const entry = () => handler();
   handlers.push(entry);

@@ -2,7 +2,10 @@ import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {Pressable, StyleSheet, Text} from 'react-native';
 import {dayOf, noonOf} from './Days';
 
-/** A button that shows `text` and opens the system's calendar. `value` and the argument of `onChange` are "YYYY-MM-DD". */
+/**
+ * A button that shows `text` and opens the system's calendar. `value` and the argument of `onChange`
+ * are "YYYY-MM-DD".
+ */
 export function DatePicker({value, onChange, label, text, testID, style = {}}) {
   const {color, fontFamily, fontSize, textAlign, ...box} = style;
   const open = () =>

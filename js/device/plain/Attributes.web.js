@@ -15,7 +15,10 @@ function compile(style) {
   return (node.result ??= StyleSheet(style));
 }
 
-/** The DOM attributes for React Native props, on an element of a class from web/index.html. Only ARIA passes through. */
+/**
+ * The DOM attributes for React Native props, on an element of a class from web/index.html. Only ARIA
+ * passes through.
+ */
 export function attributesFor(baseClass, {style, testID, children, role, ...props}) {
   const [className, inlineStyle] = compile(style);
   const attributes = {

@@ -1,6 +1,9 @@
 import {namedStore, STORE_NAME} from './NamedStore';
 
-/** Returns the app's store. If the browser drops its connection, as Safari can in the background, the next call has a new one. */
+/**
+ * Returns the app's store. If the browser drops its connection, as Safari can in the background, the
+ * next call has a new one.
+ */
 export function openStore() {
   let store = namedStore();
   const calling = (method) => (argument) =>

@@ -2,7 +2,10 @@ import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-/** Lets its child be swiped to the left, showing `behind`, which is `reach` wide. Then calls `onSwipe` and slides back. */
+/**
+ * Lets its child be swiped to the left, showing `behind`, which is `reach` wide. Then calls `onSwipe`
+ * and slides back.
+ */
 export function Swipe({behind, reach, onSwipe, children}) {
   const swipeable = useRef(null);
   const onOpen = () => {

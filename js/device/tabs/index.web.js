@@ -105,7 +105,10 @@ export async function takeOver() {
   becomeWriter();
 }
 
-/** Whether this tab may write now. It reads the stored claim, so it is right even in a tab that slept through a take-over. */
+/**
+ * Whether this tab may write now. It reads the stored claim, so it is right even in a tab that slept
+ * through a take-over.
+ */
 export function isWriter() {
   return role === 'writer' && readClaim().tab === claimedAs;
 }

@@ -1,4 +1,7 @@
-/** Makes an action do nothing once its screen has been left, so that a double tap on Save saves and closes only once. */
+/**
+ * Makes an action do nothing once its screen has been left, so that a double tap on Save saves and
+ * closes only once.
+ */
 export const whileInFront =
   (navigation, action) =>
   (...values) =>

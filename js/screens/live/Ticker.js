@@ -63,7 +63,10 @@ function TickerRows({metrics: {noteLines, phone, tickerTitled}}) {
   ));
 }
 
-/** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
+/**
+ * The last entries logged on this device. Each has a fifth of the height, so a row's place never
+ * depends on another.
+ */
 export function Ticker({metrics, style}) {
   const {lastEntries} = words.live;
   return (

@@ -7,7 +7,10 @@ import {useSettings} from '../../state/Records';
 import {showClock} from '../../time/Display';
 import {words} from '../../wording';
 
-/** The field for a note in the recorder's own words. `note` is `{at, text}`, where `at` is when the field was opened. */
+/**
+ * The field for a note in the recorder's own words. `note` is `{at, text}`, where `at` is when the
+ * field was opened.
+ */
 export function TypedNote({note, onChange, onLog}) {
   const [tried, setTried] = useState(false);
   const clock24h = useSettings((settings) => settings.clock24h);
