@@ -33,7 +33,7 @@ module.exports = {
   plugins: ['import'],
   env: {es2022: true},
   globals: {TextDecoder: 'readonly', TextEncoder: 'readonly'},
-  ignorePatterns: ['android/', 'ios/', 'dist/', 'build/', 'coverage/', '!.*.js'],
+  ignorePatterns: ['android/', 'ios/', 'dist/', 'build/', 'coverage/', 'test-results/', '!.*.js'],
   rules: {
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-restricted-paths': ['error', {zones}],

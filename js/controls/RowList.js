@@ -6,7 +6,7 @@ import {shapes} from '../theme/Shapes';
 // A list of up to this many rows is drawn whole, so that a screen reader or the browser's search can reach all of it.
 const SHORT_LIST = 100;
 // A longer one is drawn this far, in points, beyond each edge of the window, and redrawn each time it moves a step.
-const MARGIN = 2200;
+const MARGIN = 1600;
 const STEP = 200;
 
 /** The index of the row that holds a point, given where each row starts. */
@@ -19,9 +19,10 @@ const rowAt = (starts, y) =>
 /**
  * A long list whose row heights are known beforehand, so that it draws only what is near and can jump anywhere.
  * Each row has a `key`. `heightOf(row)` must be a stable function, and is scaled for large system text.
- * `header` scrolls with the rows, `empty` stands in for them, and `ref` gets `showRow(index)`.
+ * `header` scrolls with the rows, `empty` stands in for them, `onMove` hears of scrolling, and `ref` gets
+ * `showRow(index)`.
  */
-export function RowList({rows, heightOf, renderRow, header, empty, ref, ...props}) {
+export function RowList({rows, heightOf, renderRow, header, empty, onMove, ref, ...props}) {
   const window = useWindowDimensions();
   const scale = Math.min(Math.max(window.fontScale, 1), 2);
   const starts = useMemo(() => {
@@ -39,10 +40,13 @@ export function RowList({rows, heightOf, renderRow, header, empty, ref, ...props
   useImperativeHandle(ref, () => ({showRow}));
 
   const [top, setTop] = useState(0);
-  const onScroll = ({nativeEvent}) =>
+  const onScroll = ({nativeEvent}) => {
     setTop(Math.floor((nativeEvent.contentOffset.y - headerHeight.current) / STEP) * STEP);
-  // The first paint has only the rows in view.
-  const margin = useDeferredValue(rows.length <= SHORT_LIST ? Infinity : MARGIN, 0);
+    onMove?.();
+  };
+  // The first paint has only the rows in view. Scrolling holds up a deferred render, so it widens the margin itself.
+  const restingMargin = useDeferredValue(rows.length <= SHORT_LIST ? Infinity : MARGIN, 0);
+  const margin = Math.max(restingMargin, Math.min(MARGIN, 3 * top));
   const first = Math.min(rowAt(starts, top - margin), rows.length);
   const end = Math.min(rowAt(starts, top + window.height + margin) + 1, rows.length);
 

@@ -37,7 +37,8 @@ export const TimelineList = memo(function List({details, entries, onEdit, onEdit
   const ordered = useMemo(() => inTimelineOrder(entries), [entries]);
   const duplicates = useMemo(() => findDuplicates(ordered), [ordered]);
   // The first paint of a long case has only its first rows, and no bar.
-  const whole = useDeferredValue(true, ordered.length <= FIRST_ROWS);
+  const [moved, setMoved] = useState(false);
+  const whole = useDeferredValue(true, ordered.length <= FIRST_ROWS) || moved;
   const listed = useMemo(() => (whole ? ordered : ordered.slice(0, FIRST_ROWS)), [ordered, whole]);
   const rows = useMemo(
     () => timelineRows({details, ordered: listed, flaggedIds: duplicates.flaggedIds, unsavedIds, deviceName}),
@@ -72,6 +73,7 @@ export const TimelineList = memo(function List({details, entries, onEdit, onEdit
         testID="timeline-list"
         rows={rows}
         heightOf={heightOf}
+        onMove={whole ? undefined : () => setMoved(true)}
         header={!pinned && overview}
         renderRow={(row) => <Row {...{row, view, onEdit}} />}
         empty={<Message body={words.timeline.empty} />}
