@@ -72,11 +72,12 @@ function Countdown({size, terse}) {
 
 function SinceAdrenaline({size, terse}) {
   const lastDose = useActive(({counts}) => counts.lastDose || null);
-  const arrestOver = useActive(({counts}) => counts.lastDose !== '' && isArrestOver(counts));
   const {adrenalineIntervalS, clock24h} = useSettings((settings) => settings);
   const origin = lastDose && toMs(lastDose);
   const since = Math.max(0, useTickingNow(origin) - origin);
-  const warning = lastDose && intervalWarning(since, adrenalineIntervalS, arrestOver);
+  const warning = useActive(
+    ({counts}) => lastDose && intervalWarning(since, adrenalineIntervalS, isArrestOver(counts)),
+  );
   const calmCaption = lastDose ? words.live.lastAt(showClock(lastDose, clock24h)) : words.live.noDoseYet;
   return (
     <StatusCard
