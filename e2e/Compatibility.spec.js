@@ -6,7 +6,7 @@ import {version} from '../package.json';
 import {rootDir} from '../web/Paths';
 import {openWithRows, readRows} from './support/RawRows';
 import {useEverything} from './faults/ReleaseUse';
-import {holdClock} from './support/Clock';
+import {holdClock, pass} from './support/Clock';
 import {expect, test} from './support/Fixtures';
 import {makeEntry} from './support/MadeRecords';
 import {control, tap} from './support/ShortCase';
@@ -65,6 +65,8 @@ function describeRelease(folder) {
     await expectCounts(page, {'count-shock': count('shock'), 'count-adrenaline': count('adrenaline')});
     await expect(control(page, 'ticker-row')).toHaveCount(5);
 
+    // Otherwise it would share its instant with the dump's last entry, and their order would fall to their ids.
+    await pass(page, 1);
     await log(page, 'rosc');
     await restart(page);
     await tap(page, 'open-timeline');
