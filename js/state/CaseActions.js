@@ -8,14 +8,14 @@ import {recordChange, repository} from './Records';
 import {settleTimer} from './TimerActions';
 
 /** Closes the Active case, if there is one, and stops its timer. */
-export async function endActiveCase() {
+export function endActiveCase() {
   settleTimer();
   resetPanel();
   const now = Date.now();
   const {activeId} = repository().latest();
   if (activeId) {
     const end = ({details, entries, timer}) => ({details: ending(details, entries, now), timer: stopped(timer)});
-    await repository().keep(recordChange(activeId, end));
+    repository().keep(recordChange(activeId, end));
   }
 }
 
