@@ -1,3 +1,4 @@
+import {inChunksOf} from '../record/Chunks';
 import {addCounts, countEvents} from '../record/Counters';
 import {stampOf} from '../record/Entries';
 
@@ -19,10 +20,7 @@ export function appendEntries(pages, entries) {
   if (room > 0 && rest.length > 0) {
     next.push([...next.pop(), ...rest.splice(0, room)]);
   }
-  while (rest.length > 0) {
-    next.push(rest.splice(0, PAGE_SIZE));
-  }
-  return next;
+  return [...next, ...inChunksOf(PAGE_SIZE, rest)];
 }
 
 /**

@@ -1,13 +1,11 @@
 import * as v from 'valibot';
+import {inChunksOf} from '../record/Chunks';
 
 // Older Android versions bind at most 999 keys to one statement.
 const BATCH = 800;
 
 // A damaged value stays where it is for good. Its key's later values go to the key with this mark added.
 const SPARE = '~';
-
-const inBatches = (keys) =>
-  Array.from({length: Math.ceil(keys.length / BATCH)}, (_, index) => keys.slice(index * BATCH, (index + 1) * BATCH));
 
 function parse(text, schema) {
   try {
@@ -48,7 +46,10 @@ export function createRows(driver) {
     /** Takes `[key, schema]` pairs. Gives for each `{value}`, `{}` if absent, or `{fault: 'unread' | 'damaged'}`. */
     async read(wanted) {
       const slots = wanted.map(([key]) => slotOf(key));
-      const batches = inBatches(slots.filter((slot) => stored.has(slot)));
+      const batches = inChunksOf(
+        BATCH,
+        slots.filter((slot) => stored.has(slot)),
+      );
       const texts = Object.assign({}, ...(await Promise.all(batches.map(fetchBatch))));
       return slots.map((slot, index) => {
         if (!stored.has(slot)) {
@@ -70,7 +71,7 @@ export function createRows(driver) {
     },
 
     async remove(slots) {
-      for (const batch of inBatches(slots)) {
+      for (const batch of inChunksOf(BATCH, slots)) {
         await driver.removeMany(batch);
         batch.forEach((slot) => [stored, damaged].forEach((set) => set.delete(slot)));
       }

@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {tileRows} from '../../catalog/EventTypes';
+import {inChunksOf} from '../../record/Chunks';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {StorageNotice} from '../common/StorageNotice';
@@ -7,7 +8,6 @@ import {EnergyStrip} from './EnergyStrip';
 import {EventTile} from './EventTile';
 import {Header} from './Header';
 import {QuickPhrases} from './QuickPhrases';
-import {inRowsOf} from './Rows';
 import {NewestEntry, Ticker} from './Ticker';
 
 /** Two scrolling columns of tiles. The header, the energy strip and the newest entry stay pinned. */
@@ -27,7 +27,7 @@ export function PhonePanel({metrics, caseId}) {
           <NewestEntry metrics={metrics} />
         </View>
         <ScrollView testID="tile-scroller" style={shapes.fill} contentContainerStyle={{gap, padding: gap}}>
-          {inRowsOf(2, tileRows.flat()).map((types) => (
+          {inChunksOf(2, tileRows.flat()).map((types) => (
             <View key={types[0]} style={[styles.tiles, {gap, minHeight: tileHeight}]}>
               {types.map((type) => (
                 <EventTile key={type} type={type} metrics={metrics} style={shapes.fill} />

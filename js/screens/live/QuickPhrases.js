@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {quickPhraseCount} from '../../catalog/Defaults';
 import {Tile} from '../../controls/Tile';
+import {inChunksOf} from '../../record/Chunks';
 import {logNote} from '../../state/EntryActions';
 import {useRecords} from '../../state/Records';
-import {inRowsOf} from './Rows';
 
 // A phrase of up to this many characters takes one share of its row, and a longer one takes more.
 const SHARE = 32;
@@ -13,7 +13,7 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
   const phrases = useRecords((data) => data.phrases).slice(0, quickPhraseCount);
   return (
     <View style={[{gap}, style]}>
-      {inRowsOf(columns, phrases).map((row) => (
+      {inChunksOf(columns, phrases).map((row) => (
         <View key={row[0].id} style={[styles.row, {gap, minHeight: phraseHeight}]}>
           {row.map(({id, text}) => (
             <Tile
