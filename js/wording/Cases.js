@@ -1,0 +1,32 @@
+import {counted} from './Counting';
+
+export const cases = {
+  title: 'Cases',
+  newCase: 'New case',
+  importJson: 'Import JSON',
+  importShort: 'Import',
+  settings: 'Settings',
+  empty: 'No cases yet',
+  noneRead: 'The stored cases could not be read',
+  emptyHint: 'Start a case when an arrest or a drill begins, or import one from another device.',
+  events: (count) => counted(count, 'event'),
+  unreadable: 'Case with unreadable details',
+  unreadableHint: 'Tap to open what can be read',
+  cannotOpen: 'This case could not be read. It has not been changed.',
+  deleteCase: (name) => `Delete the case ${name}`,
+  deleteTitle: 'Delete this case?',
+  deleteBody: (name, unexported) =>
+    `${name}\n\n${unexported ? 'It has changes that were never exported. ' : ''}Deleting it cannot be undone.`,
+  deleteFailed: 'The case could not be deleted. Try again.',
+  closeFirstTitle: 'Close the current case first?',
+  closeFirstBody: (name) => `${name} is still Active, and only one case can be.`,
+  closeAndGoOn: 'Close it and go on',
+  label: 'Label (optional)',
+  labelHint: 'A place or a drill’s name. It is part of the export.',
+  trainingHint: 'Marks a drill, so that it is not taken for a real case.',
+  start: 'Start',
+  end: 'End',
+  begin: 'Start case',
+  details: 'Case details',
+  editDetails: 'Edit case details',
+};

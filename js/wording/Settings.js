@@ -1,0 +1,18 @@
+export const settings = {
+  title: 'Settings',
+  presets: 'Energy presets',
+  presetsHint: 'Tap a preset to remove it.',
+  removePreset: (energy) => `Remove ${energy}`,
+  newPreset: 'New preset (J)',
+  addPreset: 'Add',
+  interval: 'Adrenaline interval',
+  intervalField: ({min, max}) => `Interval in seconds, ${min} to ${max}`,
+  timer: 'Timer',
+  sound: 'Sound',
+  hear: 'Play the tone',
+  logTimerEnd: 'Log timer end',
+  device: 'This device',
+  deviceName: 'Device name',
+  deviceNameHint: 'Marks each entry made here. Give every device a different name.',
+  clock24h: '24-hour display',
+};
