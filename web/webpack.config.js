@@ -85,6 +85,7 @@ module.exports = (env, {mode}) => {
         ),
         babel(packages('react-native-toast-message'), jsx),
         {test: /\.png$/, type: 'asset/resource'},
+        {test: /\.css$/, type: 'asset/source'},
       ],
     },
     plugins: [
