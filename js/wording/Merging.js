@@ -1,4 +1,4 @@
-import {entries, listed} from './Counting';
+import {counted, entries, listed} from './Counting';
 
 /** "40 s", "2 min 5 s", "1 h 30 s". */
 function amount(ms) {
@@ -75,4 +75,27 @@ export const clocks = {
   earlier: 'Earlier',
   later: 'Later',
   note: ({source, moveMs, count}) => `Clocks aligned: ${entries(count)} from ${source} moved ${shift(moveMs)}`,
+};
+
+const countNames = {shock: 'shocks', adrenaline: 'adrenaline doses', amiodarone: 'amiodarone doses'};
+
+export const caution = {
+  title({types}) {
+    const names = types.map((type) => countNames[type]).filter(Boolean);
+    return names.length > 0 ? `The count of ${listed(names)} is not final` : 'The counts are not final';
+  },
+  why: ({reason}) =>
+    ({
+      pairs: 'Some events seem to have been logged on two devices, and count twice until one of each pair is deleted.',
+      clocks: 'The devices’ clocks could not be compared, so an event that both logged may count twice.',
+    })[reason],
+  check: 'Check counts',
+  compact: 'Check counts',
+  compactName: 'The counts are not final. Check counts',
+};
+
+export const pairs = {
+  deleteCopies: 'Delete copies',
+  deleteCopiesTitle: (count) => `Delete ${counted(count, 'copy', 'copies')}?`,
+  deleteCopiesBody: 'One entry of each pair stays, with the energy or text of either.',
 };
