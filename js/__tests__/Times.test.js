@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {dayOf, showClock, showSpan} from '../time/Display';
+import {dayOf, showClock, showElapsed, showPreset, showSpan} from '../time/Display';
 import {readTime} from '../time/Reading';
 
 // The tests run in Europe/London, where clocks went forward on 29 March 2026 and back on 25 October 2026, at 01:00 UTC.
@@ -18,6 +18,25 @@ it.each([
   [-30000, '-00:30'],
   [-400, '00:00'],
 ])('shows %d ms as %s', (ms, shown) => expect(showSpan(ms)).toBe(shown));
+
+it.each([
+  ['23:56:00.100', '+01:00'],
+  ['23:55:00.000', '+00:00'],
+  ['23:54:59.999', '-00:01'],
+  ['23:54:30.950', '-00:30'],
+])('shows %s as %s from a start at 23:55:00.900', (time, shown) =>
+  expect(showElapsed('2026-03-11T23:55:00.900Z', `2026-03-11T${time}Z`)).toBe(shown),
+);
+
+it.each([
+  ['2026-01-10T00:05:07.999Z', '00:05:07', '12:05:07 am'],
+  ['2026-01-10T12:00:00.000Z', '12:00:00', '12:00:00 pm'],
+  ['2026-07-10T20:09:00.000Z', '21:09:00', '9:09:00 pm'],
+])('shows %s as %s or %s', (instant, ...shown) =>
+  expect([showClock(instant, true), showClock(instant, false)]).toEqual(shown),
+);
+
+it('shows presets as they are spoken', () => expect([10, 125, 600].map(showPreset)).toEqual(['0:10', '2:05', '10:00']));
 
 describe('a typed time', () => {
   const morning = '2026-01-10T09:00:00.250Z';

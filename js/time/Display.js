@@ -1,22 +1,42 @@
-import moment from 'moment';
+const SECOND = 1000;
 
-const HOUR = 3600 * 1000;
+const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** A length of time in ms as mm:ss, or h:mm:ss from an hour on. Hours do not wrap, and a negative one has a minus. */
 export function showSpan(ms) {
-  const size = Math.abs(ms);
-  const hours = Math.floor(size / HOUR);
-  return `${ms <= -1000 ? '-' : ''}${hours ? `${hours}:` : ''}${moment.utc(size).format('mm:ss')}`;
+  const seconds = Math.floor(Math.abs(ms) / SECOND);
+  const hours = Math.floor(seconds / 3600);
+  const rest = `${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+  return `${ms <= -SECOND ? '-' : ''}${hours ? `${hours}:` : ''}${rest}`;
 }
 
 /** Whole seconds as m:ss, the way presets are spoken. */
-export const showPreset = (seconds) => moment.utc(seconds * 1000).format('m:ss');
+export const showPreset = (seconds) => `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 
-// These take an instant as ms or ISO text, and show it in the device's zone.
+// These take instants as ms or ISO text, and show them in the device's zone.
 
-const show = (instant, pattern) => moment(new Date(instant)).format(pattern);
+/** An instant (ms) as a clock shows it, without its part of a second. */
+export const wholeSecondOf = (instant) => Math.floor(new Date(instant).getTime() / SECOND) * SECOND;
 
-export const showClock = (instant, clock24h) => show(instant, clock24h ? 'HH:mm:ss' : 'h:mm:ss a');
+/** The time (ms) from one instant to another, worked from the whole seconds shown, so that spans add up. */
+export const spanBetween = (from, to) => wholeSecondOf(to) - wholeSecondOf(from);
+
+/** The time since a case's start, with a sign (+02:15, -00:30) so that it cannot be read as a clock time. */
+export function showElapsed(start, instant) {
+  const span = spanBetween(start, instant);
+  return `${span < 0 ? '' : '+'}${showSpan(span)}`;
+}
+
+export function showClock(instant, clock24h) {
+  const date = new Date(instant);
+  const hour = date.getHours();
+  const rest = `${twoDigits(date.getMinutes())}:${twoDigits(date.getSeconds())}`;
+  return clock24h ? `${twoDigits(hour)}:${rest}` : `${hour % 12 || 12}:${rest} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+// moment runs when a date is first shown, which keeps it out of the Live panel's launch.
+const momentAt = (instant) => require('moment')(new Date(instant));
+const show = (instant, pattern) => momentAt(instant).format(pattern);
 
 export const showExactClock = (instant, clock24h) => show(instant, clock24h ? 'HH:mm:ss.SSS' : 'h:mm:ss.SSS a');
 
@@ -24,11 +44,15 @@ export const showDay = (instant) => show(instant, 'ddd D MMMM');
 
 export const showDate = (instant) => show(instant, 'ddd D MMMM YYYY');
 
+export const showMonth = (instant) => show(instant, 'MMMM YYYY');
+
 export const showDateAndTime = (instant, clock24h) =>
   `${showDate(instant)}, ${show(instant, clock24h ? 'HH:mm' : 'h:mm a')}`;
+
+export const showDayAndClock = (instant, clock24h) => `${showDay(instant)}, ${showClock(instant, clock24h)}`;
 
 /** The local day as YYYY-MM-DD. */
 export const dayOf = (instant) => show(instant, 'YYYY-MM-DD');
 
 /** The first instant (ms) of the local day after this one. */
-export const nextDayAfter = (instant) => moment(new Date(instant)).startOf('day').add(1, 'day').valueOf();
+export const nextDayAfter = (instant) => momentAt(instant).startOf('day').add(1, 'day').valueOf();
