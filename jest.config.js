@@ -11,5 +11,7 @@ module.exports = {
   roots: ['<rootDir>/js'],
   testMatch: ['**/*.test.js'],
   testTimeout: 120000,
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@notifee|@dr\\.pogodin|@?expo))'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@dr\\.pogodin|@?expo|csv-stringify))',
+  ],
 };
