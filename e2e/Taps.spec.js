@@ -78,9 +78,12 @@ test('a whole arrest, with a restart in it, exports exactly what was tapped @pho
 });
 
 test.describe('by the real clock', () => {
+  test.use({hurried: true});
+
   test.beforeEach(async ({page}) => {
     await launch(page);
     await beginCase(page);
+    await page.waitForTimeout(500);
   });
 
   test('an entry is within 17 ms of touch-down, however long the press and however late the page hears of it @phone', async ({

@@ -3,11 +3,30 @@ import {startServer} from './Server';
 
 export {expect};
 
+/** Runs in the page. Makes each touch seem to come half a second after the last, with no waiting and no clock moved. */
+function spaceOutTouches() {
+  let pausedMs = 0;
+  const restamp = (event) => Object.defineProperty(event, 'timeStamp', {value: event.timeStamp + pausedMs});
+  window.addEventListener('pointerdown', (event) => (pausedMs += event.isPrimary ? 500 : 0), true);
+  window.addEventListener('pointerdown', restamp, true);
+  window.addEventListener('pointerup', restamp, true);
+}
+
 /**
  * Playwright's `test`, with the production build at `baseURL`. An uncaught error or a policy violation
  * fails the test.
  */
 export const test = base.extend({
+  // A test taps faster than a person, which the app would take for double taps. `hurried` leaves its timing alone.
+  hurried: [false, {option: true}],
+
+  context: async ({context, hurried}, provide) => {
+    if (!hurried) {
+      await context.addInitScript(spaceOutTouches);
+    }
+    await provide(context);
+  },
+
   sharedServer: [
     // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
     // eslint-disable-next-line no-empty-pattern

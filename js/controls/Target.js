@@ -7,33 +7,47 @@ import {TARGET} from '../theme/Shapes';
 /**
  * The base of everything that can be tapped. `onTap` gets the time of touch-down in ms. `name` is for screen readers,
  * where the visible text does not say enough. One that `waits` stays lit until the promise from `onTap` resolves, so
- * that the release and its result take one repaint.
+ * that the release and its result take one repaint. `whileHeld(at)` runs at touch-down and returns what to run when the
+ * press is over. A double tap acts twice only where the second half finds the same action, and never on one that is
+ * `single`.
  */
 export function Target({
   name,
   role = 'button',
   onTap,
+  whileHeld,
   waits,
+  single,
+  reach,
   disabled,
   style,
   pressedStyle = styles.pressed,
   ...props
 }) {
-  const [touches, setTouches] = useState(0);
-  const lift = () => setTouches((count) => count - 1);
+  const [fingers, setFingers] = useState(0);
+  const [control] = useState({});
+
+  function onTouch(at) {
+    const afterHold = whileHeld?.(at);
+    let lit = true;
+    const darken = () => {
+      if (lit) {
+        lit = false;
+        setFingers((count) => count - 1);
+        afterHold?.();
+      }
+    };
+    setFingers((count) => count + 1);
+    return (result) => (waits && result ? result.then(darken) : darken());
+  }
+
+  const action = `${props.testID}/${name}/${props['aria-checked']}/${props['aria-expanded']}`;
+  Object.assign(control, {onTap, onTouch, action, single, reach, disabled});
   const shared = {role, 'aria-label': name, ...props};
   if (disabled) {
     return <View accessible aria-disabled {...shared} style={[styles.target, style, styles.disabled]} />;
   }
-  return (
-    <TouchArea
-      {...shared}
-      onTap={onTap}
-      onTouch={() => setTouches((count) => count + 1)}
-      onRelease={(result) => (waits && result ? result.then(lift) : lift())}
-      style={[styles.target, style, touches > 0 && pressedStyle]}
-    />
-  );
+  return <TouchArea {...shared} control={control} style={[styles.target, style, fingers > 0 && pressedStyle]} />;
 }
 
 const styles = StyleSheet.create({

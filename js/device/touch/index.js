@@ -1,68 +1,86 @@
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
-import {MAX_SLIDE} from './Slide';
+import {fromDeviceClock, present} from '../clock';
+import {beginPress} from './Presses';
 
-// The tap handler gives up after half a second unless told otherwise.
-const LONGEST_PRESS_MS = 60 * 60 * 1000;
+const fingerOf = ({absoluteX, absoluteY}, stamp) => ({x: absoluteX, y: absoluteY, stamp});
 
-/** Makes the tap handler of one area. `latest.current` has the area's callbacks and `size`. */
-function followPresses(latest) {
-  let press = null;
+/** Follows each finger on one control by its id. gesture-handler's own tap fails on iOS at a second finger. */
+function followFingers(control) {
+  const fingers = new Map();
+  const size = {width: Infinity, height: Infinity};
 
-  function begin(at, x, y, absoluteX, absoluteY) {
-    press = {at, onTap: latest.current.onTap, left: absoluteX - x, top: absoluteY - y};
-    latest.current.onTouch();
-  }
-
-  function finish(tapped) {
-    const ended = press;
-    press = null;
-    if (ended) {
-      latest.current.onRelease(tapped ? ended.onTap(ended.at) : undefined);
+  function down(touches, stamp) {
+    for (const touch of touches) {
+      const [left, top] = [touch.absoluteX - touch.x, touch.absoluteY - touch.y];
+      const bounds = {left, top, right: left + size.width, bottom: top + size.height};
+      const press = beginPress(control, fingerOf(touch, stamp), bounds, fromDeviceClock(stamp));
+      fingers.set(touch.id, {press, touch});
     }
   }
 
-  // A finger is judged against where the area was at touch-down, because a ticker row can move during the press.
-  function lift(tapped, absoluteX, absoluteY) {
-    const {width, height} = latest.current.size ?? {};
-    const [x, y] = [absoluteX - press?.left, absoluteY - press?.top];
-    finish(tapped && !(x < 0 || y < 0 || x > width || y > height));
+  function move(touches, stamp) {
+    touches.forEach((touch) => fingers.get(touch.id)?.press?.move(fingerOf(touch, stamp)));
   }
 
-  // The time is read on the UI thread, so that a busy JavaScript thread cannot make it late.
-  const gesture = Gesture.Tap()
-    .maxDuration(LONGEST_PRESS_MS)
-    .maxDistance(MAX_SLIDE)
-    .shouldCancelWhenOutside(false)
-    .onBegin(({x, y, absoluteX, absoluteY}) => {
+  function lift(touches, stamp) {
+    for (const touch of touches) {
+      const press = fingers.get(touch.id)?.press;
+      fingers.delete(touch.id);
+      press?.lift(fingerOf(touch, stamp));
+    }
+  }
+
+  function cancel() {
+    fingers.forEach(({press}) => press?.cancel());
+    fingers.clear();
+  }
+
+  // The time is read on the UI thread, so that a busy JavaScript thread cannot make it late. The gesture never
+  // activates, so a scroll or a swipe cancels it.
+  const gesture = Gesture.Manual()
+    .onTouchesDown(({changedTouches}) => {
       'worklet';
-      scheduleOnRN(begin, Date.now(), x, y, absoluteX, absoluteY);
+      scheduleOnRN(down, changedTouches, Date.now());
     })
-    .onFinalize(({absoluteX, absoluteY}, tapped) => {
+    .onTouchesMove(({changedTouches}) => {
       'worklet';
-      scheduleOnRN(lift, tapped, absoluteX, absoluteY);
+      scheduleOnRN(move, changedTouches, Date.now());
+    })
+    .onTouchesUp(({changedTouches, numberOfTouches}, manager) => {
+      'worklet';
+      scheduleOnRN(lift, changedTouches, Date.now());
+      if (numberOfTouches === 0) {
+        manager.fail();
+      }
+    })
+    .onTouchesCancelled(() => {
+      'worklet';
+      scheduleOnRN(cancel);
     });
-  return {gesture, finish};
+
+  const touches = () => [...fingers.values()].map(({touch}) => touch);
+  return {
+    gesture,
+    liftAll: () => lift(touches(), Date.now()),
+    onLayout: ({nativeEvent}) => Object.assign(size, nativeEvent.layout),
+  };
 }
 
 /**
- * A View that calls `onTap(at)` on release, with the time of touch-down in ms. Each one has a native tap handler of its
- * own, since Pressable follows only one finger at a time. The `onTap` of the moment of touch-down is the one called.
- * `onTouch()` and `onRelease(result of onTap)` mark the two ends of each touch.
+ * A View whose touches go to a `control` (see Presses.js). Each has a native gesture of its own, since Pressable follows
+ * only one finger at a time.
  */
-export function TouchArea({onTap, onTouch, onRelease, ...props}) {
-  const latest = useRef({});
-  Object.assign(latest.current, {onTap, onTouch, onRelease});
-  const [{gesture, finish}] = useState(() => followPresses(latest));
+export function TouchArea({control, ...props}) {
+  const [{gesture, liftAll, onLayout}] = useState(() => followFingers(control));
   // An energy or an Undo whose time runs out under the finger gets no release, but it was touched in time.
-  useLayoutEffect(() => () => finish(true), [finish]);
+  useLayoutEffect(() => liftAll, [liftAll]);
 
   // A screen reader or a keyboard has no touch-down. A click that comes from a finger has a pointer type.
-  const activate = () => onTap(Date.now());
+  const activate = () => control.onTap(present());
   const onClick = (event) => event.nativeEvent.pointerType === undefined && activate();
-  const onLayout = (event) => (latest.current.size = event.nativeEvent.layout);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -1,58 +1,71 @@
 import {StyleSheet} from 'react-native';
+import {present} from '../clock';
 import {attributesFor} from '../plain/Attributes.web';
-import {MAX_SLIDE} from './Slide';
+import {beginPress, followsTap, isInMargin} from './Presses';
+
+// An event that claims to be older than this has a wrong stamp, as Safari's can be after a resume.
+const LONGEST_LAG_MS = 3000;
 
 const pointerEvents = ['pointermove', 'pointerup', 'pointercancel'];
 
 const preventDefault = (event) => event.preventDefault();
+
+const fingerOf = ({clientX, clientY, timeStamp}) => ({x: clientX, y: clientY, stamp: timeStamp});
 
 // These come with every touch's release. React would search the whole tree for their handlers, while the write waits.
 for (const type of ['gotpointercapture', 'lostpointercapture', 'pointerout']) {
   window.addEventListener(type, (event) => event.target.closest?.('.box') && event.stopPropagation(), true);
 }
 
+// The second half of a double tap neither focuses a text field nor opens a date picker.
+let isSecondHalf = false;
+window.addEventListener('pointerdown', (event) => (isSecondHalf = followsTap(fingerOf(event))), true);
+for (const type of ['mousedown', 'click']) {
+  window.addEventListener(type, (event) => isSecondHalf && event.detail > 0 && event.preventDefault(), true);
+}
+
 /** When the event happened, which is earlier than now if the page was busy. */
-const wallTimeOf = (event) => Math.round(Date.now() - Math.max(0, performance.now() - event.timeStamp));
+function instantOf(event) {
+  const lag = performance.now() - event.timeStamp;
+  return Math.round(present() - (lag > 0 && lag <= LONGEST_LAG_MS ? lag : 0));
+}
 
 /** Follows one pointer from the window, so that its tap stands even if the element moves or goes during the press. */
-function followPress(down, {onTap, onTouch, onRelease}) {
-  const at = wallTimeOf(down);
-  const {pointerId, clientX, clientY} = down;
-  const box = down.currentTarget.getBoundingClientRect();
-  // The browser sends a touch that just misses a target to that target, so the box is grown to hold the touch.
-  const isOff = (event) =>
-    Math.hypot(event.clientX - clientX, event.clientY - clientY) > MAX_SLIDE ||
-    event.clientX < Math.min(box.left, clientX) ||
-    event.clientX > Math.max(box.right, clientX) ||
-    event.clientY < Math.min(box.top, clientY) ||
-    event.clientY > Math.max(box.bottom, clientY);
-
+function followPointer(down, control) {
+  const finger = fingerOf(down);
+  const bounds = down.currentTarget.getBoundingClientRect();
+  const press =
+    !isInMargin(finger, bounds, {width: window.innerWidth, height: window.innerHeight}) &&
+    beginPress(control, finger, bounds, instantOf(down));
+  if (!press) {
+    return;
+  }
   const onEvent = (event) => {
-    if (event.pointerId !== pointerId || (event.type === 'pointermove' && !isOff(event))) {
+    if (event.pointerId !== down.pointerId) {
+      return;
+    }
+    if (event.type === 'pointermove') {
+      press.move(fingerOf(event));
       return;
     }
     event.stopPropagation();
     pointerEvents.forEach((type) => window.removeEventListener(type, onEvent, true));
-    onRelease(event.type === 'pointerup' && !isOff(event) ? onTap(at) : undefined);
+    press[event.type === 'pointerup' ? 'lift' : 'cancel'](fingerOf(event));
   };
   pointerEvents.forEach((type) => window.addEventListener(type, onEvent, true));
-  onTouch();
 }
 
 // The click that follows a touch would land on whatever the tap has just put under the finger.
 const dropClick = (event) => event.cancelable && event.preventDefault();
 
-/**
- * A View that calls `onTap(at)` on release, with the time of touch-down in ms. Each finger is followed apart from the
- * others. The `onTap` of the moment of touch-down is the one that is called. `onTouch()` and `onRelease(result of
- * onTap)` mark the two ends of each touch.
- */
-export function TouchArea({onTap, onTouch, onRelease, style, ...props}) {
+/** A View whose touches go to a `control` (see Presses.js). Each finger is followed apart from the others. */
+export function TouchArea({control, style, ...props}) {
+  const activate = () => control.onTap(present());
   const onPointerDown = (event) => {
     // A screen reader's pointer has no size, and is followed by a click like a keyboard's.
     if (event.button === 0 && event.width + event.height > 0) {
       event.target.addEventListener('touchend', dropClick, {once: true});
-      followPress(event, {onTap, onTouch, onRelease});
+      followPointer(event, control);
     }
   };
   const onKeyDown = (event) => {
@@ -61,7 +74,7 @@ export function TouchArea({onTap, onTouch, onRelease, style, ...props}) {
     if (activates && (event.repeat || props.role !== 'button')) {
       event.preventDefault();
       if (!event.repeat) {
-        onTap(Date.now());
+        activate();
       }
     }
   };
@@ -69,10 +82,10 @@ export function TouchArea({onTap, onTouch, onRelease, style, ...props}) {
   return (
     <Element
       {...attributesFor('box', {...props, style: [styles.area, style]})}
-      tabIndex={0}
+      tabIndex={props['aria-hidden'] ? undefined : 0}
       onPointerDown={onPointerDown}
       onKeyDown={onKeyDown}
-      onClick={(event) => event.detail === 0 && onTap(Date.now())}
+      onClick={(event) => event.detail === 0 && activate()}
       onContextMenu={preventDefault}
     />
   );
