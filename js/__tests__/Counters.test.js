@@ -1,4 +1,4 @@
-import {addCounts, countEvents, intervalWarning, isArrestOver} from '../record/Counters';
+import {addCounts, countEvents, intervalWarning, standingEnd, stateEntry} from '../record/Counters';
 import {sampleEntry} from './support/Samples';
 
 it('counts types, not notes or deleted entries, in any order', () => {
@@ -13,21 +13,29 @@ it('counts types, not notes or deleted entries, in any order', () => {
   ];
   expect(countEvents(entries)).toEqual({
     events: 5,
-    shocks: 1,
-    doses: 2,
-    lastDose: last.at,
-    lastSign: last.at,
-    lastEnd: '',
+    numbers: {adrenaline: 2, shock: 1, note: 2},
+    latest: {adrenaline: last, shock: entries[3], note: entries[5]},
   });
   expect(addCounts(countEvents(entries.slice(0, 1)), countEvents(entries.slice(1)))).toEqual(countEvents(entries));
 });
 
+it('finds the latest rhythm in a check or a note, past a check that names none', () => {
+  const note = sampleEntry('note', 20, {text: 'VF confirmed'});
+  const entries = [sampleEntry('rhythm_check', 30), note, sampleEntry('rhythm_check', 10, {text: 'PEA'})];
+  expect(countEvents(entries).latestFinding).toBe(note);
+  expect(addCounts(countEvents(entries.slice(0, 2)), countEvents(entries.slice(2))).latestFinding).toBe(note);
+});
+
 it.each([
-  [['adrenaline', 'rosc'], true],
-  [['adrenaline', 'termination', 'airway', 'cpr_pause'], true],
-  ...['rearrest', 'cpr_start', 'shock', 'adrenaline'].map((type) => [['rosc', type], false]),
-])('after %j the arrest is over: %s', (types, over) => {
-  expect(isArrestOver(countEvents(types.map((type, index) => sampleEntry(type, index))))).toBe(over);
+  [[], undefined, undefined],
+  [['shock'], undefined, undefined],
+  [['cpr_start', 'cpr_pause', 'shock'], undefined, 'cpr_pause'],
+  [['cpr_start', 'rosc', 'adrenaline'], 'rosc', 'rosc'],
+  [['adrenaline', 'termination', 'airway', 'cpr_pause'], 'termination', 'termination'],
+  ...['rearrest', 'cpr_start', 'shock'].map((type) => [['cpr_pause', 'rosc', type], undefined, type]),
+])('after %j the standing end is %s, and the state is told by %s', (types, end, state) => {
+  const counts = countEvents(types.map((type, index) => sampleEntry(type, index)));
+  expect([standingEnd(counts)?.type, stateEntry(counts)?.type]).toEqual([end, state]);
 });
 
 it('warns from 30 s before the interval, and not once the arrest is over', () => {

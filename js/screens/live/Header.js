@@ -4,16 +4,14 @@ import {SECOND} from '../../catalog/Limits';
 import {StatusCard} from '../../controls/StatusCard';
 import {Tile} from '../../controls/Tile';
 import {Icon} from '../../device/icons';
-import {intervalWarning, isArrestOver} from '../../record/Counters';
+import {intervalWarning, standingEnd} from '../../record/Counters';
 import {toMs} from '../../record/Instants';
 import {useTickingNow} from '../../state/Clock';
 import {useActive, useSettings} from '../../state/Records';
 import {restartTimer} from '../../state/TimerActions';
 import {colours} from '../../theme/Colours';
-import {useLayout} from '../../theme/Layout';
 import {showClock, showSpan} from '../../time/Display';
 import {words} from '../../wording';
-import {useClocksEdge} from '../common/RouteSheet';
 import {useTimerReading} from '../common/TimerReading';
 
 // Each card follows only its own part of the record, so that a tap repaints only what it changed.
@@ -71,13 +69,11 @@ function Countdown({size, terse}) {
 }
 
 function SinceAdrenaline({size, terse}) {
-  const lastDose = useActive(({counts}) => counts.lastDose || null);
+  const lastDose = useActive(({counts}) => counts.latest.adrenaline?.at ?? null);
   const {adrenalineIntervalS, clock24h} = useSettings((settings) => settings);
   const origin = lastDose && toMs(lastDose);
   const since = Math.max(0, useTickingNow(origin) - origin);
-  const warning = useActive(
-    ({counts}) => lastDose && intervalWarning(since, adrenalineIntervalS, isArrestOver(counts)),
-  );
+  const warning = useActive(({counts}) => lastDose && intervalWarning(since, adrenalineIntervalS, standingEnd(counts)));
   const calmCaption = lastDose ? words.live.lastAt(showClock(lastDose, clock24h)) : words.live.noDoseYet;
   return (
     <StatusCard
@@ -94,7 +90,7 @@ function SinceAdrenaline({size, terse}) {
 }
 
 function Count({title, of, testID, size, terse}) {
-  const count = useActive(({counts}) => counts[of]);
+  const count = useActive(({counts}) => counts.numbers[of] ?? 0);
   return (
     <StatusCard
       {...{title, size}}
@@ -108,19 +104,17 @@ function Count({title, of, testID, size, terse}) {
 
 /** The clocks and counters. */
 export function Header({metrics: {gap, headerRows, cardHeight, clockSize, phone}}) {
-  const {insets} = useLayout();
   const top = {size: clockSize, terse: phone};
   const second = {size: phone ? 22 : clockSize, terse: phone};
   const clocks = [<Elapsed key="elapsed" {...top} />, <Countdown key="countdown" {...top} />];
   const counts = [
     <SinceAdrenaline key="since" {...second} />,
-    <Count key="doses" title={words.live.adrenaline} of="doses" testID="count-adrenaline" {...second} />,
-    <Count key="shocks" title={words.live.shocks} of="shocks" testID="count-shock" {...second} />,
+    <Count key="doses" title={words.live.adrenaline} of="adrenaline" testID="count-adrenaline" {...second} />,
+    <Count key="shocks" title={words.live.shocks} of="shock" testID="count-shock" {...second} />,
   ];
   const rows = headerRows === 1 ? [[...clocks, ...counts]] : [clocks, counts];
-  const onLayout = ({nativeEvent}) => useClocksEdge.setState(insets.top + nativeEvent.layout.height);
   return (
-    <View style={{gap, padding: gap}} onLayout={onLayout}>
+    <View style={{gap, padding: gap}}>
       {rows.map((cards, index) => (
         <View key={index} style={[styles.row, {gap, minHeight: phone && index === 1 ? cardHeight - 12 : cardHeight}]}>
           {cards}
