@@ -5,6 +5,7 @@ export const startingSettings = {
   soundOn: true,
   logTimerEnd: true,
   clock24h: true,
+  startWithCpr: false,
 };
 
 export const cycleS = 120;

@@ -8,12 +8,15 @@ import {TrainingTag} from './Tag';
 
 export const BANNER_HEIGHT = 30;
 
-/** Says that the app is only an aid. Where no rail has room for the Training tag, it stands here. */
-export function Banner({training, testID}) {
+/**
+ * Says that the app is only an aid. Where no rail has room for the Training tag, it stands here. One that is `behind`
+ * another screen or a sheet only keeps its place.
+ */
+export function Banner({training, behind}) {
   return (
-    <View style={styles.banner}>
+    <View style={[styles.banner, behind && styles.behind]}>
       {training ? <TrainingTag /> : <Icon name="information-outline" size={18} color={colours.text} />}
-      <Label dense size={14} style={shapes.shrink} testID={testID}>
+      <Label dense size={14} style={shapes.shrink} testID={behind ? undefined : 'aid-banner'}>
         {words.common.banner}
       </Label>
     </View>
@@ -31,4 +34,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     backgroundColor: colours.section,
   },
+  behind: {opacity: 0},
 });

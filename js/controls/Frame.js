@@ -9,7 +9,7 @@ import {Bar, Rail} from './Menu';
  * A whole screen: its content, the banner and the menu (see Menu.js). `details` is the case that it shows. `notice`
  * stands in the rail, or above a phone's banner.
  */
-export function Frame({details, actions = [], lastActions = [], notice, inert, covered, children}) {
+export function Frame({details, actions = [], lastActions = [], notice, inert, children}) {
   const layout = useLayout();
   const {phone, insets} = layout;
   const clear = {
@@ -23,7 +23,7 @@ export function Frame({details, actions = [], lastActions = [], notice, inert, c
       <View role="main" style={[shapes.fill, clear]}>
         <View style={shapes.fill}>{children}</View>
         {phone && <View>{notice}</View>}
-        <Banner training={phone && details?.training} testID={covered ? undefined : 'aid-banner'} />
+        <Banner training={phone && details?.training} behind={inert} />
       </View>
       {phone ? (
         <Bar layout={layout} actions={[...actions, ...lastActions]} />

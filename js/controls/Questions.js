@@ -4,7 +4,10 @@ import {create} from 'zustand';
 /** The question that the dialog shows, or null. */
 export const useQuestion = create(() => null);
 
-/** Shows `{title, body?, confirm, cancel?, danger?}` in the dialog, and resolves with whether it was confirmed. */
+/**
+ * Shows `{title, body?, confirm, other?, cancel?, danger?}` in the dialog. Resolves with whether it was confirmed, or
+ * with 'other' for that answer.
+ */
 export function ask(question) {
   useQuestion.getState()?.answer(false);
   Keyboard.dismiss();

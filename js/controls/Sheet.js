@@ -1,12 +1,14 @@
-import {KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {colours} from '../theme/Colours';
 import {useLayout} from '../theme/Layout';
 import {shapes} from '../theme/Shapes';
 import {words} from '../wording';
+import {Banner} from './Banner';
 import {useDismissal} from './Dismissal';
 import {Label} from './Label';
 import {IconButton} from './Pill';
 import {ask} from './Questions';
+import {Scrim} from './Scrim';
 
 const discardQuestion = {
   title: words.common.discardTitle,
@@ -16,83 +18,93 @@ const discardQuestion = {
 };
 
 /**
- * A pop-up over a dark scrim that starts `top` points down the window. Its button, the scrim, Back and Escape close it,
- * after a question if it is `dirty` with typed text. All but the button, which is seldom hit by accident, also ask if
- * something else has `changed`. `footer` stays in view while the children scroll.
+ * A pop-up over a dark scrim, between whatever stands `above` it and the banner, neither of which is darkened. Its
+ * button, the scrim, Back and Escape close it, after a question if something in it has `changed`. `status` stands beside
+ * the title. `problem` and `footer` stay in view while the children scroll.
  */
 export function Sheet({
   title,
-  tag,
-  top = 0,
+  status,
+  above,
   maxWidth = 680,
-  dirty,
   changed,
   focused = true,
   onClose,
+  problem,
   footer,
   children,
 }) {
-  const {insets, phone, railWidth} = useLayout();
-  const closeUnless = (asks) => async () => (!asks || (await ask(discardQuestion))) && onClose();
-  const dismiss = closeUnless(dirty || changed);
+  const {insets, phone, landscape, railWidth} = useLayout();
+  const dismiss = async () => (!changed || (await ask(discardQuestion))) && onClose();
   const modalProps = useDismissal(title, dismiss, {enabled: focused});
   const margin = phone ? 8 : 20;
   const clear = {
-    paddingTop: margin + Math.max(top, insets.top),
-    paddingBottom: margin + insets.bottom,
+    paddingTop: (above ? 0 : insets.top) + (phone && landscape ? 4 : margin),
+    paddingBottom: phone ? 4 : margin,
     paddingLeft: margin + insets.left,
     paddingRight: margin + insets.right,
   };
+  const besideRail = phone
+    ? {paddingLeft: insets.left, paddingRight: insets.right}
+    : {paddingLeft: insets.left, marginRight: railWidth + insets.right};
   return (
-    <KeyboardAvoidingView behavior="padding" style={shapes.fill}>
-      <Pressable aria-hidden tabIndex={-1} testID="scrim" onPress={dismiss} style={StyleSheet.absoluteFill}>
-        <View
-          style={[styles.scrim, styles.besideClocks, {height: top, width: railWidth && railWidth + insets.right}]}
-        />
-        <View style={[styles.scrim, shapes.fill]} />
-      </Pressable>
-      <View style={[styles.place, clear]}>
-        <View {...modalProps} style={[styles.sheet, {maxWidth}]}>
-          <View style={[styles.head, phone && styles.narrowHead]}>
-            <Label strong role="heading" aria-level={2} size={20} lines={1} style={shapes.shrink}>
-              {title}
-            </Label>
-            {tag}
-            <View style={shapes.fill} />
-            <IconButton
-              icon="close"
-              name={words.common.close}
-              testID={focused ? 'go-back' : undefined}
-              onTap={closeUnless(dirty)}
-            />
+    <View style={shapes.fill}>
+      <Scrim onTap={dismiss} />
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        {above && (
+          <View role="banner" style={[styles.lit, besideRail, {paddingTop: insets.top}]}>
+            {above}
           </View>
-          <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[styles.body, phone && styles.narrow]}>
-            {children}
-          </ScrollView>
-          {footer && <View style={[styles.footer, phone && styles.narrow]}>{footer}</View>}
+        )}
+        <View style={[styles.layer, styles.place, clear]}>
+          <View {...modalProps} style={[styles.sheet, {maxWidth}]}>
+            <View style={[styles.head, phone && styles.narrowHead]}>
+              <Label strong role="heading" aria-level={2} size={20} lines={1} style={shapes.shrink}>
+                {title}
+              </Label>
+              {status}
+              <View style={shapes.fill} />
+              <IconButton
+                icon="close"
+                name={words.common.close}
+                testID={focused ? 'go-back' : undefined}
+                onTap={dismiss}
+              />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="always"
+              contentContainerStyle={[styles.body, phone && styles.narrow]}
+            >
+              {children}
+            </ScrollView>
+            {footer && (
+              <View style={[styles.footer, phone && styles.narrow, phone && landscape && styles.low]}>
+                {problem}
+                <View style={styles.buttons}>{footer}</View>
+              </View>
+            )}
+          </View>
         </View>
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+      {focused && (
+        <View role="contentinfo" style={[styles.lit, besideRail, {paddingBottom: insets.bottom}]}>
+          <Banner />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {backgroundColor: colours.scrim},
-  besideClocks: {alignSelf: 'flex-end'},
-  place: {flex: 1, alignItems: 'center', pointerEvents: 'box-none'},
+  lit: {backgroundColor: colours.page},
+  layer: {flex: 1, pointerEvents: 'box-none'},
+  place: {alignItems: 'center'},
   sheet: {width: '100%', flexShrink: 1, backgroundColor: colours.page, borderRadius: 22, overflow: 'hidden'},
   head: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 20, paddingRight: 8, paddingTop: 4},
   body: {gap: 14, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 16},
   narrowHead: {paddingLeft: 12},
   narrow: {paddingHorizontal: 12},
-  footer: {
-    borderTopWidth: 1,
-    borderTopColor: colours.line,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: 10,
-    paddingHorizontal: 20,
-    paddingVertical: 10,
-  },
+  footer: {borderTopWidth: 1, borderTopColor: colours.line, gap: 8, paddingHorizontal: 20, paddingVertical: 10},
+  low: {gap: 4, paddingVertical: 4},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 10},
 });

@@ -10,6 +10,7 @@ const tones = StyleSheet.create({
   alarm: {backgroundColor: colours.red},
   active: {backgroundColor: colours.green},
   training: {backgroundColor: colours.purple},
+  done: {backgroundColor: colours.teal},
 });
 
 /** A short mark. `tone` is one of `tones`. */

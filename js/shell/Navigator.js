@@ -20,6 +20,7 @@ const routes = {
   EntryEditor: () => require('../screens/entryEditor/EntryEditorSheet').EntryEditorSheet,
   CaseDetails: () => require('../screens/caseDetails/CaseDetailsSheet').CaseDetailsSheet,
   Merge: () => require('../screens/merge/MergeScreen').MergeScreen,
+  CountCheck: () => require('../screens/merge/CountCheckScreen').CountCheckScreen,
   Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
   PhraseEditor: () => require('../screens/phraseEditor/PhraseEditorScreen').PhraseEditorScreen,
   PhraseForm: () => require('../screens/phraseEditor/PhraseFormSheet').PhraseFormSheet,

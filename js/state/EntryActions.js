@@ -15,9 +15,13 @@ function creationTime() {
 }
 
 /** An entry made on this device, from `{caseId, type, at (ms), id?, energyJ?, text?}`. */
-export function entryMadeHere({id = newId(), ...fields}) {
+export function entryMadeHere({id = newId(), addedLater, ...fields}) {
   const source = repository().latest().settings.deviceName;
-  return {...createEntry({id, source, now: creationTime(), ...fields}), here: true};
+  return {
+    ...createEntry({id, source, now: creationTime(), ...fields}),
+    here: true,
+    ...(addedLater !== undefined && {addedLater}),
+  };
 }
 
 /** Stores a new entry (see `entryMadeHere`). */
@@ -56,7 +60,8 @@ export async function logEvent(type, at) {
   }
 }
 
-export const logNote = (text, at) => addEntry({caseId: repository().latest().activeId, type: 'note', at, text});
+export const logNote = (text, at) =>
+  addEntry({caseId: repository().latest().activeId, type: 'note', at, text, addedLater: false});
 
 function closeStripOf(entryId) {
   if (usePanel.getState().strip?.entryId === entryId) {

@@ -49,5 +49,6 @@ export const timer = {
   custom: ({min, max}) => `Custom, ${min} to ${max} seconds`,
   set: 'Set',
   chip: (reading) => `Timer ${reading}. Go to the Live panel`,
+  tag: (reading) => `Timer ${reading}`,
   alert: {title: 'Timer ended', body: 'The countdown has reached zero.', channelName: 'Timer'},
 };

@@ -1,36 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
-import {Pill} from '../../controls/Pill';
-import {activeRecord, useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
-import {words} from '../../wording';
-import {showLive} from './Routes';
-import {useTimerReading} from './TimerReading';
-
-/** Keeps the Active case's timer in sight away from the Live panel, and leads back there. */
-function TimerChip({timer}) {
-  const navigation = useNavigation();
-  const {reading} = useTimerReading(timer);
-  return (
-    <Pill
-      testID="timer-chip"
-      icon="timer-outline"
-      name={words.timer.chip(reading)}
-      text={reading}
-      kind={timer.status === 'done' ? 'filled' : 'outlined'}
-      onTap={() => showLive(navigation)}
-      style={styles.chip}
-    />
-  );
-}
+import {TimerChip} from './TimerChip';
 
 /** A screen's title, with the children after it. */
 export function Title({text, detail, children}) {
-  const timer = useRecords((data) => activeRecord(data)?.timer);
-  const narrow = useLayout().width < 700;
+  const narrow = useLayout().width < 900;
   return (
     <View style={styles.title}>
       <View style={shapes.shrink}>
@@ -45,7 +22,7 @@ export function Title({text, detail, children}) {
         )}
       </View>
       {children}
-      {timer && timer.status !== 'idle' && <TimerChip timer={timer} />}
+      <TimerChip />
     </View>
   );
 }
@@ -60,5 +37,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 6,
   },
-  chip: {paddingHorizontal: 12},
 });

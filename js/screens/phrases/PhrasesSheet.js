@@ -74,7 +74,7 @@ export function PhrasesSheet({navigation}) {
   const pick = useCallback((text, at) => (isTyping.current ? logAndSay : logAndClose)(text, at), [logAndClose]);
 
   return (
-    <RouteSheet overLive title={words.phrases.title} maxWidth={1200} dirty={dirty}>
+    <RouteSheet title={words.phrases.title} maxWidth={1200} changed={dirty}>
       {note ? (
         <TypedNote note={note} onChange={setNote} onLog={whileInFront(navigation, logAndClose)} />
       ) : (

@@ -68,7 +68,7 @@ export function TimerSheet({navigation}) {
     </>
   );
   return (
-    <RouteSheet overLive title={words.timer.title} footer={footer}>
+    <RouteSheet title={words.timer.title} footer={footer}>
       <View role="radiogroup" aria-label={words.timer.title} style={styles.presets}>
         {[cycleS, ...intervalPresetsS].map((seconds) => (
           <Tile
