@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {dayOf, showClock, showElapsed, showPreset, showSpan} from '../time/Display';
+import {dayOf, showClock, showElapsed, showPreset, showSpan, showZone} from '../time/Display';
 import {readTime} from '../time/Reading';
 
 // The tests run in Europe/London, where clocks went forward on 29 March 2026 and back on 25 October 2026, at 01:00 UTC.
@@ -35,6 +35,9 @@ it.each([
 ])('shows %s as %s or %s', (instant, ...shown) =>
   expect([showClock(instant, true), showClock(instant, false)]).toEqual(shown),
 );
+
+it('names the zone as it was at an instant', () =>
+  expect(['2026-01-10T12:00Z', '2026-07-10T12:00Z'].map(showZone)).toEqual(['UTC', 'UTC+01:00']));
 
 it('shows presets as they are spoken', () => expect([10, 125, 600].map(showPreset)).toEqual(['0:10', '2:05', '10:00']));
 

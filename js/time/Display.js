@@ -46,10 +46,18 @@ export const showDate = (instant) => show(instant, 'ddd D MMMM YYYY');
 
 export const showMonth = (instant) => show(instant, 'MMMM YYYY');
 
-export const showDateAndTime = (instant, clock24h) =>
-  `${showDate(instant)}, ${show(instant, clock24h ? 'HH:mm' : 'h:mm a')}`;
+export const showMinute = (instant, clock24h) => show(instant, clock24h ? 'HH:mm' : 'h:mm a');
+
+/** The zone's offset at an instant: UTC, UTC+01:00. */
+export const showZone = (instant) => `UTC${show(instant, 'Z').replace('+00:00', '')}`;
+
+export const showDateAndTime = (instant, clock24h) => `${showDate(instant)}, ${showMinute(instant, clock24h)}`;
 
 export const showDayAndClock = (instant, clock24h) => `${showDay(instant)}, ${showClock(instant, clock24h)}`;
+
+/** A clock time, with its day if that is not the day of `other`. */
+export const showClockBeside = (other, instant, clock24h) =>
+  (dayOf(instant) === dayOf(other) ? showClock : showDayAndClock)(instant, clock24h);
 
 /** The local day as YYYY-MM-DD. */
 export const dayOf = (instant) => show(instant, 'YYYY-MM-DD');

@@ -1,4 +1,8 @@
+import {present} from '../../device/clock';
+import {wasAddedLater} from '../../record/AddedLater';
 import {entryTimeLimits, entryTimeProblem} from '../../record/Cases';
+import {findRepeats} from '../../record/Marks';
+import {duplicatesOf} from '../../record/merge/Caution';
 import {words} from '../../wording';
 
 /** The marks that an EntryLine can show, each as a Tag takes it. */
@@ -14,6 +18,19 @@ export const marks = {
 
 /** Returns a function from an entry of a case to the marks that the Timeline and the merge preview share. */
 export function cautionsIn(details, flaggedIds) {
-  const limits = entryTimeLimits(details, Date.now());
+  const limits = entryTimeLimits(details, present());
   return ({id, at}) => [flaggedIds.has(id) && marks.duplicate, entryTimeProblem(at, limits) && marks.outOfRange];
+}
+
+/** Takes a stored record and its entries in timeline order. Returns a function from one of them to its marks. */
+export function marksIn(record, ordered) {
+  const repeats = findRepeats(ordered);
+  const cautionsFor = cautionsIn(record.details, duplicatesOf(record).flaggedIds);
+  return (entry) =>
+    [
+      ...cautionsFor(entry),
+      repeats.has(entry.id) && marks.repeat,
+      entry.editedAt && marks.edited,
+      wasAddedLater(entry) && marks.addedLater,
+    ].filter(Boolean);
 }
