@@ -11,8 +11,11 @@ export async function launchNativeApp(os, store, size = TABLET) {
   jest.doMock('@react-native-async-storage/async-storage', () => ({createAsyncStorage: () => store}));
   jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
   require('react-native-gesture-handler/jestSetup');
+  // Ending a gesture is a call into native code.
+  jest.doMock('react-native-reanimated/src/platformFunctions/setGestureState', () => ({setGestureState() {}}));
   const {DeviceEventEmitter, Dimensions} = require('react-native');
   const {State} = require('react-native-gesture-handler');
+  const {TouchEventType} = require('react-native-gesture-handler/src/TouchEventType');
   const {act, render, fireEvent} = require('@testing-library/react-native/pure');
   // The stack navigator reads InteractionManager, whose deprecation would otherwise be printed at every launch.
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
@@ -26,33 +29,32 @@ export async function launchNativeApp(os, store, size = TABLET) {
   const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
   await pass();
 
-  /** Puts a finger on a control, as gesture-handler reports it. Returns ways for that touch to end. */
-  async function touch(testID, index = 0) {
+  const fingersDown = new Map();
+  let touchCount = 0;
+
+  /**
+   * Puts a finger 10 points inside a control's corner, as gesture-handler reports it. Returns ways for that touch to end.
+   * Each touch is in a new part of the window unless `at` names one, so that it is not taken for half of a double tap.
+   */
+  async function touch(testID, index = 0, at = {x: 1e6 - 1000 * ++touchCount, y: 500}) {
     let detector = screen.getAllByTestId(testID)[index];
     while (!detector.props.gesture) {
       detector = detector.parent;
     }
     const {handlerTag} = detector.props.gesture;
-    const report = async (dx, ...states) => {
-      await act(async () => {
-        for (let step = 1; step < states.length; step++) {
-          DeviceEventEmitter.emit('onGestureHandlerStateChange', {
-            handlerTag,
-            oldState: states[step - 1],
-            state: states[step],
-            x: 10,
-            y: 10,
-            absoluteX: 500 + dx,
-            absoluteY: 500,
-          });
-        }
-      });
+    const id = fingersDown.get(handlerTag) ?? 0;
+    const report = async (eventType, fingersAfter, dx = 0, dy = 0) => {
+      fingersDown.set(handlerTag, fingersAfter);
+      const changedTouches = [{id, x: 10 + dx, y: 10 + dy, absoluteX: at.x + dx, absoluteY: at.y + dy}];
+      const event = {handlerTag, state: State.BEGAN, eventType, changedTouches, numberOfTouches: fingersAfter};
+      await act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
       await pass();
     };
-    await report(0, State.UNDETERMINED, State.BEGAN);
+    await report(TouchEventType.TOUCHES_DOWN, id + 1);
     return {
-      lift: (dx = 0) => report(dx, State.BEGAN, State.ACTIVE, State.END),
-      scroll: () => report(0, State.BEGAN, State.CANCELLED),
+      at,
+      lift: (dx, dy) => report(TouchEventType.TOUCHES_UP, fingersDown.get(handlerTag) - 1, dx, dy),
+      scroll: () => report(TouchEventType.TOUCHES_CANCELLED, 0),
     };
   }
 
