@@ -16,6 +16,7 @@ import {
   log,
   logApart,
   restart,
+  restartTimer,
   showing,
   tapShowing,
 } from './support/Steps';
@@ -62,11 +63,21 @@ test('a new case takes a label of 40 characters and a start up to 24 h back @pho
   await expect(control(page, 'elapsed')).toHaveText('23:59:59');
 });
 
+test('a start 13 h back is taken as yesterday, in digits of any script', async ({page}) => {
+  await launchHeld(page);
+  await tap(page, 'new-case');
+  await enter(page, 'time-input', '٢١:٠٠:٠٠');
+  await expect(control(page, 'date-input')).toHaveValue('2026-04-14');
+  await tap(page, 'new-case-save');
+  await expect(control(page, 'elapsed')).toHaveText('13:00:00');
+});
+
 test('New case closes the Active one with one confirmation, and starts when it was touched', async ({page}) => {
   await launchHeld(page);
   await beginCase(page, {label: 'Drill', training: true});
   await pass(page, 100);
   await tap(page, 'open-cases', 'new-case');
+  await expect(control(page, 'dialog')).toContainText('end at 10:01:40');
   await pass(page, 8);
   await tap(page, 'confirm');
   await expect(control(page, 'new-case-training')).not.toBeChecked();
@@ -74,7 +85,16 @@ test('New case closes the Active one with one confirmation, and starts when it w
   await tap(page, 'new-case-save');
   await expect(control(page, 'elapsed')).toHaveText('00:15');
   await tap(page, 'open-cases');
-  await expectRows(page, 'case-row', [/^(?!.*Training).*Active/, /Drill.*Training.*Closed/]);
+  await expectRows(page, 'case-row', [/^(?!.*Training).*Active/, /Drill.*01:40.*Training.*Closed/]);
+});
+
+test('the Active case and its timer run on if the new one is not started', async ({page}) => {
+  await launchIntoCase(page);
+  await restartTimer(page);
+  await tap(page, 'open-cases', 'new-case', 'confirm', 'go-back');
+  await pass(page, 30);
+  await tapShowing(page, 'case-row', 'Active');
+  await expect(control(page, 'countdown')).toHaveText('01:30');
 });
 
 test('End case and Reopen each ask first', async ({page}) => {
@@ -95,21 +115,41 @@ test('End case and Reopen each ask first', async ({page}) => {
   await expectRows(page, 'case-row', [/Later.*Closed/, /Earlier.*Active/]);
 });
 
-test('ending a reopened case restores its end, unless something was logged', async ({page}) => {
+test('ending a reopened case restores its end, unless an event was logged', async ({page}) => {
   await launchIntoCase(page);
   await logApart(page, 300, 'rosc');
   await endCase(page);
   await restart(page, 86_400);
   await tap(page, 'case-row', 'reopen-case');
   await expectLivePanel(page);
+  await tap(page, 'quick-phrase');
+  await expect(control(page, 'ticker-row')).toHaveCount(2);
   await restart(page, 60);
-  await endCase(page);
+  await tap(page, 'end-case');
+  await expect(control(page, 'dialog')).toContainText('earlier end: Wed 15 April, 10:05:00');
+  await tap(page, 'confirm');
   expect((await exportFile(page)).record.case.endedAt).toBe(isoAt(300));
   await tap(page, 'reopen-case');
   await logApart(page, 40, 'rearrest');
   await endCase(page);
   await expect(control(page, 'summary-total')).toContainText('24:06:40');
 });
+
+for (const [answer, endsAfterS] of [
+  ['confirm', 902],
+  ['other', 3 * 86_400 + 902],
+]) {
+  test(`a case left Active for three days is offered its last entry, and "${answer}" decides`, async ({page}) => {
+    await launchIntoCase(page);
+    await logApart(page, 902, 'termination');
+    await restart(page, 3 * 86_400);
+    await tap(page, 'end-case');
+    await expect(control(page, 'confirm')).toHaveText('End at 10:15:02');
+    await pass(page, 20);
+    await tap(page, answer);
+    expect((await exportFile(page)).record.case.endedAt).toBe(isoAt(endsAfterS));
+  });
+}
 
 test('a swipe asks, and deletes only on confirmation @phone', async ({page}) => {
   await launch(page);

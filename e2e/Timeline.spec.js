@@ -120,6 +120,86 @@ test.describe('a recorded case', () => {
     ]);
   });
 
+  test('digits of any script are read', async ({page}) => {
+    await tapShowing(page, 'timeline-row', 'Shock');
+    await enter(page, 'time-input', '١٠:٠٠:٣٠');
+    await enter(page, 'energy-input', '٢٠٠');
+    await tap(page, 'entry-save');
+    await expectStored(page, [{at: isoAt(30), energyJ: 200}, {type: 'airway'}]);
+  });
+
+  test('closing a sheet asks before it drops a changed time', async ({page}) => {
+    for (const [opener, field] of [
+      ['timeline-row', 'time-input'],
+      ['edit-case', 'end-time-input'],
+    ]) {
+      await tap(page, opener);
+      await enter(page, field, '10:03:00');
+      await tap(page, 'go-back', 'cancel');
+      await expect(control(page, field)).toHaveValue('10:03:00');
+      await tap(page, 'go-back', 'confirm');
+      await expect(control(page, field)).toHaveCount(0);
+    }
+  });
+
+  test('the cause of a refusal is scrolled into view, at each try', async ({page}) => {
+    await page.setViewportSize({width: 360, height: 640});
+    await tap(page, 'add-entry', 'choose-shock');
+    await enter(page, 'time-input', '10:20:00');
+    for (const note of ['One', 'Two']) {
+      await control(page, 'note-input').scrollIntoViewIfNeeded();
+      await enter(page, 'note-input', note);
+      await expect(control(page, 'time-input')).not.toBeInViewport();
+      await tap(page, 'entry-save');
+      await expect(showing(page, 'message', 'future')).toBeInViewport({ratio: 1});
+      await expect(control(page, 'time-input')).toBeInViewport();
+    }
+  });
+
+  test('the editor offers details with none chosen, and takes any other text @phone', async ({page}) => {
+    await tapShowing(page, 'timeline-row', 'Airway');
+    await expectRows(page, 'choose-detail', ['Bag-mask', 'Supraglottic airway', 'Tracheal tube', 'Surgical airway']);
+    await expect(page.getByRole('radio', {checked: true})).toHaveCount(0);
+    await tapShowing(page, 'choose-detail', 'Tracheal tube');
+    await tap(page, 'entry-save', 'add-entry', 'choose-amiodarone');
+    await enter(page, 'note-input', '5 mg/kg');
+    await tap(page, 'entry-save');
+    await expectStored(page, [{text: null}, {text: 'Tracheal tube'}, {type: 'amiodarone', text: '5 mg/kg'}]);
+  });
+
+  test('Add entry offers the phrases, and a tapped text does not follow to another event @phone', async ({page}) => {
+    await tap(page, 'add-entry');
+    await tapShowing(page, 'choose-phrase', 'Family informed');
+    await tap(page, 'entry-save', 'add-entry', 'choose-adrenaline');
+    await tapShowing(page, 'choose-detail', '1 mg IV');
+    await tap(page, 'choose-amiodarone', 'entry-save');
+    await expectStored(page, [{}, {}, {type: 'note', text: 'Family informed'}, {type: 'amiodarone', text: null}]);
+  });
+
+  test('a start after the first entry or a year out, and an end before the last, are questioned', async ({page}) => {
+    await tap(page, 'edit-case');
+    for (const [id, text, doubt, original] of [
+      ['start-time-input', '10:04:00', 'start 01:45 after its first entry', '10:00:00'],
+      ['end-time-input', '10:02:20', 'end 00:10 before its last event', '10:05:00'],
+      ['start-date-input', '2025-04-15', 'last 8760:05:00', '2025-04-15'],
+    ]) {
+      await enter(page, id, text);
+      await tap(page, 'case-save');
+      await expect(control(page, 'dialog')).toContainText(doubt);
+      await tap(page, 'cancel');
+      await enter(page, id, original);
+    }
+    await expect(control(page, 'summary-total')).toContainText(/[^:\d]05:00/);
+    await tap(page, 'case-save', 'confirm');
+    await expect(control(page, 'summary-total')).toContainText('8760:05:00');
+  });
+
+  test('saving Case details as they are changes nothing', async ({page}) => {
+    const before = (await exportFile(page)).record.case;
+    await tap(page, 'edit-case', 'case-save');
+    expect((await exportFile(page)).record.case).toEqual(before);
+  });
+
   test('its label, Training flag, start and end are corrected @phone', async ({page}) => {
     await tap(page, 'edit-case', 'case-training');
     await enter(page, 'case-label', 'Bay 3');
@@ -138,6 +218,19 @@ test.describe('a recorded case', () => {
       endedAt: isoAt(360),
     });
   });
+});
+
+test('in a case ended a day late, typed times land beside its events', async ({page}) => {
+  await openDose(page, '2026-03-10T14:00:00Z', '2026-03-10T14:03:00Z', '2026-03-11T13:30:00Z');
+  await addPastEntry(page, 'shock', '14:05:00');
+  await tap(page, 'edit-case');
+  await enter(page, 'end-time-input', '14:15:00');
+  await tap(page, 'case-save');
+  await expectStored(page, [{type: 'adrenaline'}, {at: '2026-03-10T14:05:00.000Z'}]);
+  expect((await exportFile(page)).record.case.endedAt).toBe('2026-03-10T14:15:00.000Z');
+
+  await retime(page, 'Shock', '11:00:00');
+  await expect(control(page, 'dialog')).toContainText('20:45:00 after the end');
 });
 
 test('an edit across midnight lands on the nearest day', async ({page}) => {
@@ -172,7 +265,7 @@ test.describe('in London', () => {
     await expect(control(page, 'summary-total')).toContainText(/[^:\d]20:00/);
     await retime(page, 'Adrenaline', '01:30:00');
     await expectMessage(page, 'does not exist');
-    await tap(page, 'go-back');
+    await tap(page, 'go-back', 'confirm');
     await expectRetimed(page, '02:03:00', /02:03:00.*13:00/, '2026-03-29T01:03:00.000Z');
   });
 

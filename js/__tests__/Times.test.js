@@ -5,7 +5,7 @@ import {readTime} from '../time/Reading';
 // The tests run in Europe/London, where clocks went forward on 29 March 2026 and back on 25 October 2026, at 01:00 UTC.
 
 function read(text, near, options) {
-  const {value, problem} = readTime({text, near: Date.parse(near), clock24h: true, ...options});
+  const {value, problem} = readTime({text, shown: Date.parse(near), clock24h: true, ...options});
   return problem?.rule ?? new Date(value).toISOString();
 }
 
@@ -52,6 +52,9 @@ describe('a typed time', () => {
     '09.05.07',
     ' 9 05 07 ',
     '９：０５：０７',
+    '٠٩:٠٥:٠٧',
+    '\u200f۰۹:۰۵:۰۷',
+    '०९०५०७',
     '9:05:07 AM',
     '9:05:07a.m.',
   ])('reads %j', (text) => expect(read(text, morning)).toBe('2026-01-10T09:05:07.000Z'));
@@ -75,6 +78,23 @@ describe('a typed time', () => {
   it('lands on the nearest day', () => {
     expect(read('23:59:30', '2026-03-12T00:01:00Z')).toBe('2026-03-11T23:59:30.000Z');
     expect(read('00:01:00', '2026-03-11T23:59:30Z')).toBe('2026-03-12T00:01:00.000Z');
+  });
+
+  it('lands within its limits, unless it only just misses them', () => {
+    const now = Date.parse(morning);
+    const limits = {first: now - 86400000, last: now};
+    expect(read('20:00:00', morning, {limits})).toBe('2026-01-09T20:00:00.000Z');
+    expect(read('10:00:01', morning, {limits})).toBe('2026-01-09T10:00:01.000Z');
+    expect(read('09:05:00', morning, {limits})).toBe('2026-01-10T09:05:00.000Z');
+    expect(read('2:00:00', morning, {limits, clock24h: false})).toBe('2026-01-10T02:00:00.000Z');
+    expect(read('10:30:00', morning, {limits, clock24h: false})).toBe('2026-01-09T22:30:00.000Z');
+  });
+
+  it('lands nearest any of a case’s events, unless it is left alone', () => {
+    const around = ['2026-01-06T08:00:00Z', '2026-01-06T22:00:00Z'].map(Date.parse);
+    expect(read('08:05:00', morning, {around})).toBe('2026-01-06T08:05:00.000Z');
+    expect(read('00:30:00', morning, {around})).toBe('2026-01-07T00:30:00.000Z');
+    expect(read('09:00:00', morning, {around})).toBe(morning);
   });
 
   it('lands on a chosen day', () => {
@@ -115,7 +135,7 @@ describe('a typed time', () => {
           const near = at + from * 1000;
           const wanted = near + by * 1000;
           const day = dated ? dayOf(wanted) : null;
-          expect(readTime({text: showClock(wanted, clock24h), day, near, clock24h})).toEqual({value: wanted});
+          expect(readTime({text: showClock(wanted, clock24h), day, shown: near, clock24h})).toEqual({value: wanted});
         },
       ),
       {seed: 3, numRuns: 2000},

@@ -9,6 +9,9 @@ it.each([
   [' 400 ', 400],
   ['200 J', 200],
   ['２００', 200],
+  ['٢٠٠', 200],
+  ['۳۶۰', 360],
+  ['১৫৯', 159],
 ])('reads the energy %j', (text, joules) => {
   expect(outcome(readEnergy(text))).toBe(joules);
 });

@@ -1,4 +1,6 @@
 import {StyleSheet, TextInput, View} from 'react-native';
+import {create} from 'zustand';
+import {useRevealed} from '../device/reveal';
 import {useSpokenAlert} from '../device/speech';
 import {colours} from '../theme/Colours';
 import {fonts, shapes, TARGET} from '../theme/Shapes';
@@ -17,15 +19,24 @@ export const boxStyle = {
   fontSize: 18,
 };
 
+const useRefusalCount = create(() => 0);
+
+/** Scrolls a form's problem into view, as when a save has been refused. */
+export const showProblems = () => useRefusalCount.setState((count) => count + 1);
+
 /** States the rule that a typed value broke, if it broke one. */
 export function Problem({problem}) {
   const text = problem ? words.rules[problem.rule](problem) : null;
+  const refusals = useRefusalCount();
+  const view = useRevealed(text && `${refusals} ${text}`);
   useSpokenAlert(text);
   return (
     text && (
-      <Label role="alert" testID="message" size={15} colour={colours.red}>
-        {text}
-      </Label>
+      <View ref={view} collapsable={false}>
+        <Label role="alert" testID="message" size={15} colour={colours.red}>
+          {text}
+        </Label>
+      </View>
     )
   );
 }

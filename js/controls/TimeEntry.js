@@ -4,6 +4,7 @@ import {SECOND} from '../catalog/Limits';
 import {DatePicker} from '../device/datePicker';
 import {shapes} from '../theme/Shapes';
 import {dayOf, showClock, showDate, showDay} from '../time/Display';
+import {brokenLimit} from '../time/Limiting';
 import {readTime} from '../time/Reading';
 import {words} from '../wording';
 import {boxStyle, Field, Labelled, Problem} from './Field';
@@ -12,30 +13,38 @@ import {Tile} from './Tile';
 const stepsS = [-600, -300, -60, -10, -1, 1, 10];
 
 /**
- * The state of a TimeEntry that starts at an instant (ms). `accept(check)` returns the instant that it stands for, or
- * shows why not and returns null. `check` names the rule that an instant breaks; a time left alone is not checked.
+ * The state of a TimeEntry that starts `at` an instant (ms). A typed time is read near that, or near those `around`
+ * if there are any. `limits()` gives the limits of the moment, which a time left alone need not keep.
+ * `accept(rule)` returns the instant, or shows the rule that it breaks (its own, or the one given) and returns null.
  */
-export function useTimeDraft(startsAt, clock24h) {
-  const [initial] = useState(startsAt);
-  const draftAt = (near) => ({near, text: showClock(near, clock24h), day: null});
+export function useTimeDraft({at, around = [], limits, clock24h}) {
+  const [initial] = useState(at);
+  const draftAt = (shown) => ({shown, text: showClock(shown, clock24h), day: null});
   const [draft, setDraft] = useState(() => draftAt(initial));
-  const reading = readTime({...draft, clock24h});
+  const anchors = draft.shown === initial ? around : [draft.shown];
+  const reading = readTime({...draft, around: anchors, limits: limits(), clock24h});
+  const changed = reading.value !== initial;
+  function problem() {
+    const rule = reading.problem?.rule ?? (changed ? brokenLimit(reading.value, limits()) : null);
+    return rule && {rule};
+  }
   return {
     ...draft,
-    instant: reading.value ?? draft.near,
-    changed: reading.value !== initial,
-    accept(check) {
-      const rule = reading.problem?.rule ?? (reading.value === initial ? null : check(reading.value));
-      setDraft({...draft, problem: rule && {rule}});
-      return rule ? null : reading.value;
+    instant: reading.value ?? draft.shown,
+    changed,
+    problem,
+    accept(rule = null) {
+      const refusal = problem() ?? (rule && {rule});
+      setDraft({...draft, refusal});
+      return refusal ? null : reading.value;
     },
-    change: (changes) => setDraft({...draft, ...changes, problem: null}),
+    change: (changes) => setDraft({...draft, ...changes, refusal: null}),
     moveTo: (instant) => setDraft(draftAt(instant)),
   };
 }
 
 /** Takes a time by typing or by steps, and a date. `draft` comes from `useTimeDraft`. */
-export function TimeEntry({label = words.timeEntry.time, draft, onSubmit, testIDPrefix = ''}) {
+export function TimeEntry({label = words.timeEntry.time, draft, onNow = draft.moveTo, onSubmit, testIDPrefix = ''}) {
   const step = (text, onTap) => <Tile key={text} text={text} onTap={onTap} style={styles.step} textProps={stepText} />;
   return (
     <View role="group" aria-label={label} style={styles.entry}>
@@ -46,7 +55,7 @@ export function TimeEntry({label = words.timeEntry.time, draft, onSubmit, testID
           value={draft.text}
           onChangeText={(text) => draft.change({text})}
           onSubmitEditing={onSubmit}
-          invalid={Boolean(draft.problem)}
+          invalid={Boolean(draft.refusal)}
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           selectTextOnFocus
@@ -63,9 +72,9 @@ export function TimeEntry({label = words.timeEntry.time, draft, onSubmit, testID
           />
         </Labelled>
       </View>
-      <Problem problem={draft.problem} />
+      <Problem problem={draft.refusal} />
       <View style={shapes.wrap}>
-        {step(words.timeEntry.now, draft.moveTo)}
+        {step(words.timeEntry.now, onNow)}
         {stepsS.map((seconds) =>
           step(words.timeEntry.step(seconds), () => draft.moveTo(draft.instant + seconds * SECOND)),
         )}

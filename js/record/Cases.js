@@ -1,4 +1,6 @@
 import {limits} from '../catalog/Limits';
+import {spanBetween, wholeSecondOf} from '../time/Display';
+import {brokenLimit} from '../time/Limiting';
 import {inTimelineOrder} from './Entries';
 import {toIso, toMs} from './Instants';
 import {SCHEMA_VERSION} from './Schema';
@@ -19,7 +21,7 @@ export function createCase({id, label = null, training = false, startedAt, now, 
 }
 
 /** The changes that close a case at an instant (ISO), or at its start if that is later. */
-const closingAt = (details, end) => ({
+export const closingAt = (details, end) => ({
   status: 'closed',
   endedAt: end > details.startedAt ? end : details.startedAt,
   reopened: null,
@@ -35,14 +37,6 @@ export const withOneActive = (details, activeId) =>
     ? {...details, ...closingAt(details, details.updatedAt)}
     : details;
 
-/** The changes that End case makes. A case that was reopened only for a look gets its earlier end back. */
-export function ending(details, entries, now) {
-  const {reopened} = details;
-  const extendsCase = (entry) =>
-    entry.here && !entry.deleted && entry.createdAt >= reopened.at && entry.at > reopened.endedAt;
-  return closingAt(details, reopened?.endedAt && !entries.some(extendsCase) ? reopened.endedAt : toIso(now));
-}
-
 /** The changes that Reopen case makes. */
 export const reopening = (details, now) => ({
   status: 'active',
@@ -56,46 +50,23 @@ export function endOf(details, now) {
   return Math.max(end, toMs(details.startedAt));
 }
 
-/** The length of a case in ms. */
-export const durationOf = (details, now) => endOf(details, now) - toMs(details.startedAt);
+/** The length of a case in ms, from the whole seconds shown. */
+export const durationOf = (details, now) => spanBetween(details.startedAt, endOf(details, now));
 
-/** How many events fall after a Closed case's end. Notes do not count, since one is often made afterwards. */
-export const countAfterEnd = ({status, endedAt}, entries) =>
-  status === 'closed' ? entries.filter(({at, type, deleted}) => at > endedAt && type !== 'note' && !deleted).length : 0;
+// Limits are `{first, last, tooEarly}`: the instants (ms) between which a time must lie, and the name of the rule that
+// an earlier one breaks.
 
-/** The first and last time (ISO) that an entry of a case may be given. */
 export const entryTimeLimits = (details, now) => ({
-  first: toIso(toMs(details.startedAt) - limits.entryBeforeStartMs),
-  last: toIso(now),
+  first: wholeSecondOf(details.startedAt) - limits.entryBeforeStartMs,
+  last: now,
+  tooEarly: 'longBeforeStart',
 });
 
+export const newStartLimits = (now) => ({first: now - limits.startBackMs, last: now, tooEarly: 'startTooEarly'});
+
+export const startLimits = (now) => ({first: -Infinity, last: now});
+
+export const endLimits = (start, now) => ({first: start, last: now, tooEarly: 'endBeforeStart'});
+
 /** Takes a time (ISO) and `entryTimeLimits`. Returns the name of the rule that it breaks, or null. */
-export function entryTimeProblem(at, {first, last}) {
-  if (at > last) {
-    return 'future';
-  }
-  return at < first ? 'longBeforeStart' : null;
-}
-
-// Each of these takes instants in ms and returns the name of the rule that they break, or null.
-
-export function newStartProblem(startedAt, now) {
-  if (startedAt > now) {
-    return 'future';
-  }
-  return startedAt < now - limits.startBackMs ? 'startTooEarly' : null;
-}
-
-export function correctedStartProblem(startedAt, endedAt, now) {
-  if (startedAt > now) {
-    return 'future';
-  }
-  return endedAt !== null && startedAt > endedAt ? 'startAfterEnd' : null;
-}
-
-export function correctedEndProblem(startedAt, endedAt, now) {
-  if (endedAt > now) {
-    return 'future';
-  }
-  return endedAt < startedAt ? 'endBeforeStart' : null;
-}
+export const entryTimeProblem = (at, timeLimits) => brokenLimit(toMs(at), timeLimits);

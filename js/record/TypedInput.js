@@ -1,18 +1,19 @@
 import {limits} from '../catalog/Limits';
+import {withPlainDigits} from '../time/Digits';
 import {characterCount} from './Schema';
 
 // Each reader takes what a user typed and returns `{value}`, or `{problem}` with the rule that it
 // breaks and its limits.
 
-const plain = (text) => text.normalize('NFKC').trim();
 const within = (value, rule, {min, max}) => (value >= min && value <= max ? {value} : {problem: {rule, min, max}});
 
 /** Whole joules, with or without the unit. */
-export const readEnergy = (text) => within(Number(/^(\d+)\s*j?$/i.exec(plain(text))?.[1]), 'energy', limits.energyJ);
+export const readEnergy = (text) =>
+  within(Number(/^(\d+)\s*j?$/i.exec(withPlainDigits(text))?.[1]), 'energy', limits.energyJ);
 
 /** Whole seconds within a range, typed as 150, 150 s or 2:30. */
 export function readSeconds(text, range) {
-  const [, seconds, minutes, rest] = /^(?:(\d+)\s*s?|(\d+):([0-5]\d))$/i.exec(plain(text)) ?? [];
+  const [, seconds, minutes, rest] = /^(?:(\d+)\s*s?|(\d+):([0-5]\d))$/i.exec(withPlainDigits(text)) ?? [];
   return within(seconds ? Number(seconds) : minutes * 60 + Number(rest), 'seconds', range);
 }
 

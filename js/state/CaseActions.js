@@ -1,43 +1,54 @@
-import {createCase, ending, reopening, withOneActive} from '../record/Cases';
+import {present} from '../device/clock';
+import {endsFor} from '../record/CaseEnds';
+import {closingAt, createCase, reopening, withOneActive} from '../record/Cases';
 import {stopped} from '../record/Countdown';
-import {compareText} from '../record/Instants';
+import {compareText, toIso} from '../record/Instants';
 import {addCase, removeCase} from '../storage/Changes';
 import {newId} from './Ids';
 import {resetPanel} from './Panel';
-import {recordChange, repository} from './Records';
+import {activeRecord, recordChange, repository} from './Records';
 import {settleTimer} from './TimerActions';
 
-/** Closes the Active case, if there is one, and stops its timer. */
-export function endActiveCase() {
+/** Closes the Active case at an instant (ms), and stops its timer. */
+export function endActiveCase(endedAt = present()) {
   settleTimer();
   resetPanel();
-  const now = Date.now();
-  const {activeId} = repository().latest();
-  if (activeId) {
-    const end = ({details, entries, timer}) => ({details: ending(details, entries, now), timer: stopped(timer)});
-    repository().keep(recordChange(activeId, end));
+  const end = ({details, timer}) => ({details: closingAt(details, toIso(endedAt)), timer: stopped(timer)});
+  repository().keep(recordChange(repository().latest().activeId, end));
+}
+
+/** Closes the Active case, if there is one, at the end that was named when the user was asked (ms). */
+function makeWay(askedAt) {
+  const active = activeRecord(repository().latest());
+  if (active) {
+    endActiveCase(endsFor(active, askedAt)[0].at);
   }
 }
 
-/** Starts a case from `{label, training, startedAt (ms)}`, closing the Active one first. */
-export function startCase(fields) {
-  endActiveCase();
+/** Starts a case from `{label, training, startedAt (ms)}`, in place of the Active one (see `makeWay`). */
+export function startCase(fields, askedAt) {
+  makeWay(askedAt);
   const {deviceName} = repository().latest().settings;
-  const details = createCase({...fields, id: newId(), now: Date.now(), deviceName});
+  const details = createCase({...fields, id: newId(), now: present(), deviceName});
   return repository().keep(addCase({...details, unexported: true}));
 }
 
-/** Makes a Closed case the Active one, closing the Active one first. */
-export function reopenCase(caseId) {
-  endActiveCase();
-  const now = Date.now();
+/** Makes a Closed case Active, in place of the Active one (see `makeWay`). */
+export function reopenCase(caseId, askedAt) {
+  makeWay(askedAt);
+  const now = present();
   const reopen = ({details, timer}) => ({details: reopening(details, now), timer: stopped(timer)});
   return repository().keep(recordChange(caseId, reopen));
 }
 
-/** Corrects a case's label, Training flag, start or end. */
-export const correctCase = (caseId, details) =>
-  repository().keep(recordChange(caseId, () => ({details: {...details, rebuilt: false}})));
+/** Corrects a case's label, Training flag, start or end. Saving also confirms details that had to be rebuilt. */
+export function correctCase(caseId, fields) {
+  function correct({details}) {
+    const changes = Object.entries(fields).filter(([name, value]) => value !== details[name]);
+    return changes.length > 0 || details.rebuilt ? {details: {...Object.fromEntries(changes), rebuilt: false}} : null;
+  }
+  return repository().keep(recordChange(caseId, correct));
+}
 
 /** Removes a case whole. Rejects if storage refuses. */
 export const deleteCase = (caseId) => repository().attempt(removeCase(caseId));

@@ -3,6 +3,7 @@ import {counted} from './Counting';
 export const cases = {
   title: 'Cases',
   newCase: 'New case',
+  nextDrill: 'Next drill',
   importJson: 'Import JSON',
   importShort: 'Import',
   settings: 'Settings',
@@ -18,9 +19,6 @@ export const cases = {
   deleteBody: (name, unexported) =>
     `${name}\n\n${unexported ? 'It has changes that were never exported. ' : ''}Deleting it cannot be undone.`,
   deleteFailed: 'The case could not be deleted. Try again.',
-  closeFirstTitle: 'Close the current case first?',
-  closeFirstBody: (name) => `${name} is still Active, and only one case can be.`,
-  closeAndGoOn: 'Close it and go on',
   label: 'Label (optional)',
   labelHint: 'A place or a drill’s name. It is part of the export.',
   trainingHint: 'Marks a drill, so that it is not taken for a real case.',
@@ -29,4 +27,20 @@ export const cases = {
   begin: 'Start case',
   details: 'Case details',
   editDetails: 'Edit case details',
+};
+
+export const ending = {
+  title: 'End this case?',
+  now: ({time, length}) => `It will end at ${time}, and last ${length}.`,
+  earlier: ({time, length}) =>
+    `No event was logged since it was reopened, so it keeps its earlier end: ${time}, after ${length}.`,
+  lastEntry: ({time, length}) =>
+    `Its last entry is over 30 minutes old, so it will end at that entry: ${time}, after ${length}.`,
+  afterwards: 'Its timer stops. You can still correct it, or reopen it, from the Timeline.',
+  confirm: 'End case',
+  at: (time) => `End at ${time}`,
+  nowInstead: 'End now',
+  closeFirstTitle: 'Close the current case first?',
+  stillActive: (name) => `${name} is still Active, and only one case can be. It closes when the other starts.`,
+  closeAndGoOn: 'Close it and go on',
 };

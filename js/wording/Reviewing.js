@@ -16,22 +16,27 @@ export const timeline = {
   afterEndBody: 'The counts include such events, but the duration and the bar stop at the end.',
   correctEnd: 'Correct the end',
   duplicates: (count) => counted(count, 'possible duplicate'),
-  disagreeing: 'Copies whose energy or text differs are left for you to settle.',
-  stillCounted: 'Two devices logged the same event moments apart. Both count until one is deleted.',
-  deleteCopies: 'Delete copies',
-  deleteCopiesTitle: (count) => `Delete ${counted(count, 'copy', 'copies')}?`,
-  deleteCopiesBody:
-    'One entry of each pair stays: the one with an energy or text, or else the one that was made first.',
 };
 
 export const entryEditor = {
   event: 'What happened',
   energy: 'Energy (J)',
   noEnergy: 'None',
+  detail: 'Detail',
   note: 'Note',
   optionalNote: 'Note (optional)',
   madeOn: (source, time) => `Made on ${source}, ${time}`,
-  refused: 'Nothing was saved.',
+  refused: (cause) => `Nothing was saved. ${cause}`,
   deleteTitle: 'Delete this entry?',
   deleteBody: 'It leaves the Timeline and the counts. An export still carries it, marked as deleted.',
+};
+
+/** The question about a corrected time that is allowed, but surprising. */
+export const doubts = {
+  title: 'Is this time right?',
+  startAfterFirst: (span) => `The case would start ${span} after its first entry.`,
+  endBeforeLast: (span) => `The case would end ${span} before its last event.`,
+  veryLong: (span) => `The case would last ${span}. Check the dates.`,
+  longAfterEnd: (span) => `This entry would be ${span} after the end of the case. Check the date.`,
+  saveAnyway: 'Save anyway',
 };

@@ -1,30 +1,38 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
+import {showProblems} from '../../controls/Field';
 import {Pill} from '../../controls/Pill';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
-import {correctedEndProblem, correctedStartProblem, endOf} from '../../record/Cases';
+import {present} from '../../device/clock';
+import {doubtsAboutSpan, eventTimesOf} from '../../record/CaseEnds';
+import {endLimits, endOf, startLimits} from '../../record/Cases';
 import {toIso, toMs} from '../../record/Instants';
 import {correctCase} from '../../state/CaseActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {words} from '../../wording';
 import {CaseFields, readLabel} from '../common/CaseFields';
+import {confirmDespite} from '../common/Doubts';
 import {leave, whileInFront} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 
 export function CaseDetailsSheet({navigation, route}) {
-  const details = useRecords((data) => data.records[route.params.caseId].details);
+  const record = useRecords((data) => data.records[route.params.caseId]);
+  const {details, entries} = record;
   const clock24h = useSettings((settings) => settings.clock24h);
-  const [values, setValues] = useState({label: details.label ?? '', training: details.training});
   const closed = details.status === 'closed';
-  const start = useTimeDraft(toMs(details.startedAt), clock24h);
-  const end = useTimeDraft(endOf(details, Date.now()), clock24h);
+  const [values, setValues] = useState({label: details.label ?? '', training: details.training});
+  const [before] = useState({start: toMs(details.startedAt), end: endOf(details, present())});
+  const around = useMemo(() => eventTimesOf(record), [record]);
+  const start = useTimeDraft({at: before.start, clock24h, limits: () => startLimits(present())});
+  const end = useTimeDraft({at: before.end, around, clock24h, limits: () => endLimits(start.instant, present())});
 
-  const save = whileInFront(navigation, () => {
-    const now = Date.now();
+  const save = whileInFront(navigation, async () => {
     const label = readLabel(values.label);
-    const startedAt = start.accept((instant) => correctedStartProblem(instant, closed ? end.instant : null, now));
-    const endedAt = closed && end.accept((instant) => correctedEndProblem(start.instant, instant, now));
-    if (!label.problem && startedAt !== null && endedAt !== null) {
-      const times = {startedAt: toIso(startedAt), endedAt: closed ? toIso(endedAt) : null};
+    const passesEnd = closed && !end.changed && start.instant > before.end;
+    const after = {start: start.accept(passesEnd ? 'startAfterEnd' : null), end: end.accept()};
+    if (label.problem || after.start === null || after.end === null) {
+      showProblems();
+    } else if (await confirmDespite(doubtsAboutSpan(entries, before, after))) {
+      const times = {startedAt: toIso(after.start), endedAt: closed ? toIso(after.end) : null};
       correctCase(details.id, {label: label.value, training: values.training, ...times});
       leave(navigation);
     }
@@ -33,8 +41,9 @@ export function CaseDetailsSheet({navigation, route}) {
   return (
     <RouteSheet
       title={words.cases.details}
-      dirty={values.label !== (details.label ?? '')}
-      changed={start.changed || end.changed || values.training !== details.training}
+      changed={
+        values.label !== (details.label ?? '') || values.training !== details.training || start.changed || end.changed
+      }
       footer={<Pill testID="case-save" kind="filled" text={words.common.save} onTap={save} />}
     >
       <CaseFields values={values} onChange={setValues} onSubmit={save} testIDPrefix="case" />

@@ -8,8 +8,8 @@ import {allCases, listCases} from '../../state/CaseActions';
 import {useRecords} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
+import {offerNewCase} from '../common/EndCase';
 import {importFile} from '../common/FileFlows';
-import {makeWayForCase} from '../common/OneActive';
 import {Screen} from '../common/Screen';
 import {Title} from '../common/Title';
 import {AlertOffer} from './AlertOffer';
@@ -39,12 +39,7 @@ export function CasesScreen({navigation}) {
   const [arrivedId, setArrivedId] = useState(null);
   const empty = cases?.length === 0;
 
-  async function newCase(touchedAt) {
-    if (await makeWayForCase()) {
-      navigation.navigate('NewCase', {touchedAt});
-    }
-  }
-
+  const newCase = (at) => offerNewCase(navigation, at);
   const start = {text: words.cases.newCase, icon: 'plus', testID: 'new-case', onTap: newCase};
   const actions = [
     ...(empty ? [] : [{...start, main: true, mainOnBar: true}]),

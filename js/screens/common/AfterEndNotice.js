@@ -1,5 +1,5 @@
 import {Callout} from '../../controls/Callout';
-import {countAfterEnd} from '../../record/Cases';
+import {countAfterEnd} from '../../record/CaseEnds';
 import {words} from '../../wording';
 
 /** Points out events that a Closed case counts although they fall after its end. The children are what to do. */

@@ -1,14 +1,17 @@
 import {StyleSheet, View} from 'react-native';
+import {detailChoices} from '../../catalog/Details';
 import {tileRows} from '../../catalog/EventTypes';
 import {EventIcon} from '../../controls/EventIcon';
 import {Field, Labelled, Problem} from '../../controls/Field';
 import {Tile} from '../../controls/Tile';
-import {useSettings} from '../../state/Records';
+import {groupPhrases} from '../../record/Phrases';
+import {useRecords, useSettings} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 
 const addable = [...tileRows.flat(), 'note'];
+const plainText = {size: 15, colour: colours.text};
 
 export function EventChoice({value, problem, onChange}) {
   return (
@@ -20,7 +23,7 @@ export function EventChoice({value, problem, onChange}) {
             key={type}
             testID={`choose-${type}`}
             text={words.events[type]}
-            textProps={{size: 15, colour: colours.text}}
+            textProps={plainText}
             selected={type === value}
             onTap={() => onChange(type)}
             style={styles.event}
@@ -61,7 +64,40 @@ export function EnergyChoice({value, problem, onChange}) {
   );
 }
 
+function TextChoice({label, texts, value, onChange, testID}) {
+  return (
+    <Labelled label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.texts}>
+        {[...new Set(texts)].map((text) => (
+          <Tile
+            key={text}
+            {...{text, testID}}
+            textProps={plainText}
+            selected={text.toLowerCase() === value?.toLowerCase()}
+            onTap={() => onChange(text)}
+            style={styles.text}
+          />
+        ))}
+      </View>
+    </Labelled>
+  );
+}
+
+/** The details that the Live panel offers for a type of entry, if it has any. */
+export function DetailChoice({type, ...props}) {
+  const texts = detailChoices[type];
+  return texts && <TextChoice testID="choose-detail" label={words.entryEditor.detail} texts={texts} {...props} />;
+}
+
+export function PhraseChoice(props) {
+  return groupPhrases(useRecords((data) => data.phrases)).map(({group, phrases}) => (
+    <TextChoice key={group} testID="choose-phrase" label={group} texts={phrases.map(({text}) => text)} {...props} />
+  ));
+}
+
 const styles = StyleSheet.create({
   event: {flexGrow: 1, flexBasis: 145, flexDirection: 'row', justifyContent: 'flex-start', gap: 6},
   energy: {flexGrow: 1},
+  texts: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  text: {flexGrow: 1, flexShrink: 1, paddingVertical: 4},
 });

@@ -1,54 +1,65 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {limits} from '../../catalog/Limits';
-import {Field} from '../../controls/Field';
-import {Hint} from '../../controls/Label';
+import {Field, showProblems} from '../../controls/Field';
 import {Pill} from '../../controls/Pill';
 import {ask} from '../../controls/Questions';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
-import {tell} from '../../controls/Toasts';
-import {endOf, entryTimeLimits, entryTimeProblem} from '../../record/Cases';
+import {dropMessage, tell} from '../../controls/Toasts';
+import {present} from '../../device/clock';
+import {doubtsAboutEntryTime, eventTimesOf} from '../../record/CaseEnds';
+import {endOf, entryTimeLimits} from '../../record/Cases';
 import {toIso, toMs} from '../../record/Instants';
 import {readEnergy, readText} from '../../record/TypedInput';
 import {addEntry, editEntry} from '../../state/EntryActions';
 import {useRecords, useSettings} from '../../state/Records';
-import {showClock, showDay} from '../../time/Display';
 import {words} from '../../wording';
+import {confirmDespite} from '../common/Doubts';
 import {leave, whileInFront} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
-import {EnergyChoice, EventChoice} from './Choices';
+import {DetailChoice, EnergyChoice, EventChoice, PhraseChoice} from './Choices';
+import {Origin} from './Origin';
 
-/** Edits the entry named by `entryId`, or adds a past one where there is none. */
+/** Edits the entry named by `entryId`. Without one it adds a past entry, starting from any `type` and `at` (ms). */
 export function EntryEditorSheet({navigation, route}) {
-  const {caseId, entryId} = route.params;
-  const {details, entries} = useRecords((data) => data.records[caseId]);
+  const {caseId, entryId, ...proposed} = route.params;
+  const record = useRecords((data) => data.records[caseId]);
+  const {details} = record;
   const clock24h = useSettings((settings) => settings.clock24h);
-  const entry = entries.find(({id}) => id === entryId);
+  const entry = record.entries.find(({id}) => id === entryId);
   const [original] = useState({
-    at: entry ? toMs(entry.at) : Math.min(endOf(details, Date.now()), Date.now()),
-    type: entry?.type,
+    at: entry ? toMs(entry.at) : (proposed.at ?? Math.min(endOf(details, present()), present())),
+    type: entry?.type ?? proposed.type,
     energy: String(entry?.energyJ ?? ''),
     note: entry?.text ?? '',
   });
   const [typed, setTyped] = useState(original);
   const [tried, setTried] = useState(false);
-  const time = useTimeDraft(original.at, clock24h);
+  const around = useMemo(() => (entryId ? [] : eventTimesOf(record)), [entryId, record]);
+  const time = useTimeDraft({at: original.at, around, clock24h, limits: () => entryTimeLimits(details, present())});
 
   const isNote = typed.type === 'note';
   const takesEnergy = typed.type === 'shock' || original.energy !== '';
+  const event = typed.type ? {} : {problem: {rule: 'noEvent'}};
   const energy = takesEnergy && typed.energy.trim() ? readEnergy(typed.energy) : {value: null};
   const note = readText(typed.note, limits.noteLength, {required: isNote});
 
-  const save = whileInFront(navigation, () => {
+  const save = whileInFront(navigation, async () => {
     setTried(true);
-    const at = time.accept((instant) => entryTimeProblem(toIso(instant), entryTimeLimits(details, Date.now())));
-    if (at === null || !typed.type || energy.problem || note.problem) {
-      tell(words.entryEditor.refused, {testID: 'toast'});
+    const at = time.accept();
+    const problem = time.problem() ?? event.problem ?? energy.problem ?? note.problem;
+    if (problem) {
+      showProblems();
+      tell(words.entryEditor.refused(words.rules[problem.rule](problem)), {testID: 'toast'});
+      return;
+    }
+    dropMessage();
+    if (time.changed && !(await confirmDespite(doubtsAboutEntryTime(details, at)))) {
       return;
     }
     const content = {energyJ: energy.value, text: note.value};
     if (!entry) {
-      addEntry({caseId, type: typed.type, at, ...content});
-    } else if (at !== original.at || energy.value !== entry.energyJ || typed.note !== original.note) {
+      addEntry({caseId, type: typed.type, at, ...content, addedLater: true});
+    } else if (time.changed || energy.value !== entry.energyJ || typed.note.trim() !== original.note.trim()) {
       editEntry(entry, {at: toIso(at), ...content});
     }
     leave(navigation);
@@ -62,7 +73,11 @@ export function EntryEditorSheet({navigation, route}) {
     }
   }
 
-  const setter = (name) => (value) => setTyped({...typed, [name]: value});
+  const change = (changes) => setTyped({...typed, ...changes});
+  // A text that was tapped belongs to its event, and must not follow the entry to another. A typed one stays.
+  const pickText = (type) => (text) => change({type, note: text, picked: text});
+  const pickEvent = (type) =>
+    change({type, note: type !== typed.type && typed.note === typed.picked ? '' : typed.note});
   const shown = (problem) => (tried ? problem : null);
   const footer = (
     <>
@@ -74,32 +89,30 @@ export function EntryEditorSheet({navigation, route}) {
     <RouteSheet
       title={entry ? words.events[entry.type] : words.timeline.addEntry}
       training={details.training}
-      dirty={typed.note !== original.note}
-      changed={time.changed || typed.energy !== original.energy || typed.type !== original.type}
+      changed={time.changed || ['type', 'energy', 'note'].some((name) => typed[name] !== original[name])}
       footer={footer}
     >
       <TimeEntry draft={time} onSubmit={save} />
-      {!entry && (
-        <EventChoice value={typed.type} problem={shown(!typed.type && {rule: 'noEvent'})} onChange={setter('type')} />
+      {!entry && <EventChoice value={typed.type} problem={shown(event.problem)} onChange={pickEvent} />}
+      {takesEnergy && (
+        <EnergyChoice
+          value={typed.energy}
+          problem={shown(energy.problem)}
+          onChange={(value) => change({energy: value})}
+        />
       )}
-      {takesEnergy && <EnergyChoice value={typed.energy} problem={shown(energy.problem)} onChange={setter('energy')} />}
+      <DetailChoice type={typed.type} value={note.value} onChange={pickText(typed.type)} />
       <Field
         multiline
-        numberOfLines={3}
+        numberOfLines={2}
         testID="note-input"
         label={isNote ? words.entryEditor.note : words.entryEditor.optionalNote}
         value={typed.note}
         problem={shown(note.problem)}
-        onChangeText={setter('note')}
+        onChangeText={(value) => change({note: value})}
       />
-      {entry && (
-        <Hint>
-          {words.entryEditor.madeOn(
-            entry.source,
-            `${showDay(entry.createdAt)}, ${showClock(entry.createdAt, clock24h)}`,
-          )}
-        </Hint>
-      )}
+      {!entry && (isNote || !typed.type) && <PhraseChoice value={note.value} onChange={pickText('note')} />}
+      {entry && <Origin {...{record, entry, clock24h}} />}
     </RouteSheet>
   );
 }

@@ -1,7 +1,9 @@
 import {useState} from 'react';
+import {showProblems} from '../../controls/Field';
 import {Pill} from '../../controls/Pill';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
-import {newStartProblem} from '../../record/Cases';
+import {onDeviceClock, present} from '../../device/clock';
+import {newStartLimits} from '../../record/Cases';
 import {startCase} from '../../state/CaseActions';
 import {useSettings} from '../../state/Records';
 import {words} from '../../wording';
@@ -10,33 +12,45 @@ import {useOneAtATime} from '../common/OneAtATime';
 import {showLive} from '../common/Routes';
 import {RouteSheet} from '../common/RouteSheet';
 
-/** `touchedAt` is the touch-down on New case, which is the start unless the user moves it. */
+/**
+ * `touchedAt` is the touch-down on New case, which is the start unless the user moves it. A new case runs on the
+ * device's own clock, whichever the Active one keeps.
+ */
 export function NewCaseSheet({navigation, route}) {
-  const [values, setValues] = useState({label: '', training: false});
-  const start = useTimeDraft(
-    route.params.touchedAt,
-    useSettings((settings) => settings.clock24h),
-  );
+  const {touchedAt, training} = route.params;
+  const [values, setValues] = useState({label: '', training});
+  const start = useTimeDraft({
+    at: onDeviceClock(touchedAt),
+    clock24h: useSettings((settings) => settings.clock24h),
+    limits: () => newStartLimits(onDeviceClock(present())),
+  });
 
   const save = useOneAtATime(async () => {
     const label = readLabel(values.label);
-    const startedAt = start.accept((instant) => newStartProblem(instant, Date.now()));
-    if (startedAt !== null && !label.problem) {
-      await startCase({label: label.value, training: values.training, startedAt});
-      showLive(navigation);
+    const startedAt = start.accept();
+    if (startedAt === null || label.problem) {
+      showProblems();
+      return;
     }
+    await startCase({label: label.value, training: values.training, startedAt}, touchedAt);
+    showLive(navigation);
   });
 
   return (
     <RouteSheet
-      title={words.cases.newCase}
-      dirty={values.label !== ''}
+      title={training ? words.cases.nextDrill : words.cases.newCase}
+      changed={values.label !== '' || values.training !== training || start.changed}
       footer={
         <Pill testID="new-case-save" kind="filled" size={20} text={words.cases.begin} onTap={save} style={wide} />
       }
     >
       <CaseFields values={values} onChange={setValues} onSubmit={save} testIDPrefix="new-case" />
-      <TimeEntry label={words.cases.start} draft={start} onSubmit={save} />
+      <TimeEntry
+        label={words.cases.start}
+        draft={start}
+        onNow={(at) => start.moveTo(onDeviceClock(at))}
+        onSubmit={save}
+      />
     </RouteSheet>
   );
 }

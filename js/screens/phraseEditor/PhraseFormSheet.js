@@ -59,7 +59,7 @@ export function PhraseFormSheet({navigation, route}) {
   return (
     <RouteSheet
       title={original.id ? words.phrases.editOne : words.phrases.add}
-      dirty={typed.text !== original.text}
+      changed={typed.text !== original.text || typed.group !== original.group}
       footer={footer}
     >
       <Field {...field('text', text)} autoFocus={!original.id} />

@@ -5,14 +5,14 @@ import {RowList} from '../../controls/RowList';
 import {Target} from '../../controls/Target';
 import {inTimelineOrder} from '../../record/Entries';
 import {toMs} from '../../record/Instants';
-import {findDuplicates} from '../../record/merge/Duplicates';
+import {duplicatesOf} from '../../record/merge/Caution';
 import {useRecords, useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {AfterEndNotice} from '../common/AfterEndNotice';
 import {BAND_HEIGHT, EntryLine, ListBand, measureLine} from '../common/EntryLine';
-import {DuplicatesNotice} from './DuplicatesNotice';
+import {MergeNotices} from './MergeNotices';
 import {SummaryPanel} from './SummaryPanel';
 import {timelineRows} from './TimelineRows';
 
@@ -29,20 +29,21 @@ const Row = memo(function TimelineRow({row: {band, entry, marks}, view, onEdit})
 });
 
 /** The summary and the entries. In a small window the summary scrolls away with them. */
-export const TimelineList = memo(function List({details, entries, onEdit, onEditCase}) {
+export const TimelineList = memo(function List({record, onEdit, onEditCase}) {
+  const {details, entries} = record;
   const {width, height, phone} = useLayout();
   const pinned = !phone && height >= 720;
   const {clock24h, deviceName} = useSettings((settings) => settings);
   const unsavedIds = useRecords((data) => data.unsavedIds);
   const ordered = useMemo(() => inTimelineOrder(entries), [entries]);
-  const duplicates = useMemo(() => findDuplicates(ordered), [ordered]);
+  const duplicates = duplicatesOf(record);
   // The first paint of a long case has only its first rows, and no bar.
   const [moved, setMoved] = useState(false);
   const whole = useDeferredValue(true, ordered.length <= FIRST_ROWS) || moved;
   const listed = useMemo(() => (whole ? ordered : ordered.slice(0, FIRST_ROWS)), [ordered, whole]);
   const rows = useMemo(
-    () => timelineRows({details, ordered: listed, flaggedIds: duplicates.flaggedIds, unsavedIds, deviceName}),
-    [details, listed, duplicates, unsavedIds, deviceName],
+    () => timelineRows({record, ordered: listed, unsavedIds, deviceName}),
+    [record, listed, unsavedIds, deviceName],
   );
   const view = useMemo(() => ({width, clock24h, start: toMs(details.startedAt)}), [width, clock24h, details.startedAt]);
   const heightOf = useCallback((row) => (row.band ? BAND_HEIGHT : measureLine(row, view).height), [view]);
@@ -58,11 +59,11 @@ export const TimelineList = memo(function List({details, entries, onEdit, onEdit
 
   const overview = (
     <>
-      <SummaryPanel {...{details, ordered, duplicates, view}} drawsBar={whole} />
+      <SummaryPanel {...{record, details, ordered, duplicates, view}} drawsBar={whole} />
       <AfterEndNotice details={details} entries={ordered}>
         <Pill testID="correct-end" text={words.timeline.correctEnd} onTap={onEditCase} />
       </AfterEndNotice>
-      <DuplicatesNotice caseId={details.id} duplicates={duplicates} />
+      <MergeNotices record={record} />
     </>
   );
   return (

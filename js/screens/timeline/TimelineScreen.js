@@ -6,8 +6,8 @@ import {showDateAndTime} from '../../time/Display';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
 import {useBackAction} from '../common/BackAction';
+import {askToMakeWay} from '../common/EndCase';
 import {exportFile, mergeFile} from '../common/FileFlows';
-import {makeWayForCase} from '../common/OneActive';
 import {useOneAtATime} from '../common/OneAtATime';
 import {showCases, showLive} from '../common/Routes';
 import {Screen} from '../common/Screen';
@@ -19,16 +19,16 @@ export function TimelineScreen({navigation, route}) {
   const record = useRecords((data) => data.records[caseId]);
   const clock24h = useSettings((settings) => settings.clock24h);
   const {phone} = useLayout();
-  const {details, entries} = record;
+  const {details} = record;
   const active = details.status === 'active';
   const text = words.timeline;
 
   const edit = useCallback((entryId) => navigation.navigate('EntryEditor', {caseId, entryId}), [navigation, caseId]);
   const editCase = useCallback(() => navigation.navigate('CaseDetails', {caseId}), [navigation, caseId]);
   const exportJson = useOneAtATime(() => exportFile(record));
-  const reopen = useOneAtATime(async () => {
-    if (await makeWayForCase()) {
-      await reopenCase(caseId);
+  const reopen = useOneAtATime(async (at) => {
+    if (await askToMakeWay(at)) {
+      await reopenCase(caseId, at);
       showLive(navigation);
     }
   });
@@ -62,7 +62,7 @@ export function TimelineScreen({navigation, route}) {
       <Title text={text.title} detail={facts.filter(Boolean).join(' · ')}>
         <IconButton testID="edit-case" icon="pencil-outline" name={words.cases.editDetails} onTap={editCase} />
       </Title>
-      <TimelineList details={details} entries={entries} onEdit={edit} onEditCase={editCase} />
+      <TimelineList record={record} onEdit={edit} onEditCase={editCase} />
     </Screen>
   );
 }

@@ -1,0 +1,58 @@
+import {HOUR, MINUTE} from '../catalog/Limits';
+import {spanBetween} from '../time/Display';
+import {toMs} from './Instants';
+
+// Where a case starts and ends, against its entries. Instants are in ms.
+
+const FORGOTTEN_MS = 30 * MINUTE;
+const IMPLAUSIBLE_LENGTH_MS = 6 * HOUR;
+
+/** Whether an entry is part of the resuscitation. A note is often made afterwards, and a timer can outrun it. */
+const isEvent = ({type, deleted}) => !deleted && type !== 'note' && type !== 'timer_end';
+
+const timesOf = (entries) => entries.map(({at}) => toMs(at)).sort((a, b) => a - b);
+
+/** A case's start and the times of its events, which is what a typed time is expected to lie near. */
+export const eventTimesOf = ({details, entries}) => [toMs(details.startedAt), ...timesOf(entries.filter(isEvent))];
+
+/**
+ * Takes an Active record. Returns the ends to offer for it, the likeliest first, each `{at, reason}`: 'earlier' for a
+ * case that was reopened only to be looked at or annotated, 'lastEntry' for one that was left running, and 'now'.
+ */
+export function endsFor({details: {startedAt, reopened}, entries}, now) {
+  const isSinceReopening = (entry) => Boolean(reopened) && entry.createdAt >= reopened.at;
+  const extendsCase = (entry) => entry.here && isSinceReopening(entry) && entry.at > reopened.endedAt;
+  const telling = entries.filter((entry) => (isSinceReopening(entry) ? isEvent(entry) : !entry.deleted));
+  const end = (reason, at) => ({reason, at: Math.max(at, toMs(startedAt))});
+  if (reopened?.endedAt && !telling.some(extendsCase)) {
+    return [end('earlier', toMs(reopened.endedAt))];
+  }
+  const last = timesOf(telling).at(-1);
+  return now - last > FORGOTTEN_MS ? [end('lastEntry', last), end('now', now)] : [end('now', now)];
+}
+
+/** How many events fall after a Closed case's end. */
+export const countAfterEnd = ({status, endedAt}, entries) =>
+  status === 'closed' ? entries.filter((entry) => isEvent(entry) && spanBetween(endedAt, entry.at) > 0).length : 0;
+
+/**
+ * What is surprising about correcting a case's `{start, end}` from `before` to `after`. Returns `[{doubt, ms}]`, where
+ * `ms` is the span in question.
+ */
+export function doubtsAboutSpan(entries, before, after) {
+  const [first] = timesOf(entries.filter(({deleted}) => !deleted));
+  const last = timesOf(entries.filter(isEvent)).at(-1);
+  const length = spanBetween(after.start, after.end);
+  const grows = length > spanBetween(before.start, before.end);
+  return [
+    after.start !== before.start && {doubt: 'startAfterFirst', ms: spanBetween(first, after.start)},
+    after.end !== before.end && {doubt: 'endBeforeLast', ms: spanBetween(after.end, last)},
+    grows && length > IMPLAUSIBLE_LENGTH_MS && {doubt: 'veryLong', ms: length},
+  ].filter(({ms}) => ms > 0);
+}
+
+/** What is surprising about giving an entry of a case a time, as `doubtsAboutSpan` returns it. */
+export function doubtsAboutEntryTime({status, endedAt}, at) {
+  const ms = status === 'closed' && endedAt ? spanBetween(endedAt, at) : 0;
+  return ms > HOUR ? [{doubt: 'longAfterEnd', ms}] : [];
+}
