@@ -215,7 +215,7 @@ describe.each(['{"cut', '', 'null', '{}', '[1]'])('a value damaged to %j', (dama
     expect(store.rows.get(`entries:${id}:1`)).toBe(damage);
     const record = (await relaunch(store)).shown.records[id];
     expect(record.entries).toEqual([...entries.slice(0, 100), entry]);
-    expect(record.faults.pages).toBe(1);
+    expect(record.faults.entries).toBe(100);
   });
 
   it.each(['case', 'timer'])('in the %s row is kept, and the entries open', async (kind) => {

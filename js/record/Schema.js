@@ -1,8 +1,10 @@
-// The one definition of a record. Each field first evens out spellings that mean the same, then states its rule.
+// What a file must hold. Each field first evens out spellings that mean the same, then states its rule.
 // A rule's message is the key of its sentence in js/wording/FileProblems.js.
 import * as v from 'valibot';
 import {eventTypes} from '../catalog/EventTypes';
 import {limits} from '../catalog/Limits';
+import {caseFields, caseStatuses} from './CaseFields';
+import {entryFields} from './EntryFields';
 import {canonicalTime, readIsoTime} from './file/IsoTimes';
 
 export const SCHEMA_VERSION = 1;
@@ -52,41 +54,30 @@ const energy = fromText(
 
 const version = fromText(unquotedNumber, v.literal(SCHEMA_VERSION, 'version'));
 
-// The format sets no limit on a device name; this one only keeps a stray value from filling the screen.
-const deviceName = textUpTo(limits.noteLength);
+const rules = {
+  id: uuid,
+  instant,
+  flag,
+  energy,
+  version,
+  eventType: oneOf(Object.keys(eventTypes)),
+  caseStatus: oneOf(caseStatuses),
+  note: textUpTo(limits.noteLength),
+  label: textUpTo(limits.labelLength),
+  // The format sets no limit on a device name; this one only keeps a stray value from filling the screen.
+  deviceName: textUpTo(limits.noteLength),
+};
+
+const ruleOf = ({kind, isOptional}) => (isOptional ? optional(rules[kind]) : rules[kind]);
+
+const objectWith = (fields) =>
+  v.object(Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, ruleOf(field)])), 'notObject');
 
 /** An Entry. Parsing drops unknown keys and gives canonical times, lower-case ids and null for absent optionals. */
-export const entrySchema = v.object(
-  {
-    id: uuid,
-    caseId: uuid,
-    at: instant,
-    type: oneOf(Object.keys(eventTypes)),
-    energyJ: optional(energy),
-    text: optional(textUpTo(limits.noteLength)),
-    source: deviceName,
-    createdAt: instant,
-    editedAt: optional(instant),
-    deleted: flag,
-  },
-  'notObject',
-);
+export const entrySchema = objectWith(entryFields);
 
 /** A Case, parsed as an Entry is. */
-export const caseSchema = v.object(
-  {
-    id: uuid,
-    label: optional(textUpTo(limits.labelLength)),
-    training: flag,
-    startedAt: instant,
-    endedAt: optional(instant),
-    status: oneOf(['active', 'closed']),
-    createdOn: deviceName,
-    updatedAt: instant,
-    schemaVersion: version,
-  },
-  'notObject',
-);
+export const caseSchema = objectWith(caseFields);
 
 /** An export file. The keys are in the order in which a refusal is most telling. */
 export const fileSchema = v.object(

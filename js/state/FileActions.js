@@ -19,23 +19,20 @@ export async function readPickedFile(file) {
 export const holdsCase = async (caseId) => Boolean(repository().latest().records[caseId]) || repository().holds(caseId);
 
 /** Stores a file's case as a new one, all or nothing. Resolves with whether it had to be closed to come in. */
-export async function importCase(record) {
-  const {entries} = record;
-  let closed = false;
-  await repository().attempt((data) => {
-    closed = record.case.status === 'active' && data.activeId !== null;
-    const needsEnd = closed || (record.case.status === 'closed' && record.case.endedAt === null);
+export const importCase = (record) =>
+  repository().attempt((data) => {
+    const {entries} = record;
+    const mustClose = record.case.status === 'active' && data.activeId !== null;
+    const needsEnd = mustClose || (record.case.status === 'closed' && record.case.endedAt === null);
     const details = {...record.case, ...(needsEnd && closingAtLastEntry(record.case, entries)), unexported: false};
-    return addCase(details, entries)(data);
+    return addCase(details, entries, mustClose)(data);
   });
-  return closed;
-}
 
 /** Hands a case to the share sheet or the browser, unsaved entries too. Resolves with the number of files. */
 export async function exportCase(caseId) {
   const {details, entries, faults} = repository().latest().records[caseId];
   const files = writeRecordFiles({case: details, entries}, Date.now());
-  const marksExport = details.unexported && faults.pages === 0;
+  const marksExport = details.unexported && faults.entries === 0;
   const mark = (unexported) => {
     const ifUnchanged = (record) => (record.details.updatedAt === details.updatedAt ? {details: {unexported}} : null);
     return marksExport && repository().keep(editCase(caseId, ifUnchanged));

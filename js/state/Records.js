@@ -1,9 +1,10 @@
 import {create} from 'zustand';
 import {timings} from '../catalog/Limits';
+import {present} from '../device/clock';
+import {caseFields} from '../record/CaseFields';
 import {toIso} from '../record/Instants';
 import {editCase} from '../storage/Changes';
 import {unsavedEntryIds} from '../storage/Differences';
-import {PAGE_SIZE} from '../storage/Pages';
 import {createRepository} from '../storage/Repository';
 
 const none = new Set();
@@ -44,14 +45,22 @@ export const briefly = (shown) =>
     shown.then(() => resolve(clearTimeout(timeout)));
   });
 
-/** As `editCase`, for an edit that an export would show: it also marks the case as changed. */
+const altersExport = (record, {details, added = [], entries = [], removed = []}) =>
+  added.length + entries.length + removed.length > 0 ||
+  Object.entries(details ?? {}).some(([field, value]) => field in caseFields && value !== record.details[field]);
+
+/** As `editCase`, for what a user does to a case. If an export would show it, it also marks the case as changed. */
 export function recordChange(caseId, edit) {
-  const changed = {updatedAt: toIso(Date.now()), unexported: true};
+  const at = toIso(present());
   return editCase(caseId, (record) => {
     const edits = edit(record);
-    return edits && {...edits, details: {...edits.details, ...changed}};
+    const marks = edits && altersExport(record, edits) && {updatedAt: at, unexported: true};
+    return edits && {...edits, at, details: {...edits.details, ...marks}};
   });
 }
 
-/** How many entries a record's unreadable pages may hold. */
-export const lostEntriesAtMost = (record) => record.faults.pages * PAGE_SIZE;
+/**
+ * Reads cases without opening them for good. Resolves with each one's record, unsaved entries included, or null for one
+ * that cannot be read. `onProgress(count)` says how many have been read.
+ */
+export const readCases = (caseIds, onProgress) => repository().readCases(caseIds, onProgress);

@@ -1,4 +1,4 @@
-import {ACTIVE, caseKey, pageKey, PHRASES, SETTINGS, timerKey} from './Keys';
+import {ACTIVE, caseKey, ENTRIES, HISTORY, pageKey, PHRASES, SETTINGS, timerKey} from './Keys';
 
 const changedRecords = (before, after) =>
   Object.entries(after.records).filter(([caseId, record]) => record !== before.records[caseId]);
@@ -10,27 +10,27 @@ export const sharedRows = (data) => [
   [PHRASES, data.phrases],
 ];
 
-function recordRows(record) {
+const differing = (keyOf, values, earlier = []) =>
+  values.flatMap((value, index) => (value && value !== earlier[index] ? [[keyOf(index), value]] : []));
+
+function recordRows(record, earlier) {
   const {id} = record.details;
   return [
-    [caseKey(id), record.details],
-    [timerKey(id), record.timer],
-    ...record.pages.map((page, index) => [pageKey(id, index), page]),
+    ...differing(() => caseKey(id), [record.details], [earlier?.details]),
+    ...differing(() => timerKey(id), [record.timer], [earlier?.timer]),
+    ...differing((page) => pageKey(ENTRIES, id, page), record.pages, earlier?.pages),
+    ...differing((page) => pageKey(HISTORY, id, page), record.history, earlier?.history),
   ];
 }
 
-const differing = (rows, earlier) => rows.filter(([, value], index) => value !== earlier[index]?.[1]);
-
 /** The `[key, value]` rows to write so that storage goes from one state of the data to another. */
-export const rowsToWrite = (before, after) => [
-  ...differing(sharedRows(after), sharedRows(before)),
-  ...changedRecords(before, after)
-    .filter(([, record]) => record)
-    .flatMap(([caseId, record]) => {
-      const old = before.records[caseId];
-      return differing(recordRows(record), old ? recordRows(old) : []);
-    }),
-];
+export function rowsToWrite(before, after) {
+  const sharedBefore = new Map(sharedRows(before));
+  return [
+    ...sharedRows(after).filter(([key, value]) => value !== sharedBefore.get(key)),
+    ...changedRecords(before, after).flatMap(([id, record]) => (record ? recordRows(record, before.records[id]) : [])),
+  ];
+}
 
 export const changedCaseIds = (before, after) => changedRecords(before, after).map(([caseId]) => caseId);
 

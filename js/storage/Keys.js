@@ -2,12 +2,16 @@ export const ACTIVE = 'active';
 export const SETTINGS = 'settings';
 export const PHRASES = 'phrases';
 
+// The kinds of row that a case keeps in pages.
+export const ENTRIES = 'entries';
+export const HISTORY = 'history';
+
 export const caseKey = (caseId) => `case:${caseId}`;
 export const timerKey = (caseId) => `timer:${caseId}`;
-export const pageKey = (caseId, page) => (page === 0 ? `entries:${caseId}` : `entries:${caseId}:${page}`);
+export const pageKey = (kind, caseId, page) => (page === 0 ? `${kind}:${caseId}` : `${kind}:${caseId}:${page}`);
 
 /** Returns `{kind, caseId, page}` for a key that belongs to a case, else null. */
 export function parseKey(key) {
-  const [, kind, caseId, page = 0] = /^(case|timer|entries):([^:~]+)(?::(\d+))?/.exec(key) ?? [];
+  const [, kind, caseId, page = 0] = /^(case|timer|entries|history):([^:~]+)(?::(\d+))?/.exec(key) ?? [];
   return kind ? {kind, caseId, page: Number(page)} : null;
 }

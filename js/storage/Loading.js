@@ -2,9 +2,10 @@ import {closingAtLastEntry, createCase, withOneActive} from '../record/Cases';
 import {idleTimer} from '../record/Countdown';
 import {compareEntries} from '../record/Entries';
 import {toMs} from '../record/Instants';
-import {caseKey, pageKey, parseKey, timerKey} from './Keys';
-import {contentsOf, withoutTwins} from './Pages';
-import {caseRow, pageRow, timerRow} from './RowSchemas';
+import {caseKey, ENTRIES, HISTORY, pageKey, parseKey, timerKey} from './Keys';
+import {withFaults} from './Losses';
+import {contentsOf, readPage, withoutTwins} from './Pages';
+import {isCaseRow, isHistoryRow, isPageRow, isTimerRow} from './RowShapes';
 
 const GENTLE_BATCH = 40;
 
@@ -24,37 +25,52 @@ function detailsFromEntries(caseId, entries, activeId) {
   };
 }
 
-/** The stored keys that belong to one case. */
-export const keysOfCase = (rows, caseId) => rows.keys().filter((key) => key.includes(caseId));
-
-/**
- * Reads one case as `{details, timer, pages, entries, counts, faults}`, with whatever of it is readable.
- * Returns null if too little is.
- */
-export async function loadRecord(rows, caseId, activeId) {
-  const pageNumbers = keysOfCase(rows, caseId)
+const pageKeysOf = (rows, caseId, kind) => {
+  const numbers = rows
+    .keysOfCase(caseId)
     .map(parseKey)
-    .filter((key) => key?.kind === 'entries')
+    .filter((key) => key.kind === kind)
     .map((key) => key.page);
-  const pageCount = Math.max(-1, ...pageNumbers) + 1;
-  const [details, timer, ...pageRows] = await rows.read([
-    [caseKey(caseId), caseRow],
-    [timerKey(caseId), timerRow],
-    ...Array.from({length: pageCount}, (_, page) => [pageKey(caseId, page), pageRow]),
-  ]);
-  const pages = withoutTwins(pageRows.map((row) => row.value ?? null));
-  const {entries, counts} = contentsOf(pages);
-  if (details.fault === 'unread' || (!details.value && entries.length === 0)) {
+  return Array.from({length: Math.max(-1, ...numbers) + 1}, (_, page) => pageKey(kind, caseId, page));
+};
+
+function recordFrom(caseId, {details, timer, pageRows, historyRows}, activeId) {
+  const pageCount = Math.max(pageRows.length, details.value?.pageSums?.length ?? 0);
+  const pages = withoutTwins(Array.from({length: pageCount}, (_, page) => readPage(pageRows[page]?.value)));
+  const contents = contentsOf(pages);
+  if (details.fault === 'unread' || (!details.value && contents.entries.length === 0)) {
     return null;
   }
-  return {
-    details: details.value ? withOneActive(details.value, activeId) : detailsFromEntries(caseId, entries, activeId),
+  return withFaults({
+    ...contents,
+    details: details.value
+      ? withOneActive(details.value, activeId)
+      : detailsFromEntries(caseId, contents.entries, activeId),
     timer: timer.value ?? idleTimer(caseId),
-    pages,
-    entries,
-    counts,
-    faults: {timer: timer.fault ?? null, pages: pages.filter((page) => !page).length},
-  };
+    history: historyRows.map((row) => row.value ?? null),
+    faults: {timer: timer.fault ?? null},
+  });
+}
+
+/**
+ * Reads cases, each as `{details, timer, pages, entries, counts, history, faults}` with whatever of it is readable, or
+ * as null if too little is.
+ */
+export async function loadRecords(rows, caseIds, activeId) {
+  const pageKeys = caseIds.map((caseId) => [ENTRIES, HISTORY].map((kind) => pageKeysOf(rows, caseId, kind)));
+  const found = await rows.read(
+    caseIds.flatMap((caseId, index) => [
+      [caseKey(caseId), isCaseRow],
+      [timerKey(caseId), isTimerRow],
+      ...pageKeys[index][0].map((key) => [key, isPageRow]),
+      ...pageKeys[index][1].map((key) => [key, isHistoryRow]),
+    ]),
+  );
+  return caseIds.map((caseId, index) => {
+    const [details, timer] = found.splice(0, 2);
+    const [pageRows, historyRows] = pageKeys[index].map((keys) => found.splice(0, keys.length));
+    return recordFrom(caseId, {details, timer, pageRows, historyRows}, activeId);
+  });
 }
 
 /**
@@ -62,11 +78,11 @@ export async function loadRecord(rows, caseId, activeId) {
  * a time and awaits that in between.
  */
 export async function loadListing(rows, pause) {
-  const ids = [...new Set(rows.keys().map((key) => parseKey(key)?.caseId))].filter(Boolean);
+  const ids = rows.caseIds();
   const listing = [];
   while (ids.length > 0) {
     const some = ids.splice(0, pause ? GENTLE_BATCH : Infinity);
-    const found = await rows.read(some.map((id) => [caseKey(id), caseRow]));
+    const found = await rows.read(some.map((id) => [caseKey(id), isCaseRow]));
     found.forEach((row, index) => listing.push(row.value ?? {id: some[index], unreadable: true}));
     await pause?.();
   }

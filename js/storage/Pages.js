@@ -1,21 +1,60 @@
 import {inChunksOf} from '../record/Chunks';
 import {addCounts, countEvents} from '../record/Counters';
 import {stampOf} from '../record/Entries';
+import {isEntry} from './RowShapes';
 
 // A case's entries are stored in pages, so that a tap writes the same amount at any size and no row nears Android's
-// 2 MB read limit. A page that could not be read is null, and is never written.
+// 2 MB read limit. A page that could not be read is null, and is never written. Pages that a function here leaves alone
+// stay the same objects, which is how a write knows what to store.
 
 export const PAGE_SIZE = 100;
 
-const entriesOf = (pages) => [].concat(...pages.filter(Boolean));
+/** Holds the place of a stored entry that is not sound. It is shown nowhere, and is written back as it was. */
+class DamagedEntry {
+  constructor(stored) {
+    this.stored = stored;
+  }
+
+  toJSON() {
+    return this.stored;
+  }
+}
+
+/** The page for a stored row's value, which is undefined if the row could not be read. */
+export const readPage = (stored) => stored?.map((entry) => (isEntry(entry) ? entry : new DamagedEntry(entry))) ?? null;
+
+const contentsByPage = new WeakMap();
+
+function contentsOfPage(page) {
+  if (!contentsByPage.has(page)) {
+    const entries = page.filter((item) => !(item instanceof DamagedEntry));
+    const damaged = page.filter((item) => item instanceof DamagedEntry).map(({stored}) => stored);
+    contentsByPage.set(page, {entries, damaged, counts: countEvents(entries)});
+  }
+  return contentsByPage.get(page);
+}
 
 /**
- * Returns the pages with new entries at the end. Here and in `putEntries`, pages that are left alone stay the same
- * objects, which is how a write knows what to store.
+ * The parts of a record that follow from its pages: the sound `entries` in the order of storing, their `counts`, and
+ * the `damaged` ones as they are stored. Only a page that has changed is gone through again.
  */
-export function appendEntries(pages, entries) {
+export function contentsOf(pages) {
+  const contents = pages.filter(Boolean).map(contentsOfPage);
+  return {
+    pages,
+    entries: [].concat(...contents.map(({entries}) => entries)),
+    damaged: [].concat(...contents.map(({damaged}) => damaged)),
+    counts: contents.map(({counts}) => counts).reduce(addCounts, countEvents([])),
+  };
+}
+
+/** A number for the place that the next item takes. No earlier place has had it. */
+export const nextPlace = (pages) => (pages.length - 1) * PAGE_SIZE + (pages.at(-1)?.length ?? PAGE_SIZE);
+
+/** Returns the pages with more items at the end. */
+export function append(pages, items) {
   const next = [...pages];
-  const rest = [...entries];
+  const rest = [...items];
   const room = PAGE_SIZE - (next.at(-1)?.length ?? PAGE_SIZE);
   if (room > 0 && rest.length > 0) {
     next.push([...next.pop(), ...rest.splice(0, room)]);
@@ -24,15 +63,15 @@ export function appendEntries(pages, entries) {
 }
 
 /**
- * Returns the pages with each entry in the place of the one with its id, or at the end. It looks at
- * the newest first.
+ * Returns the pages with each entry laid over the one with its id, which keeps the keys that only this device has, or
+ * at the end. It looks at the newest first.
  */
 export function putEntries(pages, entries) {
   const unplaced = new Map(entries.map((entry) => [entry.id, entry]));
   const replace = (old) => {
     const entry = unplaced.get(old.id);
     unplaced.delete(old.id);
-    return entry ? {...entry, here: old.here} : old;
+    return entry ? {...old, ...entry} : old;
   };
   const next = [...pages];
   for (let page = next.length - 1; page >= 0 && unplaced.size > 0; page--) {
@@ -40,32 +79,24 @@ export function putEntries(pages, entries) {
       next[page] = next[page].map(replace);
     }
   }
-  return appendEntries(next, unplaced.values());
+  return append(next, unplaced.values());
 }
 
-const countsByPage = new WeakMap();
+const without = (pages, goes) => pages.map((page) => (page?.some(goes) ? page.filter((item) => !goes(item)) : page));
 
-/** `countEvents` for a whole case. Only a page that has changed is counted again. */
-function countPages(pages) {
-  const counted = pages.filter(Boolean).map((page) => {
-    if (!countsByPage.has(page)) {
-      countsByPage.set(page, countEvents(page));
-    }
-    return countsByPage.get(page);
-  });
-  return counted.reduce(addCounts, countEvents([]));
+export function removeEntries(pages, ids) {
+  const going = new Set(ids);
+  return going.size > 0 ? without(pages, ({id}) => going.has(id)) : pages;
 }
 
 /** Keeps the later version of an id that stands twice, as when a file was merged in while a page was unreadable. */
 export function withoutTwins(pages) {
   const latest = new Map();
-  for (const entry of entriesOf(pages)) {
+  const {entries} = contentsOf(pages);
+  for (const entry of entries) {
     if (!latest.has(entry.id) || stampOf(entry) > stampOf(latest.get(entry.id))) {
       latest.set(entry.id, entry);
     }
   }
-  return pages.map((page) => page && page.filter((entry) => latest.get(entry.id) === entry));
+  return latest.size < entries.length ? without(pages, (item) => item.id && latest.get(item.id) !== item) : pages;
 }
-
-/** The parts of a record that follow from its pages: all readable entries in the order of storing, and their counts. */
-export const contentsOf = (pages) => ({pages, entries: entriesOf(pages), counts: countPages(pages)});

@@ -1,9 +1,12 @@
+import {inChunksOf} from '../record/Chunks';
 import {changedCaseIds, rowsToWrite, sharedRows} from './Differences';
 import {ACTIVE, PHRASES, SETTINGS, timerKey} from './Keys';
-import {keysOfCase, loadListing, loadRecord, searchActiveId} from './Loading';
+import {loadListing, loadRecords, searchActiveId} from './Loading';
 import {createRows} from './Rows';
-import {activeRow, phrasesRow, settingsRow} from './RowSchemas';
+import {isActiveRow, isPhrasesRow, isSettingsRow} from './RowShapes';
 import {createWriteQueue} from './WriteQueue';
+
+const CASES_AT_ONCE = 100;
 
 /**
  * Everything that the app stores, over an async-storage `driver`. `starting` has the settings and phrases of a first
@@ -33,18 +36,18 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     await rows.write(pairs.filter(([key]) => !unread.has(key)));
     absent.clear();
     for (const caseId of caseIds.filter((id) => !after.records[id])) {
-      await rows.remove(keysOfCase(rows, caseId));
+      await rows.removeCase(caseId);
     }
   }
 
   const unopened = {...starting, activeId: null, records: {}, listing: null, faults: {cases: true}};
   const queue = createWriteQueue({initial: unopened, persist, onChange});
 
-  const isStored = (caseId) => keysOfCase(rows, caseId).length > 0;
+  const isStored = (caseId) => rows.keysOfCase(caseId).length > 0;
   const noteFault = (key, fault) => (fault === 'unread' ? unread.add(key) : unread.delete(key));
 
   async function readRecord(caseId, activeId) {
-    const record = await loadRecord(rows, caseId, activeId);
+    const [record] = await loadRecords(rows, [caseId], activeId);
     noteFault(timerKey(caseId), record?.faults.timer);
     return record;
   }
@@ -52,9 +55,9 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
   async function readAll() {
     await rows.scan();
     const shared = [
-      [ACTIVE, activeRow],
-      [SETTINGS, settingsRow],
-      [PHRASES, phrasesRow],
+      [ACTIVE, isActiveRow],
+      [SETTINGS, isSettingsRow],
+      [PHRASES, isPhrasesRow],
     ];
     const found = await rows.read(shared);
     const [active, settings, phrases] = found;
@@ -77,7 +80,7 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       // Without its settings, the device goes on under the name that it has been recording with.
       const deviceName = records[activeId]?.entries.findLast(({here}) => here)?.source ?? saved.settings.deviceName;
       return {
-        settings: settings.value ?? {...saved.settings, deviceName},
+        settings: settings.value ? {...starting.settings, ...settings.value} : {...saved.settings, deviceName},
         phrases: phrases.value ?? saved.phrases,
         activeId: records[activeId]?.details.status === 'active' ? activeId : null,
         records,
@@ -120,6 +123,18 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       if (record) {
         queue.absorb((saved) => ({...saved, records: {[caseId]: record, ...saved.records}}));
       }
+    },
+
+    /** Resolves with each case's latest record, or null, and keeps none of them. */
+    async readCases(caseIds, onProgress) {
+      const records = [];
+      for (const some of inChunksOf(CASES_AT_ONCE, caseIds)) {
+        const stored = await loadRecords(rows, some, queue.latest().activeId);
+        const open = queue.latest().records;
+        records.push(...some.map((caseId, index) => (caseId in open ? open[caseId] : stored[index])));
+        onProgress?.(records.length);
+      }
+      return records;
     },
 
     /** Whether storage holds anything of a case, readable or not. Rejects if it cannot tell. */

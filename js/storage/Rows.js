@@ -1,5 +1,5 @@
-import * as v from 'valibot';
 import {inChunksOf} from '../record/Chunks';
+import {parseKey} from './Keys';
 
 // Older Android versions bind at most 999 keys to one statement.
 const BATCH = 800;
@@ -7,9 +7,10 @@ const BATCH = 800;
 // A damaged value stays where it is for good. Its key's later values go to the key with this mark added.
 const SPARE = '~';
 
-function parse(text, schema) {
+function parse(text, isSound) {
   try {
-    return {value: v.parse(schema, JSON.parse(text))};
+    const value = JSON.parse(text);
+    return isSound(value) ? {value} : {fault: 'damaged'};
   } catch {
     return {fault: 'damaged'};
   }
@@ -18,7 +19,16 @@ function parse(text, schema) {
 /** JSON values over an async-storage driver. A value that could not be read is told from an absent one, and kept. */
 export function createRows(driver) {
   let stored = new Set();
+  let slotsByCase = new Map();
   const damaged = new Set();
+
+  function noteStored(slot) {
+    const caseId = !stored.has(slot) && parseKey(slot)?.caseId;
+    if (caseId) {
+      slotsByCase.set(caseId, [...(slotsByCase.get(caseId) ?? []), slot]);
+    }
+    stored.add(slot);
+  }
 
   function slotOf(key, {forWriting = false} = {}) {
     let slot = key;
@@ -38,12 +48,17 @@ export function createRows(driver) {
   return {
     /** Learns which keys exist. Comes before any read. */
     async scan() {
-      stored = new Set(await driver.getAllKeys());
+      const slots = await driver.getAllKeys();
+      stored = new Set();
+      slotsByCase = new Map();
+      slots.forEach(noteStored);
     },
 
-    keys: () => [...stored],
+    caseIds: () => [...slotsByCase.keys()],
 
-    /** Takes `[key, schema]` pairs. Gives for each `{value}`, `{}` if absent, or `{fault: 'unread' | 'damaged'}`. */
+    keysOfCase: (caseId) => slotsByCase.get(caseId) ?? [],
+
+    /** Takes `[key, isSound]` pairs. Gives for each `{value}`, `{}` if absent, or `{fault: 'unread' | 'damaged'}`. */
     async read(wanted) {
       const slots = wanted.map(([key]) => slotOf(key));
       const batches = inChunksOf(
@@ -67,14 +82,15 @@ export function createRows(driver) {
     async write(pairs) {
       const texts = pairs.map(([key, value]) => [slotOf(key, {forWriting: true}), JSON.stringify(value)]);
       await driver.setMany(Object.fromEntries(texts));
-      texts.forEach(([slot]) => stored.add(slot));
+      texts.forEach(([slot]) => noteStored(slot));
     },
 
-    async remove(slots) {
-      for (const batch of inChunksOf(BATCH, slots)) {
+    async removeCase(caseId) {
+      for (const batch of inChunksOf(BATCH, slotsByCase.get(caseId) ?? [])) {
         await driver.removeMany(batch);
         batch.forEach((slot) => [stored, damaged].forEach((set) => set.delete(slot)));
       }
+      slotsByCase.delete(caseId);
     },
   };
 }

@@ -1,8 +1,23 @@
 import {timings} from '../catalog/Limits';
 
+class Outcome {
+  constructor(value, result) {
+    Object.assign(this, {value, result});
+  }
+}
+
+/** What a change returns in place of the next value, to give `attempt` a result to resolve with. */
+export const withResult = (value, result) => (result === undefined ? value : new Outcome(value, result));
+
+function apply(change, value) {
+  const next = change(value);
+  return next instanceof Outcome ? next : {value: next};
+}
+
 /**
  * Orders every change to one immutable value. A change is a pure function from the value to the next one, and
- * `persist(before, after)` stores the difference. Changes that arrive during a write go out together in the next.
+ * `persist(before, after)` stores the difference. Changes that arrive during a write go out together in the next. A
+ * change that throws is dropped, and its promise rejects.
  *
  * `onChange({saved, shown, troubled})` reports what storage holds and what the screen should show. They are the same
  * unless a write has failed or is slow: then `shown` has the waiting changes too.
@@ -13,6 +28,7 @@ export function createWriteQueue({initial, persist, onChange}) {
   let busy = false;
   let troubled = false;
   let retry = null;
+  let readDuringWrite = [];
   const onIdle = [];
   const reloads = [];
 
@@ -20,9 +36,13 @@ export function createWriteQueue({initial, persist, onChange}) {
 
   function report() {
     troubled &&= waiting.some((job) => !job.once);
-    onChange({saved, shown: troubled ? latest() : saved, troubled});
     if (troubled) {
       waiting.filter((job) => !job.once).forEach((job) => job.resolve());
+    }
+    try {
+      onChange({saved, shown: troubled ? latest() : saved, troubled});
+    } catch (error) {
+      console.error(error);
     }
   }
 
@@ -31,28 +51,51 @@ export function createWriteQueue({initial, persist, onChange}) {
     report();
   }
 
+  function drop(jobs, error) {
+    waiting = waiting.filter((job) => !jobs.includes(job));
+    jobs.forEach((job) => clearTimeout(job.slow));
+    jobs.forEach((job) => job.reject(error));
+  }
+
   function replay() {
     let value = saved;
     for (const job of waiting) {
-      value = job.value = job.once ? value : job.change(value);
+      try {
+        value = job.value = job.once ? value : apply(job.change, value).value;
+      } catch (error) {
+        drop([job], error);
+      }
     }
   }
 
   function absorb(read) {
     saved = read(saved);
+    readDuringWrite.push(read);
     replay();
     report();
   }
 
   async function writeBatch(batch) {
-    const before = saved;
-    const after = batch[0].once ? batch[0].change(before) : batch.at(-1).value;
-    await persist(before, after);
-    const rebased = saved !== before;
-    saved = rebased ? batch.reduce((value, job) => job.change(value), saved) : after;
-    waiting = waiting.slice(batch.length);
-    if (rebased || batch[0].once) {
+    const [first] = batch;
+    const {value, result} = first.once ? apply(first.change, saved) : batch.at(-1);
+    readDuringWrite = [];
+    await persist(saved, value);
+    saved = readDuringWrite.reduce((sofar, read) => read(sofar), value);
+    const written = new Set(batch);
+    waiting = waiting.filter((job) => !written.has(job));
+    if (first.once || readDuringWrite.length > 0) {
       replay();
+    }
+    return result;
+  }
+
+  function recover(batch, error) {
+    const [{once}] = batch;
+    // No attempt waits behind a write that is failing.
+    drop(once ? batch : waiting.filter((job) => job.once), error);
+    retry = setTimeout(drain, once ? 0 : timings.retryWriteMs);
+    if (!once) {
+      reportTrouble();
     }
   }
 
@@ -73,31 +116,25 @@ export function createWriteQueue({initial, persist, onChange}) {
     }
     const firstOnce = waiting.findIndex((job) => job.once);
     const batch = waiting.slice(0, firstOnce < 0 ? waiting.length : Math.max(firstOnce, 1));
+    let result;
     busy = true;
-    const failure = await writeBatch(batch).then(
-      () => null,
-      (error) => ({error}),
-    );
-    busy = false;
-    if (failure) {
-      waiting.filter((job) => job.once).forEach((job) => job.reject(failure.error));
-      waiting = waiting.filter((job) => !job.once);
-      retry = setTimeout(drain, batch[0].once ? 0 : timings.retryWriteMs);
-      if (!batch[0].once) {
-        reportTrouble();
-      }
-      return;
+    try {
+      result = await writeBatch(batch);
+    } catch (error) {
+      busy = false;
+      return recover(batch, error);
     }
+    busy = false;
     batch.forEach((job) => clearTimeout(job.slow));
     // The next write starts before the screen is told, so that it does not wait for a repaint.
     drain();
     report();
-    batch.forEach((job) => job.resolve());
+    batch.forEach((job) => job.resolve(result));
   }
 
-  const enqueue = (job) =>
+  const enqueue = (makeJob) =>
     new Promise((resolve, reject) => {
-      waiting.push({...job, resolve, reject});
+      waiting.push({...makeJob(), resolve, reject});
       drain();
       if (troubled) {
         report();
@@ -109,21 +146,26 @@ export function createWriteQueue({initial, persist, onChange}) {
     latest,
 
     /** Queues a change and retries it until it is stored. Resolves once it is shown, saved or not. */
-    keep: (change) => enqueue({change, value: change(latest()), slow: setTimeout(reportTrouble, timings.slowWriteMs)}),
+    keep: (change) =>
+      enqueue(() => ({
+        change,
+        value: apply(change, latest()).value,
+        slow: setTimeout(reportTrouble, timings.slowWriteMs),
+      })),
 
     /**
-     * Applies a change to what is stored at its turn, in a write of its own. If that fails it rejects,
-     * and is dropped.
+     * Applies a change once, to what is stored at its turn, in a write of its own. Resolves with the change's result
+     * (see `withResult`). If the write fails it rejects, and is dropped.
      */
-    attempt: (change) => enqueue({change, value: latest(), once: true}),
+    attempt: (change) => enqueue(() => ({change, value: latest(), once: true})),
 
     /** Takes in something that was read from storage. Waiting changes are applied again on top of it. */
     absorb,
 
-    /** Like `absorb`, for a read that no write may overlap. `read` resolves with the change and never rejects. */
+    /** Like `absorb`, for a read that no write may overlap. `read` resolves with the change. */
     reload: (read) =>
-      new Promise((resolve) => {
-        reloads.push(() => read().then(absorb).then(resolve));
+      new Promise((resolve, reject) => {
+        reloads.push(() => read().then(absorb).then(resolve, reject));
         drain();
       }),
 

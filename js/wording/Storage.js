@@ -11,11 +11,19 @@ export const storage = {
     phrases: 'the phrases (defaults in use)',
     details: 'this case’s details (check them in its Timeline)',
     timer: 'the timer',
+    history: 'some earlier versions of this case’s entries',
     entries: (count) => `up to ${entries(count)} of this case`,
   },
   tryAgain: 'Try again',
   slow: 'The stored records are slow to open.',
   goOn: 'Record without them',
+};
+
+export const fields = {
+  names: {at: 'time', type: 'event', energyJ: 'energy', text: 'note', source: 'device', deleted: 'deletion'},
+  noEnergy: 'no energy',
+  noNote: 'no note',
+  kept: 'Kept',
 };
 
 export const shell = {

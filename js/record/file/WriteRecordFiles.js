@@ -1,10 +1,12 @@
 import {limits} from '../../catalog/Limits';
+import {caseFields} from '../CaseFields';
 import {compareEntries} from '../Entries';
+import {entryFields} from '../EntryFields';
 import {toIso} from '../Instants';
-import {APP_ID, caseSchema, entrySchema, SCHEMA_VERSION} from '../Schema';
+import {APP_ID, SCHEMA_VERSION} from '../Schema';
 
-const caseFields = Object.keys(caseSchema.entries);
-const entryFields = Object.keys(entrySchema.entries);
+const caseKeys = Object.keys(caseFields);
+const entryKeys = Object.keys(entryFields);
 const separator = ',\n';
 const closing = '\n  ]\n}\n';
 
@@ -13,7 +15,7 @@ const openingOf = (theCase, now) => `{
   "schemaVersion": ${SCHEMA_VERSION},
   "exportedAt": "${toIso(now)}",
   "app": "${APP_ID}",
-  "case": ${JSON.stringify(theCase, caseFields)},
+  "case": ${JSON.stringify(theCase, caseKeys)},
   "entries": [
 `;
 
@@ -46,7 +48,7 @@ function nameOf({id, startedAt, training}, index, count) {
  */
 export function writeRecordFiles(record, now) {
   const opening = openingOf(record.case, now);
-  const lines = [...record.entries].sort(compareEntries).map((entry) => `    ${JSON.stringify(entry, entryFields)}`);
+  const lines = [...record.entries].sort(compareEntries).map((entry) => `    ${JSON.stringify(entry, entryKeys)}`);
   return splitToFit(lines, opening + closing).map((part, index, parts) => ({
     name: nameOf(record.case, index, parts.length),
     text: opening + part.join(separator) + closing,

@@ -3,7 +3,7 @@ import {Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {useSpokenAlert} from '../../device/speech';
 import {readAgain} from '../../state/Launch';
-import {lostEntriesAtMost, useRecords} from '../../state/Records';
+import {useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
@@ -15,7 +15,8 @@ function describeUnread(data, caseId) {
     ...['cases', 'settings', 'phrases'].filter((part) => data.faults[part]).map((part) => parts[part]),
     record?.details.rebuilt && parts.details,
     record?.faults.timer && parts.timer,
-    record?.faults.pages && parts.entries(lostEntriesAtMost(record)),
+    record?.faults.entries && parts.entries(record.faults.entries),
+    record?.faults.history && parts.history,
   ].filter(Boolean);
   return faults.length > 0 ? unread(faults) : null;
 }
