@@ -1,3 +1,4 @@
+import {standingEnd} from '../record/Counters';
 import {sumOfIds} from './Losses';
 
 /** The version of a case's stored rows. Release 1.0.0 wrote none, and is version 1. */
@@ -13,6 +14,11 @@ export function summarised(record, earlier) {
     const known = earlier.details.pageSums?.[index] ?? null;
     return page && (page !== earlier.pages[index] || known === null) ? sumOfIds(page) : known;
   };
-  const summary = {storageVersion: STORAGE_VERSION, eventCount: counts.events, pageSums: pages.map(sumOfPage)};
+  const summary = {
+    storageVersion: STORAGE_VERSION,
+    eventCount: counts.events,
+    ending: standingEnd(counts)?.type ?? null,
+    pageSums: pages.map(sumOfPage),
+  };
   return {...record, details: {...details, ...summary}};
 }
