@@ -1,41 +1,50 @@
-import {endOf} from './Cases';
-import {toMs} from './Instants';
+import {SECOND} from '../catalog/Limits';
+import {wholeSecondOf} from '../time/Display';
+import {countAfterEnd, endOf} from './Cases';
+import {withheldFor} from './measures/Gaps';
+import {momentsOf} from './measures/Moments';
+import {endingEntry, findPhases, isEpisode} from './measures/Phases';
+import {cautionOf} from './merge/Caution';
+import {sumOf} from './merge/Lists';
 
-// The phase that an entry type begins, by the phase that it finds.
-const nextPhase = {
-  arrest: {rosc: 'rosc', termination: 'terminated'},
-  rearrest: {rosc: 'rosc', termination: 'terminated'},
-  rosc: {rearrest: 'rearrest', termination: 'terminated'},
-  terminated: {rosc: 'rosc', rearrest: 'rearrest', cpr_start: 'arrest'},
-};
-
-function findPhases(ordered, start, end) {
-  const phases = [{kind: 'arrest', from: start, to: end}];
-  for (const entry of ordered) {
-    const current = phases.at(-1);
-    const kind = nextPhase[current.kind][entry.type];
-    if (kind) {
-      current.to = Math.min(end, Math.max(start, toMs(entry.at)));
-      phases.push({kind, from: current.to, to: end});
-    }
-  }
-  return phases.filter((phase) => phase.to > phase.from);
+function gapsInRecord({details, faults}, ordered, caution, end) {
+  const afterEnd = countAfterEnd(details, ordered);
+  return [
+    faults?.pages > 0 && {kind: 'unreadable'},
+    details.rebuilt && {kind: 'rebuilt', fix: {details: true}},
+    caution && {kind: 'caution', caution},
+    afterEnd > 0 && {kind: 'afterEnd', at: end, count: afterEnd, fix: {details: true}},
+  ].filter(Boolean);
 }
 
 /**
- * Takes a case and its entries in timeline order. Returns its start and end (ms), its shocks, doses and ROSCs
- * (entries), and the phases `{kind, from, to}` that fill the time between start and end.
+ * Takes a stored record, its entries in timeline order and the present in ms. Every instant that it returns is a whole
+ * second in ms, so that spans add up as they are shown. Returns:
+ * - `start`, `end`, and the `phases` (see `findPhases`) from the start to the end or the last event;
+ * - `events(type)`: the moments of a type; `ending`: the entry that the case ended with, or null;
+ * - `caution` on the counts, or null; the `gaps` that bear on the whole story; `arrestTime`, or null if they spoil it.
  */
-export function summarise(details, ordered, now) {
-  const start = toMs(details.startedAt);
-  const end = endOf(details, now);
-  const ofType = (type) => ordered.filter((entry) => entry.type === type);
+export function summarise(record, ordered, now) {
+  const {details} = record;
+  const [start, end] = [details.startedAt, endOf(details, now)].map(wholeSecondOf);
+  const moments = momentsOf(ordered);
+  const {phases, gaps: phaseGaps} = findPhases(moments, start);
+  const last = Object.assign(phases.at(-1), {to: Math.max(end, moments.at(-1)?.at ?? end)});
+  const caution = cautionOf(record);
+  const gaps = [...gapsInRecord(record, ordered, caution, end), ...phaseGaps];
+  if (details.status === 'closed' && isEpisode(last)) {
+    const afterLastEvent = (last.moments.at(-1)?.at ?? last.to) + SECOND;
+    gaps.push({kind: 'noEnding', at: last.to, fix: {at: Math.min(last.to, afterLastEvent)}});
+  }
+  const inArrest = sumOf(phases.filter(isEpisode), ({from, to}) => to - from);
   return {
     start,
     end,
-    shocks: ofType('shock'),
-    doses: ofType('adrenaline'),
-    roscs: ofType('rosc'),
-    phases: findPhases(ordered, start, end),
+    phases,
+    events: (type) => moments.filter((moment) => moment.type === type),
+    ending: endingEntry(phases),
+    caution,
+    gaps,
+    arrestTime: withheldFor(gaps).has('arrestTime') ? null : inArrest,
   };
 }

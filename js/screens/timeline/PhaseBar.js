@@ -3,7 +3,6 @@ import {EventIcon} from '../../controls/EventIcon';
 import {Label} from '../../controls/Label';
 import {widthOf} from '../../controls/TextSize';
 import {Box} from '../../device/plain';
-import {toMs} from '../../record/Instants';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {showSpan} from '../../time/Display';
@@ -15,10 +14,10 @@ const fills = {arrest: colours.paleRed, rearrest: colours.paleRed, rosc: colours
 const namePhase = ({kind, from, to}) => `${words.summary.phases[kind]} ${showSpan(to - from)}`;
 
 /** The icons over the bar, from left to right. Those that would overlap shift a little, or else are left out. */
-function placeIcons(entries, xOf, width) {
+function placeIcons(moments, xOf, width) {
   const placed = [];
-  const wanted = entries
-    .map((entry) => ({entry, x: Math.max(0, xOf(toMs(entry.at)) - ICON / 2)}))
+  const wanted = moments
+    .map(({entry, at}) => ({entry, x: Math.max(0, xOf(at) - ICON / 2)}))
     .sort((a, b) => a.x - b.x);
   for (const {entry, x} of wanted) {
     const left = Math.max(Math.min(x, width - ICON), (placed.at(-1)?.left ?? -ICON) + ICON * 0.8, 0);
@@ -30,15 +29,15 @@ function placeIcons(entries, xOf, width) {
 }
 
 /** The case from start to end, in which the time with a pulse shows as a gap in the arrest. */
-export function PhaseBar({summary: {start, end, phases, shocks, doses}, width}) {
+export function PhaseBar({summary: {start, end, phases, events}, width}) {
   const xOf = (instant) => ((instant - start) / (end - start)) * width;
-  const drawn = phases.filter(({from, to}) => xOf(to) - xOf(from) >= 1);
+  const drawn = phases.map((phase) => ({...phase, to: Math.min(phase.to, end)})).filter(({from, to}) => xOf(to) - xOf(from) >= 1);
   if (drawn.length === 0) {
     return null;
   }
   return (
     <View accessible role="img" aria-label={drawn.map(namePhase).join(', ')} testID="phase-bar" style={shapes.fill}>
-      {placeIcons([...shocks, ...doses], xOf, width).map(({entry, left}) => (
+      {placeIcons([...events('shock'), ...events('adrenaline')], xOf, width).map(({entry, left}) => (
         <Box key={entry.id} style={[styles.icon, {left}]}>
           <EventIcon type={entry.type} size={ICON} />
         </Box>

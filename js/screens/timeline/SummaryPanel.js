@@ -1,20 +1,20 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Label} from '../../controls/Label';
+import {Hint, Label} from '../../controls/Label';
 import {Panel} from '../../controls/Panel';
-import {toMs} from '../../record/Instants';
 import {summarise} from '../../record/Summary';
 import {useTickingNow} from '../../state/Clock';
 import {colours} from '../../theme/Colours';
-import {showClock, showSpan} from '../../time/Display';
+import {dayOf, showClock, showDayAndClock, showElapsed, showSpan, wholeSecondOf} from '../../time/Display';
 import {words} from '../../wording';
 import {PhaseBar} from './PhaseBar';
 
 const MARGIN = 12;
 const PADDING = 16;
-const MOST_TIMES = 6;
+const MOST_TIMES = 4;
+const text = words.summary;
 
-function Figure({title, value, caption, flagged, size, testID, style}) {
+function Figure({title, value, absent = text.none, caption, flagged, size, testID, style}) {
   return (
     <View accessible testID={testID} style={[styles.figure, style]}>
       <Label strong centred size={14}>
@@ -27,7 +27,7 @@ function Figure({title, value, caption, flagged, size, testID, style}) {
         colour={value === null ? colours.muted : colours.text}
         style={value === null && styles.absent}
       >
-        {value ?? words.summary.none}
+        {value ?? absent}
       </Label>
       {caption && (
         <Label centred size={14} colour={flagged ? colours.brown : colours.muted}>
@@ -38,59 +38,73 @@ function Figure({title, value, caption, flagged, size, testID, style}) {
   );
 }
 
-export function SummaryPanel({details, ordered, duplicates, drawsBar, view: {width, clock24h}}) {
-  const now = useTickingNow(details.status === 'active' ? toMs(details.startedAt) : null);
-  const fixedNow = details.status === 'active' ? now : null;
-  const summary = useMemo(() => summarise(details, ordered, fixedNow), [details, ordered, fixedNow]);
-  const {start, end, shocks, doses, roscs} = summary;
-  const size = width < 700 ? 24 : 30;
+export function SummaryPanel({record, ordered, view: {width, clock24h}}) {
+  const active = record.details.status === 'active';
+  const ticking = useTickingNow(active ? wholeSecondOf(record.details.startedAt) : null);
+  const now = active ? wholeSecondOf(ticking) : null;
+  const summary = useMemo(() => summarise(record, ordered, now), [record, ordered, now]);
+  const {start, end, events, caution, arrestTime} = summary;
+  const size = width < 900 ? 22 : 28;
+  const showEdge = dayOf(start) === dayOf(end) ? showClock : showDayAndClock;
 
-  function times(entries) {
-    const shown = entries.slice(0, MOST_TIMES);
-    const clocks = words.summary.at(shown.map(({at}) => showClock(at, clock24h)));
-    const caption = entries.length > MOST_TIMES ? words.summary.more(entries.length - MOST_TIMES) : clocks;
-    return shown.length ? {value: shown.map(({at}) => showSpan(toMs(at) - start)).join(' · '), caption} : {value: null};
+  function times(moments) {
+    const shown = moments.slice(0, MOST_TIMES);
+    const elapsed = shown.map(({at}) => showElapsed(start, at));
+    const value = shown.map(({at}) => showClock(at, clock24h).replace(' ', '\u00a0')).join(' · ');
+    return value ? {value, caption: text.times(elapsed, moments.length - shown.length)} : {value: null};
   }
 
-  function count(entries, type) {
-    const copies = duplicates.countByType[type];
-    const caption = copies ? words.timeline.duplicates(copies) : entries.length === 0 && words.summary.none;
-    return {value: entries.length, caption, flagged: Boolean(copies)};
+  function count(type) {
+    const value = events(type).length;
+    const flagged = caution?.types.includes(type);
+    return {value, flagged, caption: flagged ? text.notFinal : value === 0 && text.none};
   }
 
+  const inArrest =
+    arrestTime === null
+      ? {value: null, absent: text.withheld, caption: text.seeReport, flagged: true}
+      : {value: showSpan(arrestTime), caption: active && text.soFar};
+  const figures = {
+    'first-shock': {title: text.firstShock, ...times(events('shock').slice(0, 1)), style: styles.clock},
+    shocks: {title: text.shocks, ...count('shock')},
+    doses: {title: text.doses, ...count('adrenaline'), style: styles.doses},
+    rosc: {title: text.rosc, ...times(events('rosc')), style: events('rosc').length > 1 ? styles.clocks : styles.clock},
+    'arrest-time': {title: text.arrestTime, ...inArrest, style: styles.span},
+    total: {title: text.total, value: showSpan(end - start), caption: active && text.soFar, style: styles.span},
+  };
   return (
-    <Panel testID="summary" role="region" aria-label={words.summary.title} style={styles.panel}>
+    <Panel testID="summary" role="region" aria-label={text.title} style={styles.panel}>
       <View style={styles.figures}>
-        <Figure
-          testID="summary-first-shock"
-          title={words.summary.firstShock}
-          size={size}
-          {...times(shocks.slice(0, 1))}
-        />
-        <Figure testID="summary-shocks" title={words.summary.shocks} size={size} {...count(shocks, 'shock')} />
-        <Figure
-          testID="summary-doses"
-          title={words.summary.doses}
-          size={size}
-          {...count(doses, 'adrenaline')}
-          style={styles.doses}
-        />
-        <Figure testID="summary-rosc" title={words.summary.rosc} size={size} {...times(roscs)} style={styles.wide} />
-        <Figure testID="summary-total" title={words.summary.total} size={size} value={showSpan(end - start)} />
+        {Object.entries(figures).map(([id, figure]) => (
+          <Figure key={id} testID={`summary-${id}`} size={size} {...figure} />
+        ))}
       </View>
       <View style={styles.bar}>
-        {drawsBar && <PhaseBar summary={summary} width={width - 2 * (MARGIN + PADDING + 1)} />}
+        <PhaseBar summary={summary} width={width - 2 * (MARGIN + PADDING + 1)} />
+      </View>
+      <View style={styles.edges}>
+        <Hint testID="summary-start" style={styles.start}>
+          {text.start(showEdge(start, clock24h))}
+        </Hint>
+        <Hint testID="summary-end" style={styles.end}>
+          {active ? words.common.active : text.end(showEdge(end, clock24h))}
+        </Hint>
       </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {gap: 4, marginHorizontal: MARGIN, marginBottom: 10, paddingHorizontal: PADDING, paddingVertical: 12},
+  panel: {gap: 4, marginHorizontal: MARGIN, marginBottom: 10, paddingHorizontal: PADDING, paddingVertical: 10},
   bar: {height: 54},
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 10},
-  figure: {flexGrow: 1, flexBasis: 88},
+  figure: {flexGrow: 1, flexBasis: 64},
   doses: {flexBasis: 114},
-  wide: {flexBasis: 170},
-  absent: {paddingVertical: 6},
+  span: {flexBasis: 96},
+  clock: {flexBasis: 'auto', minWidth: 96},
+  clocks: {flexBasis: 'auto', flexShrink: 1},
+  absent: {paddingVertical: 5},
+  edges: {flexDirection: 'row', gap: 12},
+  start: {flex: 1},
+  end: {flex: 1, textAlign: 'right'},
 });
