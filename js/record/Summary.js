@@ -1,6 +1,7 @@
 import {SECOND} from '../catalog/Limits';
 import {wholeSecondOf} from '../time/Display';
-import {countAfterEnd, endOf} from './Cases';
+import {countAfterEnd} from './CaseEnds';
+import {endOf} from './Cases';
 import {withheldFor} from './measures/Gaps';
 import {momentsOf} from './measures/Moments';
 import {endingEntry, findPhases, isEpisode} from './measures/Phases';

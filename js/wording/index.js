@@ -7,6 +7,7 @@ import * as input from './Input';
 import * as merging from './Merging';
 import * as phrases from './Phrases';
 import * as recording from './Recording';
+import * as report from './Report';
 import * as reviewing from './Reviewing';
 import * as settings from './Settings';
 import * as storage from './Storage';
@@ -22,6 +23,7 @@ export const words = {
   ...merging,
   ...phrases,
   ...recording,
+  ...report,
   ...reviewing,
   ...settings,
   ...storage,

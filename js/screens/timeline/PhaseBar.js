@@ -16,9 +16,7 @@ const namePhase = ({kind, from, to}) => `${words.summary.phases[kind]} ${showSpa
 /** The icons over the bar, from left to right. Those that would overlap shift a little, or else are left out. */
 function placeIcons(moments, xOf, width) {
   const placed = [];
-  const wanted = moments
-    .map(({entry, at}) => ({entry, x: Math.max(0, xOf(at) - ICON / 2)}))
-    .sort((a, b) => a.x - b.x);
+  const wanted = moments.map(({entry, at}) => ({entry, x: Math.max(0, xOf(at) - ICON / 2)})).sort((a, b) => a.x - b.x);
   for (const {entry, x} of wanted) {
     const left = Math.max(Math.min(x, width - ICON), (placed.at(-1)?.left ?? -ICON) + ICON * 0.8, 0);
     if (left - x <= ICON && left <= width - ICON) {
@@ -31,7 +29,9 @@ function placeIcons(moments, xOf, width) {
 /** The case from start to end, in which the time with a pulse shows as a gap in the arrest. */
 export function PhaseBar({summary: {start, end, phases, events}, width}) {
   const xOf = (instant) => ((instant - start) / (end - start)) * width;
-  const drawn = phases.map((phase) => ({...phase, to: Math.min(phase.to, end)})).filter(({from, to}) => xOf(to) - xOf(from) >= 1);
+  const drawn = phases
+    .map((phase) => ({...phase, to: Math.min(phase.to, end)}))
+    .filter(({from, to}) => xOf(to) - xOf(from) >= 1);
   if (drawn.length === 0) {
     return null;
   }

@@ -1,0 +1,2 @@
+/** Only a browser has a Print of its own. */
+export const offerToPagePrint = () => () => {};

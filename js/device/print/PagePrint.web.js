@@ -1,0 +1,42 @@
+const inPlaceOfApp = `<style>
+#paper { display: none }
+@media print {
+  html, body { height: auto; overflow: visible }
+  #root { display: none }
+  #paper { display: block }
+}
+</style>`;
+
+const offers = [];
+const paper = Object.assign(document.createElement('div'), {id: 'paper'});
+
+// The document stays after printing, because Safari lays it out again while its dialog is open.
+function fillPaper() {
+  const write = offers.findLast((offer) => offer.write)?.write;
+  if (write) {
+    paper.innerHTML = inPlaceOfApp + write();
+    document.body.append(paper);
+  }
+}
+
+window.addEventListener('beforeprint', fillPaper);
+// Developer tools show the print styles without that event.
+window.matchMedia('print').addEventListener('change', ({matches}) => matches && !paper.isConnected && fillPaper());
+
+/**
+ * Has the browser's own Print give a document in place of the screen. `load()` resolves with a function that returns its
+ * HTML at the moment of printing. Returns a function that withdraws the offer.
+ */
+export function offerToPagePrint(load) {
+  const offer = {};
+  offers.push(offer);
+  load().then(
+    (write) => (offer.write = write),
+    () => {},
+  );
+  return () => {
+    offers.splice(offers.indexOf(offer), 1);
+    paper.remove();
+    paper.replaceChildren();
+  };
+}

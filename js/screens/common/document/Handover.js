@@ -1,0 +1,41 @@
+import {words} from '../../../wording';
+import {detailIn} from './Facts';
+
+const {handover: text, report} = words;
+
+/** The handover's facts, from `measure`'s result. `clock` shows an instant, and `repeats` has the ids of double taps. */
+export function describeHandover({events, ending, rhythms, caution}, {active, clock, repeats}) {
+  const happened = ({type, at}) => report.at(words.events[type], clock(at));
+
+  function given(name, type, absent = '') {
+    const items = events(type).map(({entry, at}) => {
+      const item = report.at(detailIn(entry) || absent, clock(at));
+      return repeats.has(entry.id) ? text.marked(item, words.marks.repeat) : item;
+    });
+    return {name, type, items};
+  }
+
+  const withCount = ({name, type, items}) =>
+    items.length === 0
+      ? {name, items}
+      : {name, items, lead: caution?.types.includes(type) ? text.notFinal(items.length) : String(items.length)};
+
+  const turns = ['rosc', 'rearrest', 'termination'].flatMap(events).sort((a, b) => a.at - b.at);
+  const found = (order, {name, at}) => report.at(order(name), clock(at));
+  const facts = [
+    {name: text.ending, lead: ending ? happened(ending) : active ? text.stillInArrest : text.noEnding, items: []},
+    turns.some(({entry}) => entry !== ending) && {name: text.turns, items: turns.map(happened)},
+    {
+      name: text.rhythm,
+      items: rhythms.length > 0 ? [found(text.first, rhythms[0]), found(text.last, rhythms.at(-1))] : [],
+    },
+    withCount(given(text.shocks, 'shock', text.noEnergy)),
+    withCount(given(words.events.adrenaline, 'adrenaline')),
+    withCount(given(words.events.amiodarone, 'amiodarone')),
+    given(words.events.airway, 'airway'),
+    given(words.events.access, 'access'),
+  ];
+  return facts
+    .filter(Boolean)
+    .map((fact) => (fact.lead || fact.items.length > 0 ? fact : {...fact, items: [report.none]}));
+}

@@ -1,0 +1,141 @@
+import {linesFor, widthOf} from '../../../controls/TextSize';
+import {inChunksOf} from '../../../record/Chunks';
+import {words} from '../../../wording';
+import {drawChart} from './Chart';
+import {afterLead, BETWEEN_ITEMS} from './Facts';
+import {markup} from './Markup';
+import {paper, paperStyle} from './PaperStyle';
+
+// Safari, Firefox and iOS cannot number printed pages, so the report is cut into pages here. A block is `{html, height}`,
+// and is never split. Heights are estimated generously; a page that still ran over would spill, and lose nothing.
+
+const text = words.report;
+const ITEMS_IN_BLOCK = 12;
+const TILES_IN_ROW = 4;
+
+const heightOf = (wording, room) => paper.line * linesFor(widthOf(wording, paper.text), room);
+
+function headBlock({heading, training, label, span, origin}) {
+  const room = paper.width - paper.labelBox.width - 12;
+  const lines = [label, span, origin].filter(Boolean).reduce((sum, line) => sum + heightOf(line, room), 0);
+  return {
+    html: markup`<div class="head"><div><h1>${heading}</h1>${training && markup`<b class="training">${training}</b>`}
+      <p><b>${label}</b></p><p>${span}</p><p class="muted">${origin}</p></div>
+      <div class="blank label">${text.patientLabel}</div></div>`,
+    height: Math.max(paper.labelBox.height, 36 + lines),
+  };
+}
+
+const gapBlock = ({sentence, effect}) => ({
+  html: markup`<p class="gap"><b>${sentence}</b> ${effect}</p>`,
+  height: heightOf(`${sentence} ${effect}`, paper.width - 20) + 7,
+});
+
+/** The lines that items take when each moves whole to the next line, unless it is longer than one. */
+function linesOfItems(items, room) {
+  let [lines, used] = [0, Infinity];
+  for (const width of items.map((item) => widthOf(`${item}${BETWEEN_ITEMS}`, paper.text))) {
+    lines += used + width > room ? linesFor(width, room) : 0;
+    used = used + width > room ? width : used + width;
+  }
+  return lines;
+}
+
+function factBlocks({name, lead, items}) {
+  const chunks = items.length > 0 ? inChunksOf(ITEMS_IN_BLOCK, items) : [[]];
+  return chunks.map((chunk, index) => {
+    const opening = index === 0 && lead ? markup`<b>${lead}</b>${afterLead({lead, items})}` : '';
+    const listed = chunk.map((item, at) => markup`${at > 0 && BETWEEN_ITEMS}<span class="item">${item}</span>`);
+    return {
+      html: markup`<div class="fact"><p>${index === 0 && name}</p><p>${opening}${listed}</p></div>`,
+      height: paper.line * linesOfItems(opening ? [lead, ...chunk] : chunk, paper.width - paper.factName) + 2,
+    };
+  });
+}
+
+const smallBlock = (note) => ({
+  html: markup`<p class="small">${note}</p>`,
+  height: 4 + 14 * linesFor(widthOf(note, 10), paper.width),
+});
+
+function chartBlock(content) {
+  const {svg, height} = drawChart(content, {width: paper.width, textSize: 11, fontFamily: paper.fontFamily});
+  const legend = smallBlock(words.chart.legend);
+  return {html: markup`<div>${svg}${legend.html}</div>`, height: height + legend.height};
+}
+
+const tile = ({name, value, absent, definition}) =>
+  markup`<div class="tile">${name}<b class="value ${absent && 'absent'}">${value}</b><p class="small">${definition}</p></div>`;
+
+const tilesBlock = (tiles) => ({html: markup`<div class="tiles">${tiles.map(tile)}</div>`, height: paper.tile + 6});
+
+function rowBlock({day, clock, elapsed, name, detail, remarks}) {
+  if (day) {
+    return {html: markup`<p class="day"><b>${day}</b></p>`, height: paper.line + 2, leads: true};
+  }
+  return {
+    html: markup`<div class="row"><p>${clock}</p><p class="muted">${elapsed}</p>
+      <p>${name && markup`<b>${name}</b>&ensp;`}${detail}${remarks && markup` <span class="muted">[${remarks}]</span>`}</p></div>`,
+    height: heightOf(`${name}  ${detail} [${remarks}]`, paper.width - paper.times) + 3,
+  };
+}
+
+const signaturesBlock = {
+  html: markup`<div class="signatures">${text.signers.map((signer) => markup`<p class="blank">${signer}: ${text.signature}</p>`)}</div>`,
+  height: paper.signatures,
+};
+
+const headingBlock = (title) => ({html: markup`<h2>${title}</h2>`, height: paper.heading, leads: true});
+
+/** Fills pages with `[title, blocks]` sections. A block that `leads` stays with the next one. */
+function paginate(sections) {
+  const pages = [[]];
+  let room = paper.height - paper.runningHead;
+  const put = (block) => {
+    pages.at(-1).push(block);
+    room -= block.height;
+  };
+  for (const [title, own] of sections.filter(([, blocks]) => blocks.length > 0)) {
+    const blocks = title ? [headingBlock(title), ...own] : own;
+    const needs = (index) => (blocks[index]?.height ?? 0) + (blocks[index]?.leads ? needs(index + 1) : 0);
+    blocks.forEach((block, index) => {
+      if (needs(index) > room && !blocks[index - 1]?.leads) {
+        pages.push([]);
+        room = paper.height - paper.runningHead;
+        if (title && index > 0) {
+          put(headingBlock(text.continued(title)));
+        }
+      }
+      put(block);
+    });
+  }
+  return pages;
+}
+
+/** The report (see `describeCase`) as HTML for printing: a style sheet and numbered pages. */
+export function writePaper(content) {
+  const {banner, identity, gaps, confirmed, handover, measures, rows, footnote} = content;
+  const {sections} = text;
+  const pages = paginate([
+    [null, [headBlock(content)]],
+    [sections.gaps, [...gaps, ...confirmed].map(gapBlock)],
+    [sections.handover, handover.flatMap(factBlocks)],
+    [sections.course, [chartBlock(content)]],
+    [
+      sections.measures,
+      [
+        ...inChunksOf(TILES_IN_ROW, measures.tiles).map(tilesBlock),
+        ...measures.facts.flatMap(factBlocks),
+        smallBlock(measures.method),
+      ],
+    ],
+    [sections.entries, [...rows.map(rowBlock), ...(footnote ? [smallBlock(footnote)] : [])]],
+    [null, [signaturesBlock]],
+  ]);
+  const page = (blocks, index) => {
+    const place = [...identity, text.page(index + 1, pages.length)].join(BETWEEN_ITEMS);
+    const runningHead = markup`<div class="running muted"><p>${banner}</p><p>${place}</p></div>`;
+    return markup`<section class="page">${runningHead}${blocks.map(({html}) => html)}</section>`;
+  };
+  return markup`${paperStyle}${pages.map(page)}`.source;
+}

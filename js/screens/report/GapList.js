@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {Callout} from '../../controls/Callout';
+import {Hint} from '../../controls/Label';
+import {Pill} from '../../controls/Pill';
+import {confirmPause} from '../../state/ReportActions';
+import {words} from '../../wording';
+import {CountCaution} from '../common/CountCaution';
+
+const text = words.gaps;
+const MOST_SHOWN = 20;
+
+/** The words and the route of the correction that would close a gap. */
+function correctionFor({entryId, details, type, at}, entries) {
+  if (details) {
+    return {name: text.correctCase, route: 'CaseDetails'};
+  }
+  if (entryId) {
+    const event = words.events[entries.find(({id}) => id === entryId).type];
+    return {name: text.correctEntry(event), route: 'EntryEditor', params: {entryId}};
+  }
+  return {name: type ? text.add(words.events[type]) : text.addEnding, route: 'EntryEditor', params: {type, at}};
+}
+
+function Gap({gap: {sentence, effect, fix, pauseKey}, record}) {
+  const navigation = useNavigation();
+  const caseId = record.details.id;
+  const correction = fix && correctionFor(fix, record.entries);
+  return (
+    <Callout testID="record-gap" icon="alert" title={sentence} body={effect || null}>
+      {pauseKey && (
+        <Pill
+          single
+          testID="confirm-pause"
+          text={text.confirmPause}
+          onTap={() => confirmPause(caseId, pauseKey, true)}
+        />
+      )}
+      {correction && (
+        <Pill
+          testID="close-gap"
+          text={correction.name}
+          onTap={() => navigation.navigate(correction.route, {caseId, ...correction.params})}
+        />
+      )}
+    </Callout>
+  );
+}
+
+const keyOf = ({kind, at}, index) => `${kind}/${at}/${index}`;
+
+/** The gaps in a record, each with the way to close it, and the long pauses that the user has confirmed. */
+export function GapList({record, gaps, confirmed}) {
+  const takeBack = (pauseKey) => confirmPause(record.details.id, pauseKey, false);
+  return (
+    <View style={styles.list}>
+      {gaps.slice(0, MOST_SHOWN).map((gap, index) =>
+        gap.caution ? (
+          <View key={gap.kind} testID="record-gap">
+            <CountCaution record={record} />
+          </View>
+        ) : (
+          <Gap key={keyOf(gap, index)} gap={gap} record={record} />
+        ),
+      )}
+      {gaps.length > MOST_SHOWN && <Hint centred>{text.more(gaps.length - MOST_SHOWN)}</Hint>}
+      {confirmed.map(({sentence, pauseKey}) => (
+        <Callout key={pauseKey} testID="confirmed-pause" icon="check" title={sentence}>
+          <Pill single testID="take-back-pause" text={text.takeBack} onTap={() => takeBack(pauseKey)} />
+        </Callout>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A Callout brings its own margins.
+  list: {marginHorizontal: -12, marginTop: 4, marginBottom: -10},
+});

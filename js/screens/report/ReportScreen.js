@@ -1,0 +1,71 @@
+import {useCallback, useMemo} from 'react';
+import {View} from 'react-native';
+import {withProgress} from '../../controls/Progress';
+import {RowList} from '../../controls/RowList';
+import {tell, tellUntilDismissed} from '../../controls/Toasts';
+import {copyText} from '../../device/clipboard';
+import {present} from '../../device/clock';
+import {printDocument} from '../../device/print';
+import {useRecords, useSettings} from '../../state/Records';
+import {useLayout} from '../../theme/Layout';
+import {shapes} from '../../theme/Shapes';
+import {words} from '../../wording';
+import {describeCase} from '../common/document/Content';
+import {paperOf, textOf} from '../common/document/Current';
+import {isLarge} from '../common/FileFlows';
+import {useOneAtATime} from '../common/OneAtATime';
+import {useBrowserPrint} from '../common/Reporting';
+import {Screen} from '../common/Screen';
+import {Title} from '../common/Title';
+import {Overview} from './Overview';
+import {heightOfRow, ReportRow} from './ReportRow';
+
+const text = words.report;
+
+async function print({details, entries}) {
+  try {
+    await withProgress(text.preparing, isLarge(entries), () => printDocument(() => paperOf(details.id)));
+  } catch {
+    tellUntilDismissed(text.printFailed);
+  }
+}
+
+const copy = (caseId) =>
+  copyText(textOf(caseId)).then(
+    () => tell(text.copied),
+    () => tellUntilDismissed(text.copyFailed),
+  );
+
+export function ReportScreen({caseId, back}) {
+  const record = useRecords((data) => data.records[caseId]);
+  const clock24h = useSettings((settings) => settings.clock24h);
+  const {width} = useLayout();
+  const content = useMemo(() => describeCase(record, present(), clock24h), [record, clock24h]);
+  const view = useMemo(() => ({width, clock24h}), [width, clock24h]);
+  const heightOf = useCallback((row) => heightOfRow(row, view), [view]);
+  const renderRow = useCallback((row) => <ReportRow row={row} view={view} />, [view]);
+  useBrowserPrint(caseId);
+
+  const printOnce = useOneAtATime(() => print(record));
+  const actions = [
+    {text: text.print, icon: 'printer-outline', testID: 'report-print', single: true, onTap: printOnce},
+    {text: text.copy, short: text.copyShort, icon: 'content-copy', testID: 'report-copy', onTap: () => copy(caseId)},
+  ];
+  return (
+    <Screen details={record.details} actions={actions} lastActions={[back]}>
+      <Title text={text.title} />
+      <View testID="report" style={shapes.fill}>
+        <RowList
+          testID="report-list"
+          role="document"
+          aria-label={text.title}
+          tabIndex={0}
+          rows={content.rows}
+          heightOf={heightOf}
+          renderRow={renderRow}
+          header={<Overview record={record} content={content} width={width} />}
+        />
+      </View>
+    </Screen>
+  );
+}
