@@ -11,7 +11,7 @@ import {sumOf} from './merge/Lists';
 function gapsInRecord({details, faults}, ordered, caution, end) {
   const afterEnd = countAfterEnd(details, ordered);
   return [
-    faults?.pages > 0 && {kind: 'unreadable'},
+    faults?.entries > 0 && {kind: 'unreadable'},
     details.rebuilt && {kind: 'rebuilt', fix: {details: true}},
     caution && {kind: 'caution', caution},
     afterEnd > 0 && {kind: 'afterEnd', at: end, count: afterEnd, fix: {details: true}},
@@ -23,7 +23,8 @@ function gapsInRecord({details, faults}, ordered, caution, end) {
  * second in ms, so that spans add up as they are shown. Returns:
  * - `start`, `end`, and the `phases` (see `findPhases`) from the start to the end or the last event;
  * - `events(type)`: the moments of a type; `ending`: the entry that the case ended with, or null;
- * - `caution` on the counts, or null; the `gaps` that bear on the whole story; `arrestTime`, or null if they spoil it.
+ * - `doubts(type)`: whether a merge or an unreadable entry leaves the count of a type in doubt;
+ * - the `gaps` that bear on the whole story, and `arrestTime`, or null if they spoil it.
  */
 export function summarise(record, ordered, now) {
   const {details} = record;
@@ -44,7 +45,7 @@ export function summarise(record, ordered, now) {
     phases,
     events: (type) => moments.filter((moment) => moment.type === type),
     ending: endingEntry(phases),
-    caution,
+    doubts: (type) => Boolean(record.faults?.entries > 0 || caution?.types.includes(type)),
     gaps,
     arrestTime: withheldFor(gaps).has('arrestTime') ? null : inArrest,
   };

@@ -50,6 +50,7 @@ export const report = {
   none: 'Not recorded',
 
   firstLogged: (what) => `first logged as ${what}`,
+  earlierVersion: (what) => `earlier ${what}`,
   noEntries: 'No entries.',
   timerEnds: (count) => `${counted(count, 'timer end')} left out.`,
 };
@@ -60,10 +61,11 @@ export const handover = {
   stillInArrest: 'In arrest at the last entry',
   turns: 'ROSC, re-arrest',
   rhythm: 'Rhythm',
-  first: (rhythm) => `First ${rhythm}`,
-  last: (rhythm) => `Last ${rhythm}`,
+  first: (rhythm) => `First: ${rhythm}`,
+  last: (rhythm) => `Last: ${rhythm}`,
   shocks: 'Shocks',
   noEnergy: 'Energy not recorded',
+  count: (count, type) => counted(count, type === 'shock' ? 'shock' : 'dose'),
   notFinal: (count) => `${count}, not final`,
   marked: (item, mark) => `${item} (${mark})`,
 };
@@ -74,6 +76,7 @@ export const chart = {
   lanes: {rhythm: 'Rhythm', shock: 'Shock, J', gap: 'Gaps', compressions: 'Compressions'},
   rhythms: {'Pulseless VT': 'VT', Asystole: 'Asys.', 'Organised rhythm': 'Org.'},
   bands: {rosc: 'Pulse', terminated: 'Terminated'},
+  lasting: (band, time) => `${band} for ${time}`,
 };
 
 export const measures = {

@@ -1,23 +1,27 @@
 import {useEffect, useState} from 'react';
 import {Message} from '../../controls/Message';
-import {Progress} from '../../controls/Progress';
+import {withProgress} from '../../controls/Progress';
+import {useRecords} from '../../state/Records';
 import {words} from '../../wording';
 import {useBackAction} from '../common/BackAction';
+import {isLarge} from '../common/FileFlows';
 import {leave} from '../common/InFront';
 import {Screen} from '../common/Screen';
 
-/** Loads the Report's code, which stays out of the launch, and shows progress until the Report is drawn. */
+const loadScreen = () => import(/* webpackChunkName: "report" */ './ReportScreen').catch(() => ({failed: true}));
+
+/** Loads the Report's code, which stays out of the launch. A large case shows progress until it is drawn. */
 export function ReportRoute({navigation, route}) {
+  const {caseId} = route.params;
   const [{ReportScreen, failed}, setLoaded] = useState({});
   useEffect(() => {
-    import(/* webpackChunkName: "report" */ './ReportScreen').then(setLoaded, () => setLoaded({failed: true}));
-  }, []);
+    const large = isLarge(useRecords.getState().records[caseId].entries);
+    withProgress(words.report.preparing, large, loadScreen).then(setLoaded);
+  }, [caseId]);
   const back = useBackAction(() => leave(navigation));
   return ReportScreen ? (
-    <ReportScreen caseId={route.params.caseId} back={back} />
+    <ReportScreen caseId={caseId} back={back} />
   ) : (
-    <Screen lastActions={[back]}>
-      {failed ? <Message body={words.report.unloadable} /> : <Progress text={words.report.preparing} />}
-    </Screen>
+    <Screen lastActions={[back]}>{failed && <Message body={words.report.unloadable} />}</Screen>
   );
 }

@@ -49,7 +49,7 @@ export function SummaryPanel({
   const ticking = useTickingNow(active ? wholeSecondOf(record.details.startedAt) : null);
   const now = active ? wholeSecondOf(ticking) : null;
   const summary = useMemo(() => summarise(record, ordered, now), [record, ordered, now]);
-  const {start, end, events, caution, arrestTime} = summary;
+  const {start, end, events, doubts, arrestTime} = summary;
   const size = width < 900 ? 22 : 28;
   const showEdge = dayOf(start) === dayOf(end) ? showClock : showDayAndClock;
 
@@ -62,7 +62,7 @@ export function SummaryPanel({
 
   function count(type) {
     const value = events(type).length;
-    const flagged = caution?.types.includes(type);
+    const flagged = doubts(type);
     return {value, flagged, caption: flagged ? text.notFinal : value === 0 && text.none};
   }
 

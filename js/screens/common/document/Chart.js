@@ -91,7 +91,7 @@ export function drawChart({course, clock24h}, {width, textSize, fontFamily}) {
     .map((phase) => {
       const place = {x: xOf(phase.from), width: xOf(phase.to) - xOf(phase.from)};
       const name = words.chart.bands[phase.kind];
-      const label = [`${name} ${words.report.length(phase.to - phase.from)}`, name].find(
+      const label = [words.chart.lasting(name, words.report.length(phase.to - phase.from)), name].find(
         (text) => widthOf(text, textSize) <= place.width,
       );
       return [

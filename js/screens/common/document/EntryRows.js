@@ -1,8 +1,21 @@
+import {firstLogged} from '../../../record/History';
 import {toMs} from '../../../record/Instants';
-import {nextDayAfter, showDate, showElapsed} from '../../../time/Display';
+import {dayOf, nextDayAfter, showDate, showDay, showElapsed} from '../../../time/Display';
+import {words} from '../../../wording';
 import {marksIn} from '../EntryMarks';
 import {namesIn} from '../Naming';
 import {detailIn, quoted} from './Facts';
+
+/** What a corrected entry said at first, as far as this device knows, or ''. */
+function earlierVersionOf(record, entry, clock) {
+  const first = firstLogged(record, entry);
+  if (!first) {
+    return '';
+  }
+  const time = dayOf(first.at) === dayOf(entry.at) ? clock(first.at) : `${clock(first.at)}, ${showDay(first.at)}`;
+  const said = words.report.at([words.events[first.type], detailIn(first)].filter(Boolean).join(', '), time);
+  return first.editedAt ? words.report.earlierVersion(said) : words.report.firstLogged(said);
+}
 
 /**
  * The entries as rows: `{key, clock, elapsed, name, detail, remarks}`, and `{key, day}` before the first of each day.
@@ -18,7 +31,11 @@ export function describeEntries(record, entries, {start, clock, namesSources}) {
       rows.push({key: entry.at, day: showDate(at)});
       dayEnds = nextDayAfter(at);
     }
-    const remarks = [namesSources && quoted(entry.source), ...marksOf(entry).map(({text}) => text)];
+    const remarks = [
+      namesSources && quoted(entry.source),
+      ...marksOf(entry).map(({text}) => text),
+      earlierVersionOf(record, entry, clock),
+    ];
     rows.push({
       key: entry.id,
       clock: clock(at),

@@ -4,7 +4,7 @@ import {detailIn} from './Facts';
 const {handover: text, report} = words;
 
 /** The handover's facts, from `measure`'s result. `clock` shows an instant, and `repeats` has the ids of double taps. */
-export function describeHandover({events, ending, rhythms, caution}, {active, clock, repeats}) {
+export function describeHandover({events, ending, rhythms, doubts}, {active, clock, repeats}) {
   const happened = ({type, at}) => report.at(words.events[type], clock(at));
 
   function given(name, type, absent = '') {
@@ -15,10 +15,10 @@ export function describeHandover({events, ending, rhythms, caution}, {active, cl
     return {name, type, items};
   }
 
-  const withCount = ({name, type, items}) =>
-    items.length === 0
-      ? {name, items}
-      : {name, items, lead: caution?.types.includes(type) ? text.notFinal(items.length) : String(items.length)};
+  function withCount({name, type, items}) {
+    const count = text.count(items.length, type);
+    return items.length > 0 ? {name, items, lead: doubts(type) ? text.notFinal(count) : count} : {name, items};
+  }
 
   const turns = ['rosc', 'rearrest', 'termination'].flatMap(events).sort((a, b) => a.at - b.at);
   const found = (order, {name, at}) => report.at(order(name), clock(at));

@@ -116,6 +116,7 @@ function paginate(sections) {
 export function writePaper(content) {
   const {banner, identity, gaps, confirmed, handover, measures, rows, footnote} = content;
   const {sections} = text;
+  const entries = [...rows.map(rowBlock), ...(footnote ? [smallBlock(footnote)] : [])];
   const pages = paginate([
     [null, [headBlock(content)]],
     [sections.gaps, [...gaps, ...confirmed].map(gapBlock)],
@@ -129,8 +130,8 @@ export function writePaper(content) {
         smallBlock(measures.method),
       ],
     ],
-    [sections.entries, [...rows.map(rowBlock), ...(footnote ? [smallBlock(footnote)] : [])]],
-    [null, [signaturesBlock]],
+    // The signatures never stand on a page of their own.
+    [sections.entries, [...entries.slice(0, -1), {...entries.at(-1), leads: true}, signaturesBlock]],
   ]);
   const page = (blocks, index) => {
     const place = [...identity, text.page(index + 1, pages.length)].join(BETWEEN_ITEMS);

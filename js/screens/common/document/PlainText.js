@@ -3,13 +3,13 @@ import {words} from '../../../wording';
 const {sections} = words.report;
 
 const joined = (parts, between) => parts.filter(Boolean).join(between);
-const factLine = ({name, lead, items}) =>
-  lead && items.length > 0 ? `${name} (${lead}): ${items.join('; ')}` : `${name}: ${lead ?? items.join('; ')}`;
+const factLine = ({name, lead, items}) => `${name}: ${joined([lead, items.join('; ')], '. ')}`;
 const gapLine = ({sentence, effect}) => `- ${joined([sentence, effect], ' ')}`;
 const tileLine = ({name, value, definition}) => `${name}: ${value} (${definition})`;
 
+// Without bold type, a note that reads "ROSC" needs its name to be told from the event.
 const rowLine = ({day, clock, elapsed, name, detail, remarks}) =>
-  day ?? joined([clock, elapsed, joined([name, detail], ': '), remarks && `[${remarks}]`], '  ');
+  day ?? joined([clock, elapsed, joined([name || words.events.note, detail], ': '), remarks && `[${remarks}]`], '  ');
 
 const section = (title, lines) => lines.length > 0 && joined([title.toUpperCase(), ...lines], '\n');
 

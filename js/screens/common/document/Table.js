@@ -13,11 +13,8 @@ const seconds = (ms) => (ms === null || ms === undefined ? null : ms / SECOND);
 // A spreadsheet could take a list with commas, spaces or slashes for one number or a date.
 const secondsOfEach = (spans) => spans?.map(({ms}) => seconds(ms)).join(' | ');
 
-/** A count that a merge left in doubt, or that lacks unreadable entries, is empty like a withheld measure. */
-const countOf =
-  (type) =>
-  ({events, caution, gaps}) =>
-    caution?.types.includes(type) || gaps.some(({kind}) => kind === 'unreadable') ? null : events(type).length;
+/** A count that is in doubt is empty, like a withheld measure. */
+const countOf = (type) => (course) => (course.doubts(type) ? null : course.events(type).length);
 
 // Some spreadsheets split a line at semicolons or tabs whatever its quotes, or trim a cell before they read it.
 const withoutInnerFormulas = (label) => label.trim().replace(/([;\t\r\n][\s"]*)(?=[-=+@])/g, "$1'");
