@@ -21,10 +21,10 @@ export const limits = {
 
 export const timings = {
   energyStripMs: 5 * SECOND,
+  detailStripMs: 15 * SECOND,
   lateTapMs: 1.5 * SECOND,
   undoMs: 10 * SECOND,
   repeatMs: SECOND,
-  addedLaterMs: MINUTE,
   nearIntervalMs: 30 * SECOND,
   duplicateMs: 3 * SECOND,
   clockOffsetMaxMs: 2 * HOUR,

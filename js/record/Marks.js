@@ -1,23 +1,20 @@
 import {timings} from '../catalog/Limits';
 import {toMs} from './Instants';
 
-/** Takes entries in timeline order and returns the ids of those that repeat one tap on one device within a second. */
+/**
+ * Takes entries in timeline order. Returns a Map from the id of each that repeats one tap on one device within a second
+ * to the entry that it repeats.
+ */
 export function findRepeats(ordered) {
-  const repeats = new Set();
-  const lastTimes = new Map();
-  for (const {id, source, type, text, at} of ordered) {
-    const tap = `${type}/${source}/${text}`;
-    const ms = toMs(at);
-    if (ms - lastTimes.get(tap) <= timings.repeatMs) {
-      repeats.add(id);
+  const repeats = new Map();
+  const lastTaps = new Map();
+  for (const entry of ordered) {
+    const tap = `${entry.type}/${entry.source}/${entry.type === 'note' ? entry.text : ''}`;
+    const last = lastTaps.get(tap);
+    if (last && toMs(entry.at) - toMs(last.at) <= timings.repeatMs) {
+      repeats.set(entry.id, last);
     }
-    lastTimes.set(tap, ms);
+    lastTaps.set(tap, entry);
   }
   return repeats;
 }
-
-const minuteOf = (iso) => iso.slice(0, 16);
-
-/** Whether an entry was made well after the moment that it records. Most were made in the same minute. */
-export const wasAddedLater = ({at, createdAt}) =>
-  minuteOf(at) !== minuteOf(createdAt) && toMs(createdAt) - toMs(at) > timings.addedLaterMs;

@@ -15,14 +15,14 @@ export function shockNumber(shock, entries) {
 
 /**
  * Takes a case's entries in the order of storing and returns the latest that were logged on this device, newest first
- * whatever their times. An undone one keeps its place while `undoable` has its id. There is one more than the ticker
- * shows, since its last row may repeat that one.
+ * whatever their times. An undone one keeps its place while it offers Restore, and a `held` one waits (see Offers.js).
+ * There is one more than the ticker shows, since its last row may repeat that one.
  */
-export function lastLogged(entries, undoable) {
+export function lastLogged(entries, {undoUntil, held}) {
   const latest = [];
   for (let index = entries.length - 1; index >= 0 && latest.length <= tickerLength; index--) {
     const entry = entries[index];
-    if (entry.here && (!entry.deleted || undoable[entry.id])) {
+    if (entry.here && (!entry.deleted || undoUntil[entry.id]) && !held.includes(entry.id)) {
       latest.push(entry);
     }
   }

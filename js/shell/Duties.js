@@ -1,13 +1,14 @@
-import {useEffect} from 'react';
+import {useEffect, useLayoutEffect} from 'react';
 import {SECOND} from '../catalog/Limits';
 import {tellClearOfTiles} from '../controls/Toasts';
 import {keepAwake} from '../device/awake';
 import {clearOldFiles} from '../device/files';
 import {prepareTone} from '../device/tone';
 import {startOffline} from '../device/updates';
+import {runActiveCase} from '../state/ActiveCase';
+import {followTimerWithAlert} from '../state/BackgroundAlert';
 import {listCasesAhead} from '../state/CaseActions';
 import {useRecords} from '../state/Records';
-import {watchTimer} from '../state/TimerActions';
 import {words} from '../wording';
 
 function reportTrouble({troubled}, before) {
@@ -18,14 +19,17 @@ function reportTrouble({troubled}, before) {
 
 /** What the open app does whichever screen is showing. */
 export function useDuties() {
-  const recording = useRecords((data) => data.activeId !== null);
+  const activeId = useRecords((data) => data.activeId);
+  const recording = activeId !== null;
+  // Before the first paint, which must show the case's own clock.
+  useLayoutEffect(() => (activeId ? runActiveCase(words.deviceClock.keptNote) : undefined), [activeId]);
   useEffect(() => {
     if (recording) {
       prepareTone();
       return keepAwake();
     }
   }, [recording]);
-  useEffect(() => watchTimer(words.timer.alert), []);
+  useEffect(() => followTimerWithAlert(words.timer.alert), []);
   useEffect(() => useRecords.subscribe(reportTrouble), []);
   useEffect(() => {
     clearOldFiles();

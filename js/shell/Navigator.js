@@ -21,6 +21,7 @@ const routes = {
   CaseDetails: () => require('../screens/caseDetails/CaseDetailsSheet').CaseDetailsSheet,
   Merge: () => require('../screens/merge/MergeScreen').MergeScreen,
   CountCheck: () => require('../screens/merge/CountCheckScreen').CountCheckScreen,
+  Report: () => require('../screens/report/ReportRoute').ReportRoute,
   Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
   PhraseEditor: () => require('../screens/phraseEditor/PhraseEditorScreen').PhraseEditorScreen,
   PhraseForm: () => require('../screens/phraseEditor/PhraseFormSheet').PhraseFormSheet,

@@ -1,7 +1,8 @@
 import throttle from 'lodash.throttle';
-import {useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {SECOND} from '../catalog/Limits';
+import {onClockCorrected, present} from '../device/clock';
 
 /**
  * Returns the present in ms, and repaints the caller on each whole second since `origin` (ms), so that a clock counting
@@ -9,14 +10,14 @@ import {SECOND} from '../catalog/Limits';
  */
 export function useTickingNow(origin) {
   const [, setTick] = useState(0);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (origin === null) {
       return undefined;
     }
     let timeout = null;
     const schedule = () => {
       clearTimeout(timeout);
-      const intoSecond = (((Date.now() - origin) % SECOND) + SECOND) % SECOND;
+      const intoSecond = (((present() - origin) % SECOND) + SECOND) % SECOND;
       timeout = setTimeout(tick, SECOND - intoSecond);
     };
     const tick = () => {
@@ -26,12 +27,14 @@ export function useTickingNow(origin) {
     // Timeouts stop in the background. Waking can come as a burst of changes, which need only one repaint.
     const wake = throttle(tick, SECOND);
     const subscription = AppState.addEventListener('change', wake);
+    const unsubscribe = onClockCorrected(tick);
     schedule();
     return () => {
+      unsubscribe();
       clearTimeout(timeout);
       wake.cancel();
       subscription?.remove();
     };
   }, [origin]);
-  return Date.now();
+  return present();
 }

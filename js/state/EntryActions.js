@@ -1,106 +1,83 @@
-import {SECOND, timings} from '../catalog/Limits';
-import {createEntry, reviseEntry, stampOf} from '../record/Entries';
-import {toMs} from '../record/Instants';
-import {newId} from './Ids';
-import {askToStopTimer, closeStrip, offerUndo, openStrip, usePanel} from './Panel';
-import {activeRecord, briefly, recordChange, repository} from './Records';
+import {present} from '../device/clock';
+import {correctedEntries} from '../record/Corrections';
+import {afterEntry} from '../record/Countdown';
+import {toIso, toMs} from '../record/Instants';
+import {editCase} from '../storage/Changes';
+import {entryMadeHere} from './NewEntries';
+import {tellOffers, tellOffersWith} from './Offers';
+import {recordChange, repository} from './Records';
+import {endTimerIfDue} from './TimerActions';
 
-let lastCreated = 0;
-
-/** The present, nudged so that entries made within one tick of the clock still sort in the order of making. */
-function creationTime() {
-  const now = Date.now();
-  lastCreated = now <= lastCreated && lastCreated - now < SECOND ? lastCreated + 1 : now;
-  return lastCreated;
-}
-
-/** An entry made on this device, from `{caseId, type, at (ms), id?, energyJ?, text?}`. */
-export function entryMadeHere({id = newId(), addedLater, ...fields}) {
-  const source = repository().latest().settings.deviceName;
-  return {
-    ...createEntry({id, source, now: creationTime(), ...fields}),
-    here: true,
-    ...(addedLater !== undefined && {addedLater}),
-  };
-}
-
-/** Stores a new entry (see `entryMadeHere`). */
+/** Stores a past entry (see `entryMadeHere`). */
 export function addEntry(fields) {
   const entry = entryMadeHere(fields);
-  const shown = repository().keep(recordChange(entry.caseId, () => ({added: [entry]})));
-  offerUndo(entry.id);
-  return briefly(shown);
+  const written = repository().keep(recordChange(entry.caseId, () => ({added: [entry]})));
+  return tellOffersWith(written, {type: 'madeUndoable', entry});
 }
 
-function changeEntry(caseId, entryId, change) {
-  return repository().keep(
-    recordChange(caseId, ({entries}) => {
-      const entry = entries.findLast(({id}) => id === entryId);
-      return entry && {entries: [change(entry)]};
-    }),
-  );
+function logTap(fields, details) {
+  const {activeId, settings} = repository().latest();
+  // Another finger can end the case during a press.
+  if (!activeId) {
+    return undefined;
+  }
+  endTimerIfDue(fields.at);
+  const entry = entryMadeHere({caseId: activeId, ...fields});
+  const add = (record) => ({added: [entry], details, timer: afterEntry(record, entry, settings)});
+  return tellOffersWith(repository().keep(recordChange(activeId, add)), {type: 'tapLogged', entry});
+}
+
+// These log in the Active case. `at` is the touch-down, in ms.
+export const logEvent = (type, at) => logTap({type, at});
+export const logNote = (text, at) => logTap({type: 'note', at, text});
+export const logTypedNote = (text, at) => logTap({type: 'note', at, text, addedLater: false}, {draftNote: null});
+
+/** Stores the Active case's half-typed note, `{at, text}` or null. It is no part of the record. */
+export const keepDraftNote = (draftNote) =>
+  repository().keep(editCase(repository().latest().activeId, () => ({details: {draftNote}})));
+
+function changeEntry(caseId, entryId, edit) {
+  const change = ({entries}) => {
+    const entry = entries.findLast(({id}) => id === entryId);
+    return entry && edit(entry, entries);
+  };
+  return repository().keep(recordChange(caseId, change));
+}
+
+function correct({caseId, id}, cause, changesTo) {
+  const now = present();
+  return changeEntry(caseId, id, (entry, entries) => ({
+    cause,
+    entries: correctedEntries(entries, entry, changesTo(entry), now),
+  }));
 }
 
 /** Stores a user's change to an entry. */
-export function editEntry({caseId, id}, changes) {
-  const now = Date.now();
-  return changeEntry(caseId, id, (entry) => reviseEntry(entry, changes, now));
-}
-
-/** Logs a tile's event in the Active case. `at` is the touch-down, in ms. */
-export async function logEvent(type, at) {
-  const id = newId();
-  await addEntry({id, caseId: repository().latest().activeId, type, at});
-  if (type === 'shock') {
-    openStrip(id, {isEdit: false});
-    // Otherwise the question would return as the strip closes, with Stop where an energy was.
-    askToStopTimer(false);
-  } else if (type === 'rosc' || type === 'rearrest') {
-    askToStopTimer(type === 'rosc' && activeRecord(repository().latest())?.timer.status === 'running');
-  }
-}
-
-export const logNote = (text, at) =>
-  addEntry({caseId: repository().latest().activeId, type: 'note', at, text, addedLater: false});
-
-function closeStripOf(entryId) {
-  if (usePanel.getState().strip?.entryId === entryId) {
-    closeStrip();
-  }
-}
-
-/** Opens the energy strip for an earlier shock. While it is still open from the tap, choosing is not yet an edit. */
-export function askForEnergy(entryId) {
-  const {strip} = usePanel.getState();
-  openStrip(entryId, {isEdit: strip?.entryId !== entryId || strip.isEdit});
-}
-
-/** Gives the strip's shock its energy. Straight after the tap that completes the entry; later it is an edit. */
-export async function chooseEnergy({entryId, isEdit}, energyJ) {
-  const caseId = repository().latest().activeId;
-  const complete = (entry) => ({...entry, energyJ});
-  await briefly(isEdit ? editEntry({caseId, id: entryId}, {energyJ}) : changeEntry(caseId, entryId, complete));
-  closeStripOf(entryId);
-}
+export const editEntry = (entry, changes) => correct(entry, 'edit', () => changes);
 
 /** Undoes an entry from the ticker, or restores it. */
-export async function setUndone(entry, deleted) {
-  const shown = editEntry(entry, {deleted});
-  offerUndo(entry.id);
-  await briefly(shown);
-  closeStripOf(entry.id);
-  if (entry.type === 'rosc') {
-    askToStopTimer(false);
-  }
+export const setUndone = (entry, deleted) =>
+  tellOffersWith(
+    correct(entry, 'undo', () => ({deleted})),
+    {type: 'madeUndoable', entry},
+  );
+
+/** Gives the strip's entry its `{energyJ}` or `{text}`. Straight after the tap that completes it; later it is an edit. */
+export function chooseDetail({entryId, isEdit}, detail) {
+  const caseId = repository().latest().activeId;
+  const written = isEdit
+    ? editEntry({caseId, id: entryId}, detail)
+    : changeEntry(caseId, entryId, (entry) => ({entries: [{...entry, ...detail}]}));
+  return tellOffersWith(written, {type: 'chosen', entryId});
 }
 
-/** After a launch, gives the newest entries what is left of their time for Undo. */
-export function resumeUndoOffers(entries) {
-  const now = Date.now();
-  for (const entry of entries.filter(({here}) => here).slice(-20)) {
-    const age = now - toMs(stampOf(entry));
-    if (Math.abs(age) < timings.undoMs) {
-      offerUndo(entry.id, timings.undoMs - Math.max(age, 0));
-    }
-  }
-}
+export const openCorrection = (entry) => tellOffers({type: 'correctionOpened', entry});
+
+/** Moves an entry's time by some ms, and keeps its correction open. */
+export const shiftEntry = (entry, byMs) =>
+  tellOffersWith(
+    correct(entry, 'edit', ({at}) => ({at: toIso(toMs(at) + byMs)})),
+    {type: 'correctionOpened', entry},
+  );
+
+export function resumeUndoOffers() {}

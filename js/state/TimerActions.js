@@ -1,97 +1,79 @@
-import {AppState} from 'react-native';
 import {create} from 'zustand';
-import {SECOND, timings} from '../catalog/Limits';
-import {cancelAlert, scheduleAlert} from '../device/alerts';
+import {timings} from '../catalog/Limits';
+import {present} from '../device/clock';
 import {playTone, prepareTone} from '../device/tone';
-import {finished, hasRunOut, paused, restarted, started, stopped, withDuration, zeroOf} from '../record/Countdown';
+import {finished, keptRunning, paused, restarted, started, stopped, withDuration, zeroOf} from '../record/Countdown';
 import {editCase} from '../storage/Changes';
-import {entryMadeHere} from './EntryActions';
 import {timerEndId} from './Ids';
-import {askToStopTimer, offerUndo} from './Panel';
-import {activeRecord, briefly, recordChange, repository, useRecords} from './Records';
+import {entryMadeHere} from './NewEntries';
+import {tellOffersWith} from './Offers';
+import {activeRecord, briefly, recordChange, repository} from './Records';
 
 /** Counts the times that a timer has reached zero with the app open. The flash follows it. */
 export const useAlarmCount = create(() => 0);
 
-/** If the running timer has reached zero: marks it done, logs that at the computed time, and sounds if it is recent. */
-export function settleTimer() {
-  const data = repository().latest();
-  const timer = activeRecord(data)?.timer;
-  const now = Date.now();
-  if (!timer || !hasRunOut(timer, now)) {
-    return;
-  }
+const activeTimer = () => activeRecord(repository().latest())?.timer;
+
+// A control acts at its touch-down, so one touched before zero decides whether the timer reaches it.
+const touchesOnControls = new Set();
+
+/** The instant (ms) at which the running timer is due to end, or Infinity. */
+export function timerDeadline() {
+  const timer = activeTimer();
+  const zero = timer?.status === 'running' ? zeroOf(timer) : Infinity;
+  return [...touchesOnControls].some(({at}) => at < zero) ? Infinity : zero;
+}
+
+function storeEnd(timer) {
   const {caseId} = timer;
   const done = {timer: finished(timer)};
-  if (data.settings.logTimerEnd) {
-    const entry = entryMadeHere({id: timerEndId(timer), caseId, type: 'timer_end', at: zeroOf(timer)});
-    const isLogged = ({entries}) => entries.some(({id}) => id === entry.id);
-    repository().keep(recordChange(caseId, (record) => (isLogged(record) ? done : {...done, added: [entry]})));
-    offerUndo(entry.id);
-  } else {
+  if (!repository().latest().settings.logTimerEnd) {
     repository().keep(editCase(caseId, () => done));
+    return;
   }
-  askToStopTimer(false);
-  if (now - zeroOf(timer) < timings.staleAlarmMs) {
+  const entry = entryMadeHere({id: timerEndId(timer), caseId, type: 'timer_end', at: zeroOf(timer)});
+  const add = ({entries}) => (entries.some(({id}) => id === entry.id) ? done : {...done, added: [entry]});
+  tellOffersWith(repository().keep(recordChange(caseId, add)), {type: 'appLogged', entry});
+}
+
+/** If the timer had run out by `at` (ms): marks it done, logs that at the computed time, and sounds if it is recent. */
+export function endTimerIfDue(at = present()) {
+  const zero = timerDeadline();
+  if (at < zero) {
+    return;
+  }
+  storeEnd(activeTimer());
+  if (present() - zero < timings.staleAlarmMs) {
     useAlarmCount.setState((count) => count + 1);
-    if (data.settings.soundOn) {
+    if (repository().latest().settings.soundOn) {
       playTone();
     }
   }
 }
 
-function changeTimer(change) {
-  settleTimer();
-  const timer = change(activeRecord(repository().latest()).timer);
-  askToStopTimer(false);
-  prepareTone();
-  return briefly(repository().keep(editCase(timer.caseId, () => ({timer}))));
-}
-
-// These act on the Active case's timer. `at` is the touch-down, in ms.
-export const restartTimer = (at) => changeTimer((timer) => restarted(timer, at));
-export const setTimerDuration = (at, durationS) => changeTimer((timer) => withDuration(timer, durationS, at));
-export const startTimer = (at) => changeTimer((timer) => started(timer, at));
-export const pauseTimer = (at) => changeTimer((timer) => paused(timer, at));
-export const resetTimer = () => changeTimer(stopped);
-
-/**
- * Watches the Active case's timer on every screen, and keeps the background alert in step with it.
- * `alert` has that alert's wording. Returns a function that stops watching.
- */
-export function watchTimer(alert) {
-  let watched = null;
-  let atZero = null;
-  let poll = null;
-
-  function follow(data) {
-    const timer = activeRecord(data)?.timer;
-    const zero = timer?.status === 'running' ? zeroOf(timer) : null;
-    const {soundOn} = data.settings;
-    if (watched?.zero === zero && watched.soundOn === soundOn) {
-      return;
-    }
-    watched = {zero, soundOn};
-    clearTimeout(atZero);
-    clearInterval(poll);
-    if (zero !== null) {
-      atZero = setTimeout(settleTimer, Math.min(zero - Date.now(), timer.durationS * SECOND));
-      // A timeout stops during sleep and knows nothing of a changed clock.
-      poll = setInterval(settleTimer, SECOND / 4);
-      scheduleAlert({...alert, at: zero, sound: soundOn});
-    } else if (timer?.status !== 'done') {
-      cancelAlert();
-    }
-  }
-
-  settleTimer();
-  follow(useRecords.getState());
-  const unsubscribe = useRecords.subscribe(follow);
-  const resume = AppState.addEventListener('change', settleTimer);
+/** For the `whileHeld` of a control that changes the timer. */
+export function holdTimerEnd(at) {
+  const touch = {at};
+  touchesOnControls.add(touch);
   return () => {
-    unsubscribe();
-    resume?.remove();
-    clearTimeout(atZero);
-    clearInterval(poll);
+    touchesOnControls.delete(touch);
+    endTimerIfDue();
   };
 }
+
+const timerAction = (change) => (at, durationS) => {
+  endTimerIfDue(at);
+  prepareTone();
+  const edit = ({timer}) => ({timer: change(timer, at, durationS)});
+  return briefly(repository().keep(editCase(repository().latest().activeId, edit)));
+};
+
+// These act on the Active case's timer. Each takes the touch-down in ms, and the first also a duration in seconds.
+export const setTimerDuration = timerAction((timer, at, durationS) => withDuration(timer, durationS, at));
+export const restartTimer = timerAction(restarted);
+export const startTimer = timerAction(started);
+export const pauseTimer = timerAction(paused);
+export const resetTimer = timerAction(stopped);
+export const keepTimerRunning = timerAction(keptRunning);
+
+export const settleTimer = endTimerIfDue;

@@ -1,0 +1,66 @@
+import {AppState} from 'react-native';
+import {tickerLength} from '../catalog/Defaults';
+import {SECOND} from '../catalog/Limits';
+import {present, steadyClock, takeJumps} from '../device/clock';
+import {stampOf} from '../record/Entries';
+import {toMs} from '../record/Instants';
+import {nextDeadline} from '../record/Offers';
+import {noteJump, resumeCaseClock} from './ClockActions';
+import {tellOffers, useOffers, withdrawOffers} from './Offers';
+import {activeRecord, repository, useRecords} from './Records';
+import {endTimerIfDue, timerDeadline} from './TimerActions';
+
+// A timeout stops during sleep and knows nothing of a changed clock, so none is trusted for longer than this.
+const LONGEST_WAIT_MS = SECOND / 2;
+
+/** After a launch, gives the newest entries what is left of their time for Undo. */
+function resumeUndo() {
+  const own = activeRecord(repository().latest()).entries.filter(({here}) => here);
+  for (const entry of own.slice(-4 * tickerLength)) {
+    tellOffers({type: 'madeUndoable', entry, from: Math.min(toMs(stampOf(entry)), present())});
+  }
+}
+
+/**
+ * Runs what happens by itself in the Active case, on whichever screen: one timeout meets the deadlines of the offers
+ * and the timer, and watches the device's clock. `describeJump(byMs)` words the note for a change of that. Returns a
+ * function that stops it all.
+ */
+export function runActiveCase(describeJump) {
+  const caseId = repository().latest().activeId;
+  let timeout = null;
+
+  function schedule() {
+    clearTimeout(timeout);
+    const deadline = Math.min(nextDeadline(useOffers.getState()), timerDeadline());
+    timeout = setTimeout(meetDeadlines, Math.min(deadline - present(), LONGEST_WAIT_MS));
+  }
+
+  function meetDeadlines() {
+    tellOffers({type: 'timePassed'});
+    // The case's end may be waiting to be written.
+    if (repository().latest().activeId === caseId) {
+      takeJumps().forEach((jump) => noteJump(jump, describeJump));
+      endTimerIfDue();
+    }
+    schedule();
+  }
+
+  const releaseClock = steadyClock();
+  resumeCaseClock(describeJump);
+  resumeUndo();
+  meetDeadlines();
+  const resume = AppState.addEventListener('change', meetDeadlines);
+  const onRecordChange = () => {
+    tellOffers({type: 'timePassed'});
+    schedule();
+  };
+  const unsubscribes = [useOffers.subscribe(schedule), useRecords.subscribe(onRecordChange)];
+  return () => {
+    unsubscribes.forEach((unsubscribe) => unsubscribe());
+    resume?.remove();
+    clearTimeout(timeout);
+    releaseClock();
+    withdrawOffers();
+  };
+}

@@ -1,0 +1,36 @@
+import {create} from 'zustand';
+import {present} from '../device/clock';
+import {questionAbout} from '../record/LiveQuestions';
+import {nextOffers, noOffers} from '../record/Offers';
+import {activeRecord, briefly, repository} from './Records';
+
+/** What the Live panel offers now (see record/Offers.js). */
+export const useOffers = create(() => noOffers);
+
+// Ahead of the store while the write that goes with an event is under way.
+let latest = noOffers;
+
+function apply(event) {
+  const record = activeRecord(repository().latest());
+  latest = nextOffers(latest, event, {now: present(), question: record ? questionAbout(record) : null});
+}
+
+const show = () => useOffers.setState(latest, true);
+
+export function tellOffers(event) {
+  apply(event);
+  show();
+}
+
+/** As `tellOffers`, for an event that comes with a write: both are shown in one repaint. Resolves once they are. */
+export function tellOffersWith(written, event) {
+  apply(event);
+  return briefly(written).then(show);
+}
+
+export function withdrawOffers() {
+  latest = noOffers;
+  show();
+}
+
+export const closeChoices = () => tellOffers({type: 'dismissed'});
