@@ -1,57 +1,30 @@
 /** The phrase list of a first launch. The first six are the quick phrases on the Live panel. */
 export const startingPhrases = [
   {
-    group: 'Each cycle',
+    group: 'Most used',
+    phrases: [
+      'Pulse check: no pulse',
+      'Compressor change',
+      'Defibrillator pads attached',
+      'Resuscitation team arrived',
+      'Reversible causes reviewed',
+      'Tube confirmed by capnography',
+    ],
+  },
+  {
+    group: 'Rhythm and pulse',
     phrases: [
       'VF confirmed',
       'Pulseless VT confirmed',
       'PEA confirmed',
       'Asystole confirmed',
-      'Pulse check: no pulse',
-      'Compressor change',
       'Organised rhythm seen',
       'Pulse check: pulse present',
     ],
   },
   {
-    group: 'CPR and defibrillator',
-    phrases: [
-      'Defibrillator pads attached',
-      'Pad position changed',
-      'Charge cancelled, no shock',
-      'Mechanical CPR started',
-      'Extracorporeal CPR started',
-    ],
-  },
-  {
-    group: 'Airway and breathing',
-    phrases: [
-      'Bag-mask ventilation started',
-      'Oxygen given',
-      'Supraglottic airway inserted',
-      'Tracheal tube inserted',
-      'Tube confirmed by capnography',
-      'Airway attempt unsuccessful',
-      'End-tidal CO2 rose sharply',
-    ],
-  },
-  {
-    group: 'Access and procedures',
-    phrases: [
-      'Intravenous line placed',
-      'Intraosseous needle placed',
-      'Access attempt unsuccessful',
-      'Blood gas taken',
-      'Bedside ultrasound performed',
-      'Chest decompressed',
-    ],
-  },
-  {
     group: 'Drugs and fluids',
     phrases: [
-      'Adrenaline dose was 1 mg',
-      'Amiodarone dose was 300 mg',
-      'Amiodarone dose was 150 mg',
       'Lidocaine given',
       'Magnesium sulfate given',
       'Calcium given',
@@ -60,9 +33,25 @@ export const startingPhrases = [
     ],
   },
   {
+    group: 'CPR and defibrillator',
+    phrases: [
+      'Pad position changed',
+      'Charge cancelled, no shock',
+      'Mechanical CPR started',
+      'Extracorporeal CPR started',
+    ],
+  },
+  {
+    group: 'Airway and breathing',
+    phrases: ['Oxygen given', 'Airway attempt unsuccessful', 'End-tidal CO2 rose sharply'],
+  },
+  {
+    group: 'Access and procedures',
+    phrases: ['Access attempt unsuccessful', 'Blood gas taken', 'Bedside ultrasound performed', 'Chest decompressed'],
+  },
+  {
     group: 'Reversible causes',
     phrases: [
-      'Reversible causes reviewed',
       'Hypoxia suspected',
       'Hypovolaemia suspected',
       'Acidosis suspected',
@@ -82,7 +71,6 @@ export const startingPhrases = [
       'Arrest recognised',
       'Arrest witnessed or monitored',
       'Resuscitation team called',
-      'Resuscitation team arrived',
       'Team leader identified',
       'Clocks compared',
     ],
