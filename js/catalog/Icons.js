@@ -29,6 +29,7 @@ export const iconNames = [
   'information-outline',
   'lock-open-outline',
   'pencil-outline',
+  'play',
   'plus',
   'printer-outline',
   'redo',
@@ -36,5 +37,6 @@ export const iconNames = [
   'school-outline',
   'table-arrow-right',
   'undo',
+  'view-grid-outline',
   'volume-high',
 ];

@@ -1,4 +1,5 @@
-import {KeyboardAvoidingView, ScrollView} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native';
+import {RevealingScroller} from '../device/reveal';
 import {useLayout} from '../theme/Layout';
 import {shapes} from '../theme/Shapes';
 
@@ -6,13 +7,13 @@ import {shapes} from '../theme/Shapes';
 export function FormScroller({contentStyle, children}) {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useLayout().insets.top} style={shapes.fill}>
-      <ScrollView
+      <RevealingScroller
         keyboardShouldPersistTaps="always"
         keyboardDismissMode="interactive"
         contentContainerStyle={contentStyle}
       >
         {children}
-      </ScrollView>
+      </RevealingScroller>
     </KeyboardAvoidingView>
   );
 }

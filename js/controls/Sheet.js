@@ -1,4 +1,5 @@
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {RevealingScroller} from '../device/reveal';
 import {colours} from '../theme/Colours';
 import {useLayout} from '../theme/Layout';
 import {shapes} from '../theme/Shapes';
@@ -20,20 +21,9 @@ const discardQuestion = {
 /**
  * A pop-up over a dark scrim, between whatever stands `above` it and the banner, neither of which is darkened. Its
  * button, the scrim, Back and Escape close it, after a question if something in it has `changed`. `status` stands beside
- * the title. `problem` and `footer` stay in view while the children scroll.
+ * the title. `footer` stays in view while the children scroll.
  */
-export function Sheet({
-  title,
-  status,
-  above,
-  maxWidth = 680,
-  changed,
-  focused = true,
-  onClose,
-  problem,
-  footer,
-  children,
-}) {
+export function Sheet({title, status, above, maxWidth = 680, changed, focused = true, onClose, footer, children}) {
   const {insets, phone, landscape, railWidth} = useLayout();
   const dismiss = async () => (!changed || (await ask(discardQuestion))) && onClose();
   const modalProps = useDismissal(title, dismiss, {enabled: focused});
@@ -71,16 +61,15 @@ export function Sheet({
                 onTap={dismiss}
               />
             </View>
-            <ScrollView
+            <RevealingScroller
               keyboardShouldPersistTaps="always"
               contentContainerStyle={[styles.body, phone && styles.narrow]}
             >
               {children}
-            </ScrollView>
+            </RevealingScroller>
             {footer && (
-              <View style={[styles.footer, phone && styles.narrow, phone && landscape && styles.low]}>
-                {problem}
-                <View style={styles.buttons}>{footer}</View>
+              <View style={[shapes.ruled, styles.footer, phone && styles.narrow, phone && landscape && styles.low]}>
+                {footer}
               </View>
             )}
           </View>
@@ -104,7 +93,13 @@ const styles = StyleSheet.create({
   body: {gap: 14, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 16},
   narrowHead: {paddingLeft: 12},
   narrow: {paddingHorizontal: 12},
-  footer: {borderTopWidth: 1, borderTopColor: colours.line, gap: 8, paddingHorizontal: 20, paddingVertical: 10},
-  low: {gap: 4, paddingVertical: 4},
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 10},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 10,
+    paddingHorizontal: 20,
+    paddingVertical: 10,
+  },
+  low: {paddingVertical: 4},
 });

@@ -1,5 +1,4 @@
 import {StyleSheet} from 'react-native';
-import {Icon} from '../device/icons';
 import {Box} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {shapes} from '../theme/Shapes';
@@ -8,16 +7,16 @@ import {Label} from './Label';
 const tones = StyleSheet.create({
   running: {boxShadow: '0 0 6px 2px rgba(27, 122, 51, 0.45)'},
   done: {backgroundColor: colours.teal},
+  caution: {backgroundColor: colours.sand},
   near: {backgroundColor: colours.amber},
   past: {backgroundColor: colours.red},
 });
 
 /**
- * A figure under its title, with a caption beneath, or beside it when `inline`. `tone` is one of `tones`; the two
+ * A figure under its title, with a caption beneath, or beside it when `inline`. `tone` is one of `tones`; the
  * warnings among them need the caption to say so in words. The children stand to the right.
  */
 export function StatusCard({title, value, caption, size, inline, tone, valueTestID, style, children, ...props}) {
-  const warns = tone === 'near' || tone === 'past';
   const ink = tone === 'done' || tone === 'past' ? colours.page : colours.text;
   return (
     <Box {...props} style={[shapes.card, styles.card, tones[tone], style]}>
@@ -30,19 +29,22 @@ export function StatusCard({title, value, caption, size, inline, tone, valueTest
           <Label
             strong
             dense
-            size={Math.floor(size * Math.min(1, 7 / `${value}`.length))}
+            size={Math.floor(size * Math.min(1, (inline ? 5 : 7) / `${value}`.length))}
             colour={ink}
             testID={valueTestID}
           >
             {value}
           </Label>
           {caption !== undefined && (
-            <Box style={styles.caption}>
-              {warns && !inline && <Icon name="alert" size={16} color={ink} />}
-              <Label strong dense size={14} colour={tone && tone !== 'running' ? ink : colours.muted}>
-                {caption}
-              </Label>
-            </Box>
+            <Label
+              strong
+              dense
+              size={14}
+              colour={tone && tone !== 'running' ? ink : colours.muted}
+              style={styles.caption}
+            >
+              {caption}
+            </Label>
           )}
         </Box>
       </Box>
@@ -54,6 +56,6 @@ export function StatusCard({title, value, caption, size, inline, tone, valueTest
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', paddingVertical: 2},
   figure: {flex: 1, alignItems: 'center'},
-  inline: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 6},
-  caption: {flexDirection: 'row', alignItems: 'center', gap: 3, minHeight: 17},
+  inline: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4},
+  caption: {minHeight: 17},
 });

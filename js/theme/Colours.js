@@ -24,6 +24,7 @@ export const colours = {
   blue: '#1a5fb4',
   green: '#1b7a33',
   slate: '#555555',
+  paleTeal: '#dff7f7',
   paleRed: '#ffd9d9',
   paleGreen: '#d3f2d9',
 };

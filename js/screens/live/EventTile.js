@@ -1,28 +1,40 @@
 import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
+import {Label} from '../../controls/Label';
 import {Tile} from '../../controls/Tile';
+import {Box} from '../../device/plain';
 import {logEvent} from '../../state/EntryActions';
-import {usePanel} from '../../state/Panel';
-import {colours} from '../../theme/Colours';
+import {useOffers} from '../../state/Offers';
+import {useSettings} from '../../state/Records';
+import {holdTimerEnd} from '../../state/TimerActions';
 import {words} from '../../wording';
+import {Recall} from './Recall';
+import {stripTints} from './StripTints';
 
 export function EventTile({type, metrics, style}) {
-  const hasStrip = usePanel((panel) => type === 'shock' && panel.strip !== null);
+  const hasStrip = useOffers(({slot}) => slot.type === type);
+  const startsTimer = useSettings(({startWithCpr}) => startWithCpr && type === 'cpr_start');
   return (
     <Tile
       testID={`log-${type}`}
-      text={words.events[type]}
-      textProps={{size: metrics.tileText, colour: colours.text, dense: true}}
       waits
       onTap={(at) => logEvent(type, at)}
-      style={[styles.tile, hasStrip && styles.withStrip, style]}
+      whileHeld={startsTimer ? holdTimerEnd : undefined}
+      style={[styles.tile, hasStrip && stripTints(type).tile, style]}
     >
-      <EventIcon type={type} size={metrics.tileIcon} />
+      <Box style={metrics.phone ? styles.beside : styles.above}>
+        {metrics.tileIcon > 0 && <EventIcon type={type} size={metrics.tileIcon} />}
+        <Label strong centred dense size={metrics.tileText}>
+          {words.events[type]}
+        </Label>
+      </Box>
+      <Recall type={type} metrics={metrics} />
     </Tile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {gap: 6, paddingHorizontal: 2},
-  withStrip: {backgroundColor: colours.cream, borderColor: colours.brown},
+  tile: {gap: 1, paddingHorizontal: 2, paddingTop: 3},
+  above: {alignItems: 'center', gap: 3},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: 4},
 });

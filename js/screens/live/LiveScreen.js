@@ -1,13 +1,12 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useShallow} from 'zustand/react/shallow';
-import {ask} from '../../controls/Questions';
 import {dropMessage} from '../../controls/Toasts';
-import {endActiveCase} from '../../state/CaseActions';
-import {closeStrip} from '../../state/Panel';
+import {closeChoices} from '../../state/Offers';
 import {activeRecord, useRecords} from '../../state/Records';
 import {words} from '../../wording';
-import {showCases, showEndedCase} from '../common/Routes';
+import {endCaseAfterAsking} from '../common/EndCase';
+import {showCases} from '../common/Routes';
 import {Screen} from '../common/Screen';
 import {useMetrics} from './Metrics';
 import {PhonePanel} from './PhonePanel';
@@ -25,17 +24,11 @@ export function LiveScreen({navigation}) {
   useFocusEffect(
     useCallback(() => {
       dropMessage();
-      return closeStrip;
+      return closeChoices;
     }, []),
   );
 
-  async function endCase() {
-    if (await ask({title: words.live.endTitle, body: words.live.endBody, confirm: words.live.endCase})) {
-      endActiveCase();
-      showEndedCase(navigation, details.id);
-    }
-  }
-
+  const endCase = (at) => endCaseAfterAsking(navigation, at);
   const open = (route, params) => () => navigation.navigate(route, params);
   const actions = [
     {text: words.live.phrases, icon: 'message-text', testID: 'open-phrases', onTap: open('Phrases')},

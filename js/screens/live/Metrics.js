@@ -1,74 +1,64 @@
 import {useMemo} from 'react';
 import {tickerLength} from '../../catalog/Defaults';
+import {tileRows} from '../../catalog/EventTypes';
 import {BANNER_HEIGHT} from '../../controls/Banner';
 import {useLayout} from '../../theme/Layout';
-import {TARGET} from '../../theme/Shapes';
+import {clamp, TARGET} from '../../theme/Shapes';
+import {headerMetrics} from '../common/header/HeaderMetrics';
 
 const SMALL_LINE = 17;
 const TICKER_TITLE = 38;
 const TICKER_EDGES = 6;
 
-const clamp = (value, least, most) => Math.round(Math.min(most, Math.max(least, value)));
-
 /** The lines of the smallest text that fit a height. */
 const linesIn = (height) => Math.floor(height / SMALL_LINE);
 
-function phoneMetrics({width, height, landscape}) {
-  const gap = 8;
-  const dockWidth = landscape ? clamp(width * 0.4, 250, 360) : width;
-  const tickerRowHeight = 56;
+function phoneMetrics({width, landscape, gap}) {
+  const dockWidth = landscape ? clamp(width * 0.45, 336, 400) : width;
+  const tileWidth = ((landscape ? width - dockWidth : width) - 3 * gap) / 2;
+  const tickerRowHeight = landscape ? TARGET + 4 : 56;
   return {
-    gap,
-    headerRows: landscape ? 1 : 2,
-    cardHeight: 64,
-    clockSize: landscape ? clamp(width / 27, 22, 32) : 32,
-    tileHeight: height < 700 ? 70 : 80,
-    tileIcon: 32,
-    tileText: 18,
+    tileWidth,
+    tileHeight: 74,
+    tileIcon: tileWidth < 138 ? 0 : 24,
+    tileText: tileWidth < 160 ? 16 : 18,
+    recallText: 14,
     dockWidth,
     stripWidth: dockWidth - 2 * gap,
-    stripHeight: TARGET + 16,
     phraseHeight: 56,
     tickerRowHeight,
-    tickerHeight: tickerLength * tickerRowHeight + TICKER_TITLE + TICKER_EDGES,
-    tickerTitled: true,
+    tickerHeight: (tickerLength - 1) * tickerRowHeight + TICKER_EDGES,
+    tickerTitled: false,
     noteLines: linesIn(tickerRowHeight),
   };
 }
 
-function tabletMetrics({width, height, landscape}) {
-  const roomy = landscape ? height >= 720 : width >= 600;
-  const gap = roomy ? 12 : 8;
+function tabletMetrics({width, height, landscape, roomy, gap, headerHeight}) {
   const inner = width - 2 * gap;
-  const headerRows = inner < 740 ? 2 : 1;
-  const cardHeight =
-    headerRows === 1
-      ? clamp(Math.min(height * 0.137, inner / 8), 84, 132)
-      : roomy
-        ? clamp(height * 0.088, 84, 104)
-        : 80;
-  const headerHeight = headerRows * (cardHeight + gap) + gap;
+  const bodyHeight = height - BANNER_HEIGHT - headerHeight - gap;
 
   // The ticker stands beside the tiles in landscape, and beside the quick phrases, under the tiles, in portrait.
   const phraseRowHeight = roomy ? 62 : 56;
-  const tickerHeight = landscape
-    ? height - BANNER_HEIGHT - headerHeight - phraseRowHeight - 2 * gap
-    : roomy
-      ? clamp(height * 0.29, 320, 400)
-      : clamp(height - 608, 250, 400);
+  const lowerHeight = roomy ? clamp(height * 0.29, 320, 400) : clamp(height - 628, 250, 400);
+  const gridHeight = bodyHeight - gap - (landscape ? phraseRowHeight : lowerHeight);
+  const tickerHeight = landscape ? gridHeight : lowerHeight;
   const tickerTitled = landscape || roomy;
   const tickerWidth = landscape ? clamp(inner * 0.25, 240, 320) : Math.round(inner * (roomy ? 0.56 : 0.51));
   const phraseHeight = landscape ? phraseRowHeight : (tickerHeight - 2 * gap) / 3;
   const gridWidth = landscape ? inner - tickerWidth - gap : inner;
+
+  const stripHeight = roomy ? 80 : TARGET + 16;
+  const tileWidth = (gridWidth - (tileRows[0].length - 1) * gap) / tileRows[0].length;
+  const tileHeight = (gridHeight - stripHeight - tileRows.length * gap) / tileRows.length;
+  const tileText = clamp(gridWidth / 35, 17, 26);
+  const recallText = tileWidth >= 170 && tileHeight >= 130 ? 16 : 14;
   return {
-    gap,
-    headerRows,
-    cardHeight,
-    clockSize: clamp(Math.min((cardHeight - 40) * 0.72, headerRows === 1 ? inner / 21 : 56), 30, 60),
-    tileIcon: clamp(Math.min(gridWidth / 16, height / 16), 34, 56),
-    tileText: clamp(gridWidth / 35, 17, 26),
+    tileWidth,
+    tileIcon: clamp(Math.min(gridWidth / 16, (tileHeight - 1.2 * (tileText + 2 * recallText)) * 0.62), 24, 56),
+    tileText,
+    recallText,
     stripWidth: gridWidth,
-    stripHeight: roomy ? 80 : TARGET + 16,
+    stripHeight,
     phraseHeight,
     phraseLines: linesIn(phraseHeight - 4),
     tickerWidth,
@@ -82,7 +72,8 @@ function tabletMetrics({width, height, landscape}) {
 export function useMetrics() {
   const {phone, landscape, width, height} = useLayout();
   return useMemo(() => {
-    const room = {phone, landscape, width, height};
+    const layout = {phone, landscape, width, height};
+    const room = {...layout, ...headerMetrics(layout)};
     return {...room, ...(phone ? phoneMetrics(room) : tabletMetrics(room))};
   }, [phone, landscape, width, height]);
 }

@@ -1,32 +1,63 @@
+import {useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {tileRows} from '../../catalog/EventTypes';
+import {Label} from '../../controls/Label';
+import {Target} from '../../controls/Target';
+import {Icon} from '../../device/icons';
 import {inChunksOf} from '../../record/Chunks';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
+import {words} from '../../wording';
+import {Header} from '../common/header/Header';
 import {StorageNotice} from '../common/StorageNotice';
-import {EnergyStrip} from './EnergyStrip';
 import {EventTile} from './EventTile';
-import {Header} from './Header';
 import {QuickPhrases} from './QuickPhrases';
-import {NewestEntry, Ticker} from './Ticker';
+import {PhoneStrip} from './Strip';
+import {EarlierEntries, NewestEntry} from './Ticker';
 
-/** Two scrolling columns of tiles. The header, the energy strip and the newest entry stay pinned. */
+const Jump = ({toTiles, onTap}) => (
+  <Target testID={toTiles ? 'show-tiles' : 'show-last-entries'} onTap={onTap} style={[shapes.centre, styles.jump]}>
+    <Icon name={toTiles ? 'view-grid-outline' : 'history'} size={22} color={colours.teal} />
+    <Label strong dense size={14} colour={colours.teal}>
+      {toTiles ? words.live.showTiles : words.live.showLastEntries}
+    </Label>
+  </Target>
+);
+
+/**
+ * Two scrolling columns of tiles, with the earlier entries at their end, one tap away. The header, the strip and the
+ * newest entry stay pinned.
+ */
 export function PhonePanel({metrics, caseId}) {
   const {gap, landscape, dockWidth, tileHeight, tickerHeight} = metrics;
+  const scroller = useRef(null);
+  const [atEntries, setAtEntries] = useState(false);
+  const onScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) =>
+    setAtEntries(contentSize.height - contentOffset.y - layoutMeasurement.height < tickerHeight / 2);
+  const jump = () =>
+    atEntries ? scroller.current.scrollTo({y: 0, animated: false}) : scroller.current.scrollToEnd({animated: false});
   return (
     <View style={shapes.fill}>
-      <Header metrics={metrics} />
+      <Header />
       <View style={[styles.body, landscape && styles.beside]}>
-        <View
-          style={[
-            landscape ? styles.sideDock : styles.dock,
-            {width: dockWidth, paddingHorizontal: gap, paddingTop: gap},
-          ]}
+        <ScrollView
+          style={[styles.dock, !landscape && shapes.ruled, {width: dockWidth}]}
+          contentContainerStyle={[styles.dockContent, {paddingHorizontal: gap}]}
+          alwaysBounceVertical={false}
         >
-          <EnergyStrip metrics={metrics} notice={<StorageNotice caseId={caseId} />} />
-          <NewestEntry metrics={metrics} />
-        </View>
-        <ScrollView testID="tile-scroller" style={shapes.fill} contentContainerStyle={{gap, padding: gap}}>
+          <PhoneStrip metrics={metrics} notice={<StorageNotice caseId={caseId} />} />
+          <NewestEntry metrics={metrics}>
+            <Jump toTiles={atEntries} onTap={jump} />
+          </NewestEntry>
+        </ScrollView>
+        <ScrollView
+          ref={scroller}
+          testID="tile-scroller"
+          onScroll={onScroll}
+          scrollEventThrottle={100}
+          style={shapes.fill}
+          contentContainerStyle={{gap, padding: gap}}
+        >
           {inChunksOf(2, tileRows.flat()).map((types) => (
             <View key={types[0]} style={[styles.tiles, {gap, minHeight: tileHeight}]}>
               {types.map((type) => (
@@ -35,7 +66,7 @@ export function PhonePanel({metrics, caseId}) {
             </View>
           ))}
           <QuickPhrases metrics={metrics} columns={2} />
-          <Ticker metrics={metrics} style={{height: tickerHeight}} />
+          <EarlierEntries metrics={metrics} />
         </ScrollView>
       </View>
     </View>
@@ -45,7 +76,8 @@ export function PhonePanel({metrics, caseId}) {
 const styles = StyleSheet.create({
   body: {flex: 1, flexDirection: 'column-reverse', borderTopWidth: 1, borderTopColor: colours.line},
   beside: {flexDirection: 'row-reverse'},
-  dock: {borderTopWidth: 1, borderTopColor: colours.line},
-  sideDock: {justifyContent: 'center'},
+  dock: {flexGrow: 0, flexShrink: 0},
+  dockContent: {flexGrow: 1, justifyContent: 'center', paddingTop: 6},
   tiles: {flexDirection: 'row'},
+  jump: {width: 52, borderRadius: 8},
 });

@@ -3,16 +3,16 @@ import {quickPhraseCount} from '../../catalog/Defaults';
 import {tileRows} from '../../catalog/EventTypes';
 import {unscrolled} from '../../device/touch';
 import {shapes} from '../../theme/Shapes';
-import {EnergyStrip} from './EnergyStrip';
+import {Header} from '../common/header/Header';
 import {EventTile} from './EventTile';
-import {Header} from './Header';
 import {QuickPhrases} from './QuickPhrases';
+import {TabletStrip} from './Strip';
 import {Ticker} from './Ticker';
 
-/** The tiles, with the energy strip under the row that holds Shock. ROSC takes the width that its row has spare. */
+/** The tiles, with the strip under the row that holds Shock. ROSC takes the width that its row has spare. */
 function Grid({metrics}) {
-  const {gap, stripWidth} = metrics;
-  const column = {width: (stripWidth - (tileRows[0].length - 1) * gap) / tileRows[0].length};
+  const {gap, tileWidth} = metrics;
+  const column = {width: tileWidth};
   const [first, ...others] = tileRows.map((types) => (
     <View key={types[0]} style={[styles.tiles, {gap}]}>
       {types.map((type) => (
@@ -23,7 +23,7 @@ function Grid({metrics}) {
   return (
     <View style={[shapes.fill, {gap}]}>
       {first}
-      <EnergyStrip metrics={metrics} />
+      <TabletStrip metrics={metrics} />
       {others}
     </View>
   );
@@ -36,7 +36,7 @@ export function TabletPanel({metrics}) {
   const ticker = <Ticker metrics={metrics} style={{width: tickerWidth}} />;
   return (
     <View style={[shapes.fill, unscrolled]}>
-      <Header metrics={metrics} />
+      <Header />
       {landscape ? (
         <View style={body}>
           <View style={[styles.tiles, {gap}]}>

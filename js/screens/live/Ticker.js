@@ -1,30 +1,16 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useShallow} from 'zustand/react/shallow';
 import {tickerLength} from '../../catalog/Defaults';
 import {Hint} from '../../controls/Label';
 import {Panel} from '../../controls/Panel';
 import {selfContained} from '../../device/plain';
 import {announce} from '../../device/speech';
-import {lastLogged, tickerRows} from '../../record/Ticker';
-import {usePanel} from '../../state/Panel';
-import {useActive, useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
-import {nameRow, TickerRow} from './TickerRow';
-
-/** The props of each TickerRow, newest first. */
-function useRows() {
-  const entries = useActive((record) => record.entries);
-  const startedAt = useActive((record) => record.details.startedAt);
-  const unsavedIds = useRecords((data) => data.unsavedIds);
-  const latest = usePanel(useShallow((panel) => lastLogged(entries, panel.undoable)));
-  return useMemo(
-    () => tickerRows(latest, entries).map((row) => ({...row, startedAt, unsaved: unsavedIds.has(row.entry.id)})),
-    [latest, entries, startedAt, unsavedIds],
-  );
-}
+import {Correction} from './Correction';
+import {nameRow, useCorrectedId, useRows} from './Rows';
+import {TickerRow} from './TickerRow';
 
 /** Tells a screen reader of each entry that arrives at the top. */
 function useAnnouncement(rows) {
@@ -38,64 +24,104 @@ function useAnnouncement(rows) {
   }, [rows]);
 }
 
-const NothingYet = ({style}) => (
+/** The ticker's rows, and the one among them that is being corrected. */
+function useAnnouncedRows() {
+  const rows = useRows();
+  const correctedId = useCorrectedId();
+  useAnnouncement(rows);
+  return [rows, rows.find(({entry}) => entry.id === correctedId)];
+}
+
+const Nothing = ({text, style}) => (
   <View style={[shapes.centre, style]}>
     <Hint dense centred size={15}>
-      {words.live.noEntries}
+      {text}
     </Hint>
   </View>
 );
 
-function TickerRows({metrics: {noteLines, phone, tickerTitled}}) {
-  const rows = useRows();
-  useAnnouncement(rows);
+function TabletRows({metrics: {noteLines, tickerTitled}}) {
+  const [rows, corrected] = useAnnouncedRows();
   if (rows.length === 0) {
-    return <NothingYet style={shapes.fill} />;
+    return <Nothing text={words.live.noEntries} style={shapes.fill} />;
   }
-  return rows.map((row, index) => (
-    <TickerRow
-      key={row.entry.id}
-      {...row}
-      lines={noteLines}
-      echo={phone && index === 0}
-      style={tickerTitled || index > 0 ? styles.row : styles.topRow}
-    />
-  ));
-}
-
-/**
- * The last entries logged on this device. Each has a fifth of the height, so a row's place never
- * depends on another.
- */
-export function Ticker({metrics, style}) {
-  const {lastEntries} = words.live;
   return (
-    <Panel
-      role="group"
-      aria-label={lastEntries}
-      title={metrics.tickerTitled && lastEntries}
-      style={[styles.panel, style]}
-    >
-      <View style={shapes.fill}>
-        <View style={[StyleSheet.absoluteFill, selfContained]}>
-          <TickerRows metrics={metrics} />
-        </View>
-      </View>
-    </Panel>
+    <>
+      {(corrected ? [corrected] : rows).map((row, index) => (
+        <TickerRow
+          key={row.entry.id}
+          {...row}
+          lines={noteLines}
+          style={tickerTitled || index > 0 ? styles.fifth : styles.topFifth}
+        />
+      ))}
+      {corrected && <Correction row={corrected} />}
+    </>
   );
 }
 
-/** The newest entry alone, which a phone keeps in view. */
-export function NewestEntry({metrics: {noteLines, tickerRowHeight}}) {
-  const [row] = useRows();
-  const style = useMemo(() => ({height: tickerRowHeight}), [tickerRowHeight]);
-  return row ? <TickerRow {...row} lines={noteLines} style={style} /> : <NothingYet style={style} />;
+const Frame = ({name, titled, style, children}) => (
+  <Panel role="group" aria-label={name} title={titled && name} style={[styles.panel, style]}>
+    <View style={shapes.fill}>
+      <View style={[StyleSheet.absoluteFill, selfContained]}>{children}</View>
+    </View>
+  </Panel>
+);
+
+/** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
+export const Ticker = ({metrics, style}) => (
+  <Frame name={words.live.lastEntries} titled={metrics.tickerTitled} style={style}>
+    <TabletRows metrics={metrics} />
+  </Frame>
+);
+
+/** The newest entry, which a phone keeps in view, with the children beside it. A correction takes their place. */
+export function NewestEntry({metrics: {noteLines, tickerRowHeight}, children}) {
+  const [[newest], corrected] = useAnnouncedRows();
+  const style = useMemo(() => ({flex: 1, height: tickerRowHeight}), [tickerRowHeight]);
+  return (
+    <View style={styles.newest}>
+      {corrected ? (
+        <Correction compact row={corrected} style={style} />
+      ) : (
+        <>
+          {newest ? (
+            <TickerRow key={newest.entry.id} {...newest} lines={noteLines} style={style} />
+          ) : (
+            <Nothing text={words.live.noEntries} style={style} />
+          )}
+          {children}
+        </>
+      )}
+    </View>
+  );
 }
 
-const height = `${100 / tickerLength}%`;
+function EarlierRows({lines}) {
+  const rows = useRows().slice(1);
+  if (rows.length === 0) {
+    return <Nothing text={words.live.noEarlierEntries} style={shapes.fill} />;
+  }
+  return rows.map((row, index) => (
+    <TickerRow key={row.entry.id} {...row} lines={lines} style={index > 0 ? styles.quarter : styles.topQuarter} />
+  ));
+}
+
+/** The rest of a phone's ticker. */
+export const EarlierEntries = ({metrics: {noteLines, tickerHeight}}) => (
+  <Frame name={words.live.earlierEntries} style={{height: tickerHeight}}>
+    <EarlierRows lines={noteLines} />
+  </Frame>
+);
+
+const shareOf = (rowCount) => ({height: `${100 / rowCount}%`, marginHorizontal: 4});
+const ruled = {borderTopWidth: 1, borderTopColor: colours.line};
 
 const styles = StyleSheet.create({
   panel: {paddingHorizontal: 6, paddingBottom: 4},
-  row: {height, marginHorizontal: 4, borderTopWidth: 1, borderTopColor: colours.line},
-  topRow: {height, marginHorizontal: 4},
+  topFifth: shareOf(tickerLength),
+  fifth: {...shareOf(tickerLength), ...ruled},
+  topQuarter: shareOf(tickerLength - 1),
+  quarter: {...shareOf(tickerLength - 1), ...ruled},
+  newest: {flexDirection: 'row', alignItems: 'center', gap: 4},
 });

@@ -4,35 +4,28 @@ import {Hint, Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Target} from '../../controls/Target';
 import {Box} from '../../device/plain';
-import {toMs} from '../../record/Instants';
-import {askForEnergy, setUndone} from '../../state/EntryActions';
-import {usePanel} from '../../state/Panel';
+import {openCorrection, setUndone} from '../../state/EntryActions';
+import {useOffers} from '../../state/Offers';
 import {colours} from '../../theme/Colours';
-import {TARGET} from '../../theme/Shapes';
-import {showSpan} from '../../time/Display';
+import {shapes, TARGET} from '../../theme/Shapes';
+import {showElapsed} from '../../time/Display';
 import {words} from '../../wording';
-
-export function nameRow({entry, number}) {
-  if (number) {
-    return words.live.shock(number);
-  }
-  return (entry.type === 'note' && entry.text) || words.events[entry.type];
-}
+import {detailOf} from '../common/Naming';
+import {nameRow} from './Rows';
 
 function remarksOn({entry, repeat, unsaved}) {
-  const energy = entry.energyJ ? words.common.joules(entry.energyJ) : words.live.addEnergy;
+  const detail = entry.type !== 'note' && (detailOf(entry) || words.live.choices[entry.type]?.add);
   return [
     unsaved && [words.marks.notSaved, colours.red],
-    entry.deleted && [words.live.undone, colours.muted],
-    !entry.deleted && entry.type === 'shock' && [energy, colours.teal],
+    entry.deleted ? [words.live.undone, colours.muted] : detail && [detail, colours.teal],
     repeat && [words.marks.repeat, colours.brown],
   ].filter(Boolean);
 }
 
-/** One of `tickerRows`. `echo` marks the second showing of a row that is also pinned. */
-export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...row}) {
-  const {entry, number} = row;
-  const undoable = usePanel((panel) => panel.undoable[entry.id]);
+/** One of `useRows`. A tap on it corrects its entry. */
+export const TickerRow = memo(function Row({startedAt, lines, style, ...row}) {
+  const {entry} = row;
+  const undoable = useOffers(({undoUntil}) => entry.id in undoUntil);
   const name = nameRow(row);
   const remarks = remarksOn(row);
   const action = entry.deleted ? 'restore' : 'undo';
@@ -40,7 +33,7 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
   const long = name.length > 28;
   const time = (
     <Hint dense size={long ? 14 : 15}>
-      {showSpan(toMs(entry.at) - toMs(startedAt))}
+      {showElapsed(startedAt, entry.at)}
     </Hint>
   );
   const content = (
@@ -62,7 +55,7 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
         {remarks.length > 0 && (
           <Box style={styles.remarks}>
             {remarks.map(([text, colour]) => (
-              <Label key={text} strong dense size={14} colour={colour}>
+              <Label key={text} strong dense size={14} lines={2} colour={colour} style={shapes.shrink}>
                 {text}
               </Label>
             ))}
@@ -72,9 +65,9 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
     </>
   );
   return (
-    <Box testID={echo ? undefined : 'ticker-row'} style={[styles.row, style]}>
-      {number ? (
-        <Target onTap={() => askForEnergy(entry.id)} style={styles.content}>
+    <Box testID="ticker-row" style={[styles.row, style]}>
+      {!entry.deleted ? (
+        <Target onTap={() => openCorrection(entry)} style={styles.content}>
           {content}
         </Target>
       ) : (
@@ -84,7 +77,7 @@ export const TickerRow = memo(function Row({startedAt, lines, echo, style, ...ro
       )}
       {undoable && (
         <IconButton
-          testID={echo ? undefined : action}
+          testID={action}
           icon={entry.deleted ? 'redo' : 'undo'}
           name={words.live[action](name)}
           waits

@@ -1,18 +1,18 @@
-import {memo, useCallback, useDeferredValue, useRef, useState} from 'react';
+import {memo, useCallback, useDeferredValue, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Heading} from '../../controls/Panel';
 import {Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
-import {tellClearOfTiles} from '../../controls/Toasts';
 import {Box} from '../../device/plain';
 import {groupPhrases} from '../../record/Phrases';
-import {logNote} from '../../state/EntryActions';
-import {useRecords} from '../../state/Records';
+import {keepDraftNote, logNote, logTypedNote} from '../../state/EntryActions';
+import {activeRecord, useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
+import {Header} from '../common/header/Header';
 import {leave, whileInFront} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 import {TypedNote} from './TypedNote';
@@ -52,31 +52,30 @@ const Groups = memo(function PhraseGroups({onPick}) {
   ));
 });
 
-async function logAndSay(text, at) {
-  await logNote(text, at);
-  tellClearOfTiles(words.live.logged(text));
-}
-
 export function PhrasesSheet({navigation}) {
-  const [note, setNote] = useState(null);
-  const dirty = Boolean(note?.text.trim());
-  const isTyping = useRef(false);
-  isTyping.current = dirty;
+  const [note, setNote] = useState(() => activeRecord(useRecords.getState()).details.draftNote);
 
-  const logAndClose = useCallback(
+  function changeNote(changed) {
+    setNote(changed);
+    keepDraftNote(changed?.text.trim() ? {at: changed.at, text: changed.text} : null);
+  }
+
+  const logTyped = whileInFront(navigation, (text, at) => {
+    logTypedNote(text, at);
+    leave(navigation);
+  });
+  const pick = useCallback(
     (text, at) => {
       logNote(text, at);
       leave(navigation);
     },
     [navigation],
   );
-  // A phrase tapped in the middle of typing is logged without losing what was typed.
-  const pick = useCallback((text, at) => (isTyping.current ? logAndSay : logAndClose)(text, at), [logAndClose]);
 
   return (
-    <RouteSheet title={words.phrases.title} maxWidth={1200} changed={dirty}>
+    <RouteSheet above={<Header />} title={words.phrases.title} maxWidth={1200}>
       {note ? (
-        <TypedNote note={note} onChange={setNote} onLog={whileInFront(navigation, logAndClose)} />
+        <TypedNote note={note} onChange={changeNote} onLog={logTyped} />
       ) : (
         <Box style={shapes.wrap}>
           <Pill

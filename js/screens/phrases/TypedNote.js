@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {limits} from '../../catalog/Limits';
 import {Field} from '../../controls/Field';
-import {Pill} from '../../controls/Pill';
+import {IconButton, Pill} from '../../controls/Pill';
 import {readText} from '../../record/TypedInput';
 import {useSettings} from '../../state/Records';
 import {showClock} from '../../time/Display';
 import {words} from '../../wording';
 
 /**
- * The field for a note in the recorder's own words. `note` is `{at, text}`, where `at` is when the
- * field was opened.
+ * The field for a note in the recorder's own words. `note` is `{at, text}`, where `at` is when the field was opened. One
+ * that was left half typed does not raise the keyboard, which would cover the phrases.
  */
 export function TypedNote({note, onChange, onLog}) {
   const [tried, setTried] = useState(false);
@@ -18,7 +18,7 @@ export function TypedNote({note, onChange, onLog}) {
   const submit = () => (value ? onLog(value, note.at) : setTried(true));
   return (
     <Field
-      autoFocus
+      autoFocus={note.text === ''}
       multiline
       numberOfLines={3}
       blurOnSubmit
@@ -31,6 +31,12 @@ export function TypedNote({note, onChange, onLog}) {
       returnKeyType="done"
     >
       <Pill testID="note-save" kind="filled" text={words.phrases.logNote} onTap={submit} />
+      <IconButton
+        testID="note-discard"
+        icon="delete-outline"
+        name={words.live.discardNote}
+        onTap={() => onChange(null)}
+      />
     </Field>
   );
 }

@@ -6,11 +6,16 @@ import {Field} from '../../controls/Field';
 import {Hint, Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
+import {Toggle} from '../../controls/Toggle';
+import {present} from '../../device/clock';
 import {readSeconds} from '../../record/TypedInput';
+import {takeDeviceClock} from '../../state/ClockActions';
+import {changeSettings} from '../../state/PreferenceActions';
 import {useActive, useSettings} from '../../state/Records';
-import {pauseTimer, resetTimer, setTimerDuration, startTimer} from '../../state/TimerActions';
+import {holdTimerEnd, pauseTimer, resetTimer, setTimerDuration, startTimer} from '../../state/TimerActions';
 import {showPreset} from '../../time/Display';
 import {words} from '../../wording';
+import {Header} from '../common/header/Header';
 import {leave} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 
@@ -23,7 +28,8 @@ function captionOf(seconds, intervalS) {
 
 export function TimerSheet({navigation}) {
   const timer = useActive((record) => record.timer);
-  const intervalS = useSettings((settings) => settings.adrenalineIntervalS);
+  const clocksDiffer = useActive(({details}) => Boolean(details.clockJumps));
+  const {adrenalineIntervalS: intervalS, startWithCpr} = useSettings((settings) => settings);
   const [custom, setCustom] = useState({text: ''});
 
   function choose(at, seconds) {
@@ -48,27 +54,30 @@ export function TimerSheet({navigation}) {
     }
   }
 
+  // A typed length starts afresh, even from a pause.
+  const resumes = timer.status === 'paused' && !custom.text.trim();
+  const control = {whileHeld: holdTimerEnd, style: styles.control};
   const footer = (
     <>
-      <Pill testID="timer-reset" text={words.timer.reset} onTap={resetTimer} style={styles.control} />
+      <Pill {...control} testID="timer-reset" text={words.timer.reset} onTap={resetTimer} />
       <Pill
+        {...control}
         testID="timer-pause"
         text={words.timer.pause}
         onTap={pauseTimer}
         disabled={timer.status !== 'running'}
-        style={styles.control}
       />
       <Pill
+        {...control}
         testID="timer-start"
         kind="filled"
-        text={timer.status === 'paused' ? words.timer.resume : words.timer.start}
+        text={resumes ? words.timer.resume : words.timer.start}
         onTap={start}
-        style={styles.control}
       />
     </>
   );
   return (
-    <RouteSheet title={words.timer.title} footer={footer}>
+    <RouteSheet above={<Header />} title={words.timer.title} footer={footer}>
       <View role="radiogroup" aria-label={words.timer.title} style={styles.presets}>
         {[cycleS, ...intervalPresetsS].map((seconds) => (
           <Tile
@@ -76,6 +85,7 @@ export function TimerSheet({navigation}) {
             testID={`timer-preset-${seconds}`}
             selected={seconds === timer.durationS}
             onTap={(at) => choose(at, seconds)}
+            whileHeld={holdTimerEnd}
             style={styles.preset}
           >
             <Label strong size={30}>
@@ -92,10 +102,24 @@ export function TimerSheet({navigation}) {
         problem={custom.problem}
         keyboardType="number-pad"
         onChangeText={(text) => setCustom({text})}
-        onSubmitEditing={() => chooseCustom(Date.now())}
+        onSubmitEditing={() => chooseCustom(present())}
       >
-        <Pill testID="timer-set" text={words.timer.set} onTap={chooseCustom} />
+        <Pill testID="timer-set" text={words.timer.set} onTap={chooseCustom} whileHeld={holdTimerEnd} />
       </Field>
+      <Toggle
+        testID="timer-with-cpr"
+        label={words.timer.withCpr}
+        hint={words.timer.withCprHint}
+        value={startWithCpr}
+        onChange={(on) => changeSettings({startWithCpr: on})}
+      />
+      {clocksDiffer && (
+        <Pill
+          testID="timer-device-clock"
+          text={words.deviceClock.take}
+          onTap={() => takeDeviceClock(words.deviceClock.takenNote)}
+        />
+      )}
     </RouteSheet>
   );
 }
@@ -103,5 +127,5 @@ export function TimerSheet({navigation}) {
 const styles = StyleSheet.create({
   presets: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   preset: {flexGrow: 1, flexBasis: 140, minHeight: 80, paddingHorizontal: 2},
-  control: {flex: 1, minHeight: 56, paddingHorizontal: 4},
+  control: {flex: 1, paddingHorizontal: 4},
 });

@@ -1,0 +1,57 @@
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Hint} from '../../controls/Label';
+import {Box, selfContained} from '../../device/plain';
+import {stateEntry} from '../../record/Counters';
+import {hasChoices} from '../../record/Offers';
+import {rhythmOf} from '../../record/Rhythms';
+import {useActive} from '../../state/Records';
+import {words} from '../../wording';
+import {detailOf} from '../common/Naming';
+import {useAge} from './Age';
+
+const LINES = 2;
+const MOST_SCALE = 1.2;
+// The mean width of a character, for the font's size.
+const CHARACTER_WIDTH = 0.5;
+
+function recalledEntry(type, counts) {
+  if (type === 'cpr_pause') {
+    const entry = stateEntry(counts);
+    return entry?.type === type ? entry : undefined;
+  }
+  return type === 'rhythm_check' ? counts.latestFinding : counts.latest[type];
+}
+
+function Recalled({type, size, characters}) {
+  const entry = useActive(({counts}) => recalledEntry(type, counts));
+  const count = useActive(({counts}) => counts.numbers[type]);
+  const age = useAge(entry);
+  let text = '';
+  if (entry && type === 'cpr_pause') {
+    text = words.live.pausedFor(age);
+  } else if (entry) {
+    const what = type === 'rhythm_check' ? rhythmOf(entry) : words.live.recall(count, detailOf(entry));
+    // A detail that needs both lines takes the age's place.
+    text = what.length > characters ? what : `${what}\n${words.live.ago(age)}`;
+  }
+  return (
+    <Hint testID={`recall-${type}`} dense centred size={size} lines={LINES}>
+      {text}
+    </Hint>
+  );
+}
+
+/** The reserved lines of a tile, which say how many of its entries there are, the last one's detail, and its age. */
+export function Recall({type, metrics: {recallText: size, tileWidth}}) {
+  const scaled = size * Math.min(useWindowDimensions().fontScale, MOST_SCALE);
+  const characters = (tileWidth - 8) / (scaled * CHARACTER_WIDTH);
+  return (
+    <Box style={[styles.place, selfContained, {height: LINES * Math.round(scaled * 1.2)}]}>
+      {(hasChoices(type) || type === 'cpr_pause') && <Recalled {...{type, size, characters}} />}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {alignSelf: 'stretch'},
+});
