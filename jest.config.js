@@ -12,6 +12,6 @@ module.exports = {
   testMatch: ['**/*.test.js'],
   testTimeout: 120000,
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@dr\\.pogodin|@?expo|csv-stringify))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@dr\\.pogodin|@?expo|csv-stringify|@legendapp))',
   ],
 };
