@@ -115,6 +115,14 @@ test('End case and Reopen each ask first', async ({page}) => {
   await expectRows(page, 'case-row', [/Later.*Closed/, /Earlier.*Active/]);
 });
 
+test('End case quotes a note that was typed and not logged', async ({page}) => {
+  await launchIntoCase(page);
+  await tap(page, 'open-phrases', 'type-note');
+  await enter(page, 'note-input', 'Family at');
+  await tap(page, 'go-back', 'end-case');
+  await expect(control(page, 'dialog')).toContainText(/“Family at”.*has not been logged/);
+});
+
 test('ending a reopened case restores its end, unless an event was logged', async ({page}) => {
   await launchIntoCase(page);
   await logApart(page, 300, 'rosc');

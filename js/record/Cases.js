@@ -25,6 +25,7 @@ export const closingAt = (details, end) => ({
   status: 'closed',
   endedAt: end > details.startedAt ? end : details.startedAt,
   reopened: null,
+  clockJumps: null,
 });
 
 /** The changes that close a case whose end nobody recorded: it ends at its last entry. */

@@ -1,18 +1,16 @@
-import {present} from '../device/clock';
+import {onDeviceClock, present} from '../device/clock';
 import {endsFor} from '../record/CaseEnds';
 import {closingAt, createCase, reopening, withOneActive} from '../record/Cases';
 import {stopped} from '../record/Countdown';
 import {compareText, toIso} from '../record/Instants';
 import {addCase, removeCase} from '../storage/Changes';
 import {newId} from './Ids';
-import {resetPanel} from './Panel';
 import {activeRecord, recordChange, repository} from './Records';
-import {settleTimer} from './TimerActions';
+import {endTimerIfDue} from './TimerActions';
 
 /** Closes the Active case at an instant (ms), and stops its timer. */
-export function endActiveCase(endedAt = present()) {
-  settleTimer();
-  resetPanel();
+export function endActiveCase(endedAt) {
+  endTimerIfDue(endedAt);
   const end = ({details, timer}) => ({details: closingAt(details, toIso(endedAt)), timer: stopped(timer)});
   repository().keep(recordChange(repository().latest().activeId, end));
 }
@@ -29,14 +27,14 @@ function makeWay(askedAt) {
 export function startCase(fields, askedAt) {
   makeWay(askedAt);
   const {deviceName} = repository().latest().settings;
-  const details = createCase({...fields, id: newId(), now: present(), deviceName});
+  const details = createCase({...fields, id: newId(), now: onDeviceClock(present()), deviceName});
   return repository().keep(addCase({...details, unexported: true}));
 }
 
 /** Makes a Closed case Active, in place of the Active one (see `makeWay`). */
 export function reopenCase(caseId, askedAt) {
   makeWay(askedAt);
-  const now = present();
+  const now = onDeviceClock(present());
   const reopen = ({details, timer}) => ({details: reopening(details, now), timer: stopped(timer)});
   return repository().keep(recordChange(caseId, reopen));
 }

@@ -36,6 +36,7 @@ export const ending = {
     `No event was logged since it was reopened, so it keeps its earlier end: ${time}, after ${length}.`,
   lastEntry: ({time, length}) =>
     `Its last entry is over 30 minutes old, so it will end at that entry: ${time}, after ${length}.`,
+  unlogged: (text) => `The note “${text}” was typed under Phrases, but has not been logged.`,
   afterwards: 'Its timer stops. You can still correct it, or reopen it, from the Timeline.',
   confirm: 'End case',
   at: (time) => `End at ${time}`,

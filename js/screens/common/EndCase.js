@@ -4,10 +4,11 @@ import {endActiveCase} from '../../state/CaseActions';
 import {activeRecord, repository} from '../../state/Records';
 import {showClock, showClockBeside, showSpan, spanBetween} from '../../time/Display';
 import {words} from '../../wording';
+import {isolated} from '../../wording/Isolation';
 import {nameCase} from './Naming';
 import {showEndedCase} from './Routes';
 
-/** The Active case's details, the ends to offer for it when asked at `now` (ms), and a sentence on the first. */
+/** The Active case's details, the ends to offer for it when asked at `now` (ms), and what to say of the first. */
 function planEnding(now) {
   const data = repository().latest();
   const record = activeRecord(data);
@@ -15,11 +16,12 @@ function planEnding(now) {
   const {clock24h} = data.settings;
   const ends = endsFor(record, now);
   const [{reason, at}] = ends;
-  const statement = words.ending[reason]({
+  const end = words.ending[reason]({
     time: showClockBeside(now, at, clock24h),
     length: showSpan(spanBetween(details.startedAt, at)),
   });
-  return {details, clock24h, ends, statement};
+  const draft = details.draftNote?.text.trim();
+  return {details, clock24h, ends, statement: draft ? `${end}\n\n${words.ending.unlogged(isolated(draft))}` : end};
 }
 
 /** End case, touched at `now` (ms): asks, naming the end, then closes the Active case and shows its Timeline. */
