@@ -30,6 +30,6 @@ export function Swipe({behind, reach, onSwipe, children}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flex: 1, touchAction: 'pan-y'},
+  row: {touchAction: 'pan-y'},
   behind: {position: 'absolute', top: 0, bottom: 0, left: '100%', flexDirection: 'row'},
 });

@@ -1,0 +1,35 @@
+import {LegendList} from '@legendapp/list/react-native';
+import {useDeferredValue, useImperativeHandle, useRef, useState} from 'react';
+import {shapes} from '../theme/Shapes';
+
+// How far rows are drawn beyond the window, in points. Drawing further ahead left more blanks in a fling.
+const DRAWN_AHEAD = 800;
+const USUAL_ROW_HEIGHT = 60;
+
+const keyOf = (row) => row.key;
+const kindOf = (row) => row.kind;
+
+/** RowList's form for many rows: it draws only those near the window. */
+export function LongList({rows, renderRow, header, opensAtEnd, tabIndex, ref}) {
+  const list = useRef(null);
+  const [atEnd] = useState(opensAtEnd);
+  useImperativeHandle(ref, () => ({showRow: (index) => list.current.scrollToIndex({index, animated: false})}));
+  const drawDistance = useDeferredValue(DRAWN_AHEAD, 0);
+  return (
+    <LegendList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({item}) => renderRow(item)}
+      extraData={renderRow}
+      ListHeaderComponent={header || null}
+      estimatedItemSize={USUAL_ROW_HEIGHT}
+      initialScrollAtEnd={atEnd}
+      recycleItems
+      showImmediately
+      style={shapes.fill}
+      {...{drawDistance, tabIndex}}
+    />
+  );
+}
