@@ -1,5 +1,5 @@
-import {storage} from '../../js/wording/General';
-import {cases} from '../../js/wording/Recording';
+import {storage} from '../../js/wording/Storage';
+import {cases} from '../../js/wording/Cases';
 import {expect} from '../support/Fixtures';
 import {control, tap} from '../support/ShortCase';
 import {endCase, tapShowing} from '../support/Steps';

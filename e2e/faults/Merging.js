@@ -1,6 +1,6 @@
 import {createEntry, reviseEntry} from '../../js/record/Entries';
 import {toMs} from '../../js/record/Instants';
-import {files} from '../../js/wording/Reviewing';
+import {files} from '../../js/wording/Files';
 import {control, tap} from '../support/ShortCase';
 import {expectMessage} from '../support/Steps';
 import {applyMerge, fileOf, mergeFile} from '../support/Transfers';
