@@ -1,6 +1,8 @@
 import {overPlainHttp} from './support/Browser';
 import {expect, test} from './support/Fixtures';
 import {control, endAndExport, expectDoses, logDose, startCase, tap} from './support/ShortCase';
+import {expectCounts} from './support/Steps';
+import {setWrites} from './support/StoredRows';
 
 const origins = {'a secure origin': (url) => url, 'plain http': overPlainHttp};
 
@@ -40,6 +42,50 @@ for (const [origin, addressOf] of Object.entries(origins)) {
       expect(await endAndExport(page)).toHaveLength(4);
     });
 
+    async function logUnsavedShocks(page) {
+      await setWrites(page, 'failing');
+      await tap(page, 'log-shock', 'log-shock', 'log-shock');
+      await expect(control(page, 'storage-notice')).toContainText('3 entries not saved');
+    }
+
+    test('entries that a tab could not save go to the tab that takes over, once', async ({page}) => {
+      await logUnsavedShocks(page);
+      const second = await openBlockedTab(page);
+      await tap(second, 'take-over');
+      await expectCounts(second, {'count-shock': 3});
+      await expect(control(second, 'storage-notice')).toHaveCount(0);
+      await expect.poll(() => second.evaluate(() => JSON.stringify(localStorage))).not.toContain('shock');
+
+      await setWrites(page, 'working');
+      await tap(page, 'take-over');
+      await expectBlocked(second);
+      expect(await endAndExport(page)).toEqual(['adrenaline', 'shock', 'shock', 'shock']);
+    });
+
+    test('entries that can be neither saved nor passed on are named in both tabs', async ({page}) => {
+      await page.evaluate(() => {
+        Storage.prototype.setItem = new Proxy(Storage.prototype.setItem, {
+          apply(set, storage, [key, text]) {
+            if (text.length > 100) {
+              throw new DOMException('', 'QuotaExceededError');
+            }
+            set.call(storage, key, text);
+          },
+        });
+      });
+      await logUnsavedShocks(page);
+      const second = await openBlockedTab(page);
+      await tap(second, 'take-over');
+      await expect(control(second, 'storage-notice')).toContainText('The other tab has changes that are not saved');
+      await expectBlocked(page);
+      await expect(control(page, 'storage-notice')).toContainText('3 entries not saved');
+
+      await setWrites(page, 'working');
+      await tap(page, 'take-over');
+      await expectBlocked(second);
+      expect(await endAndExport(page)).toEqual(['adrenaline', 'shock', 'shock', 'shock']);
+    });
+
     test('a waiting tab goes on when the writer closes', async ({page}) => {
       const second = await openBlockedTab(page);
       await logDose(page, 2);
@@ -76,7 +122,7 @@ for (const [origin, addressOf] of Object.entries(origins)) {
       await logDose(second, 3);
     });
 
-    test('a tab that never heard of a take-over cannot write over the new writer', async ({page}) => {
+    test('a tab that never heard of a take-over leaves its entries to the new writer', async ({page}) => {
       await page.addInitScript(() => {
         window.addEventListener('storage', (event) => event.stopImmediatePropagation());
         const listen = BroadcastChannel.prototype.addEventListener;
@@ -92,8 +138,9 @@ for (const [origin, addressOf] of Object.entries(origins)) {
 
       await tap(page, 'log-shock');
       await expect(control(page, 'ticker-row').first()).toContainText('Not saved');
+      await expectCounts(second, {'count-shock': 1});
       await second.reload();
-      expect(await endAndExport(second)).toEqual(['adrenaline', 'adrenaline']);
+      expect(await endAndExport(second)).toEqual(['adrenaline', 'adrenaline', 'shock']);
     });
   });
 }

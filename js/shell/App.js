@@ -6,6 +6,7 @@ import {TouchRoot} from '../device/touch/Root';
 import {launch, useLaunchStage} from '../state/Launch';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
+import {AppGuard} from './CrashGuard';
 import {OpenElsewhere, Opening} from './Waiting';
 import {Workspace} from './Workspace';
 
@@ -21,7 +22,9 @@ export function App() {
     <TouchRoot style={styles.app}>
       <StatusBar barStyle="dark-content" />
       <SafeAreaProvider>
-        <Stage />
+        <AppGuard>
+          <Stage />
+        </AppGuard>
       </SafeAreaProvider>
     </TouchRoot>
   );

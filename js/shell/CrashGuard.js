@@ -1,38 +1,72 @@
-import {Component} from 'react';
+import {Component, useEffect} from 'react';
+import {SECOND} from '../catalog/Limits';
 import {Message} from '../controls/Message';
 import {Pill} from '../controls/Pill';
+import {tellClearOfTiles} from '../controls/Toasts';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {words} from '../wording';
 
-function WayBack({navigation}) {
-  const recording = useRecords((data) => data.activeId !== null);
-  // A route without a key is built anew, so this also recovers the screen that crashed.
-  const restartAt = (name) => () => navigation.reset({index: 0, routes: [{name}]});
-  return (
-    <Message
-      testID="crash"
-      title={words.shell.crashTitle}
-      body={words.shell.crash}
-      style={{backgroundColor: colours.page}}
-    >
-      {recording && (
-        <Pill testID="crash-live" kind="filled" size={20} text={words.shell.toLive} onTap={restartAt('Live')} />
-      )}
-      <Pill testID="crash-cases" text={words.shell.toCases} onTap={restartAt('Cases')} />
-    </Message>
-  );
-}
+const RESTART_MS = 2 * SECOND;
 
-/** Keeps a crash inside one screen, and offers a way straight back to recording. */
-export class CrashGuard extends Component {
+/** Shows its children, or after they have crashed a `Fallback` with the other props and `restart`. */
+class Boundary extends Component {
   state = {crashed: false};
 
   static getDerivedStateFromError() {
     return {crashed: true};
   }
 
+  restart = () => this.setState({crashed: false});
+
   render() {
-    return this.state.crashed ? <WayBack navigation={this.props.navigation} /> : this.props.children;
+    const {Fallback, children, ...props} = this.props;
+    return this.state.crashed ? <Fallback {...props} restart={this.restart} /> : children;
   }
 }
+
+function WayBack({onLive, onCases}) {
+  const recording = useRecords((data) => data.activeId !== null);
+  const troubled = useRecords((data) => data.troubled);
+  return (
+    <Message
+      testID="crash"
+      title={words.shell.crashTitle}
+      body={troubled ? words.shell.crashUnsaved : words.shell.crash}
+      style={{backgroundColor: colours.page}}
+    >
+      {recording && <Pill testID="crash-live" kind="filled" size={20} text={words.shell.toLive} onTap={onLive} />}
+      {onCases && <Pill testID="crash-cases" text={words.shell.toCases} onTap={onCases} />}
+    </Message>
+  );
+}
+
+function WayToScreens({navigation}) {
+  // A route without a key is built anew, so this also recovers the screen that crashed.
+  const restartAt = (name) => () => navigation.reset({index: 0, routes: [{name}]});
+  return <WayBack onLive={restartAt('Live')} onCases={restartAt('Cases')} />;
+}
+
+function WayToStart({restart}) {
+  const recording = useRecords((data) => data.activeId !== null);
+  return <WayBack onLive={restart} onCases={recording ? null : restart} />;
+}
+
+function Restarting({restart, onCrash}) {
+  useEffect(() => {
+    onCrash?.();
+    tellClearOfTiles(words.shell.partCrashed);
+    const timeout = setTimeout(restart, RESTART_MS);
+    return () => clearTimeout(timeout);
+  }, [restart, onCrash]);
+  return null;
+}
+
+/** Keeps a crash inside one screen, and offers a way straight back to recording. It takes the screen's `navigation`. */
+export const CrashGuard = (props) => <Boundary {...props} Fallback={WayToScreens} />;
+
+/** As `CrashGuard`, around the whole app, which starts again at its first screen. */
+export const AppGuard = (props) => <Boundary {...props} Fallback={WayToStart} />;
+
+/** Around a part that is no screen. If that crashes, `onCrash` runs, the screen stays, and the part starts again. */
+export const PartGuard = (props) => <Boundary {...props} Fallback={Restarting} />;

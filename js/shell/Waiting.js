@@ -1,9 +1,11 @@
 import {useEffect, useState} from 'react';
 import {SECOND} from '../catalog/Limits';
+import {Label} from '../controls/Label';
 import {Message} from '../controls/Message';
 import {Pill} from '../controls/Pill';
-import {takeOver} from '../device/tabs';
-import {stopWaiting} from '../state/Launch';
+import {recordHere, stopWaiting} from '../state/Launch';
+import {useRecords} from '../state/Records';
+import {colours} from '../theme/Colours';
 import {words} from '../wording';
 
 /** Blank while the records open. If storage does not answer, an arrest can still be recorded. */
@@ -22,8 +24,16 @@ export function Opening() {
   );
 }
 
-export const OpenElsewhere = () => (
-  <Message testID="other-tab" title={words.shell.otherTabTitle} body={words.shell.otherTab}>
-    <Pill testID="take-over" kind="filled" size={20} text={words.shell.takeOver} onTap={takeOver} />
-  </Message>
-);
+export function OpenElsewhere() {
+  const stranded = useRecords((data) => data.troubled && words.shell.strandedHere(data.unsavedIds.size));
+  return (
+    <Message testID="other-tab" title={words.shell.otherTabTitle} body={words.shell.otherTab}>
+      {stranded && (
+        <Label centred strong role="alert" testID="storage-notice" colour={colours.red}>
+          {stranded}
+        </Label>
+      )}
+      <Pill testID="take-over" kind="filled" size={20} text={words.shell.takeOver} onTap={recordHere} />
+    </Message>
+  );
+}

@@ -4,6 +4,7 @@ import {Progress, useProgress} from '../controls/Progress';
 import {useQuestion} from '../controls/Questions';
 import {Toasts} from '../controls/Toasts';
 import {shapes} from '../theme/Shapes';
+import {PartGuard} from './CrashGuard';
 import {useDuties} from './Duties';
 import {Flash} from './Flash';
 import {Navigator} from './Navigator';
@@ -14,22 +15,43 @@ function Question(props) {
   return <QuestionDialog {...props} />;
 }
 
+function Duties() {
+  useDuties();
+  return null;
+}
+
+const dropQuestion = () => useQuestion.getState()?.answer(false);
+
 /** The open app: the screens, and what can appear over any of them. */
 export function Workspace() {
-  useDuties();
   const question = useQuestion();
   const working = useProgress();
-  useEffect(() => () => useQuestion.getState()?.answer(false), []);
+  useEffect(() => dropQuestion, []);
   const blocked = question !== null || working !== null;
   return (
     <>
       <View inert={blocked} aria-hidden={blocked} collapsable={false} style={[shapes.fill, blocked && styles.blocked]}>
         <Navigator />
       </View>
-      <Toasts />
-      {working && <Progress text={working} />}
-      {question && <Question question={question} />}
-      <Flash />
+      <PartGuard>
+        <Toasts />
+      </PartGuard>
+      {working && (
+        <PartGuard>
+          <Progress text={working} />
+        </PartGuard>
+      )}
+      {question && (
+        <PartGuard onCrash={dropQuestion}>
+          <Question question={question} />
+        </PartGuard>
+      )}
+      <PartGuard>
+        <Flash />
+      </PartGuard>
+      <PartGuard>
+        <Duties />
+      </PartGuard>
     </>
   );
 }

@@ -5,11 +5,11 @@ import {writeRecordFiles} from '../record/file/WriteRecordFiles';
 import {addCase, editCase} from '../storage/Changes';
 import {repository} from './Records';
 
-/** Reads a file from `pickFile`, unless it is too large. Resolves with `{record}` or `{problem}`. */
+/** Reads a file from `pickFile`, unless it is too large. Resolves with `{record, name}` or `{problem}`. */
 export async function readPickedFile(file) {
   try {
     const problem = sizeProblem(file.size);
-    return problem ? {problem} : readRecordFile(await file.read());
+    return problem ? {problem} : {...readRecordFile(await file.read()), name: file.name};
   } finally {
     file.release();
   }
@@ -24,7 +24,12 @@ export const importCase = (record) =>
     const {entries} = record;
     const mustClose = record.case.status === 'active' && data.activeId !== null;
     const needsEnd = mustClose || (record.case.status === 'closed' && record.case.endedAt === null);
-    const details = {...record.case, ...(needsEnd && closingAtLastEntry(record.case, entries)), unexported: false};
+    const details = {
+      ...record.case,
+      ...(needsEnd && closingAtLastEntry(record.case, entries)),
+      unexported: false,
+      detailsAsOf: record.case.updatedAt,
+    };
     return addCase(details, entries, mustClose)(data);
   });
 

@@ -4,15 +4,20 @@ import {limits} from '../catalog/Limits';
 import {hardwareName} from '../device/name';
 import {randomBytes} from '../device/random';
 import {openStore} from '../device/store';
-import {claimWriter, isWriter} from '../device/tabs';
+import {claimWriter, isWriter, takeOver} from '../device/tabs';
 import {seedPhrases} from '../record/Phrases';
+import {forgetErasure} from '../storage/Changes';
 import {resumeUndoOffers} from './EntryActions';
 import {newId} from './Ids';
 import {resetPanel} from './Panel';
 import {activeRecord, connectRepository, repository} from './Records';
+import {hasStrandedChanges, leaveUnsavedChanges, takeOverLeftChanges, watchUnsavedChanges} from './Rescue';
 
 /** 'opening', 'open', or 'elsewhere' while another browser tab holds the records. */
 export const useLaunchStage = create(() => 'opening');
+
+/** Whether the tab that this one took over from has changes that it could neither save nor pass on. */
+export const useStrandedElsewhere = create(() => false);
 
 // No 0, 1, I or O, which are misread.
 const alphabet = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -25,7 +30,17 @@ async function startingDeviceName() {
 }
 
 /** Reads the stored records again, after a failed read. */
-export const readAgain = () => repository().open();
+export async function readAgain() {
+  await repository().open();
+  await takeOverLeftChanges();
+}
+
+export const dismissErasure = () => repository().keep(forgetErasure);
+
+/** Makes this tab the one that records. */
+export async function recordHere() {
+  useStrandedElsewhere.setState(await takeOver());
+}
 
 /** Shows the app without waiting for storage to answer. */
 export const stopWaiting = () => useLaunchStage.setState((stage) => (stage === 'opening' ? 'open' : stage));
@@ -36,19 +51,24 @@ export async function launch() {
     settings: {...startingSettings, deviceName: await startingDeviceName()},
     phrases: seedPhrases(newId),
   };
-  connectRepository({driver: openStore(), starting, mayWrite: isWriter});
+  const driver = openStore({onDoubt: () => repository().checkForErasure()});
+  connectRepository({driver, starting, mayWrite: isWriter});
+  watchUnsavedChanges();
   claimWriter({
     async onGranted() {
       useLaunchStage.setState('opening');
-      await repository().open();
+      await readAgain();
       resetPanel();
       resumeUndoOffers(activeRecord(repository().latest())?.entries ?? []);
       stopWaiting();
     },
     onRefused() {
+      leaveUnsavedChanges();
       repository().standAside();
+      useStrandedElsewhere.setState(false);
       useLaunchStage.setState('elsewhere');
     },
     beforeYield: () => repository().idle(),
+    onYielded: hasStrandedChanges,
   });
 }

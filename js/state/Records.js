@@ -15,6 +15,18 @@ const none = new Set();
  */
 export const useRecords = create(() => ({records: {}, activeId: null, troubled: false, unsavedIds: none}));
 
+const {subscribe} = useRecords;
+
+// A listener that throws would otherwise keep the change from every later one, the screens included.
+useRecords.subscribe = (listener) =>
+  subscribe((...states) => {
+    try {
+      listener(...states);
+    } catch (error) {
+      console.error(error);
+    }
+  });
+
 export const useSettings = (select) => useRecords((data) => select(data.settings));
 
 /** The Active case's record, if there is one. */
@@ -28,9 +40,21 @@ let current = null;
 /** The repository of this launch. */
 export const repository = () => current;
 
+let unsavedListener = null;
+
+/** Has `listener` called with `{saved, shown}` whenever the unsaved changes change, and with null once there are none. */
+export function onUnsaved(listener) {
+  unsavedListener = listener;
+}
+
+function onChange({saved, shown, troubled}) {
+  if (troubled || useRecords.getState().troubled) {
+    unsavedListener?.(troubled ? {saved, shown} : null);
+  }
+  useRecords.setState({...shown, troubled, unsavedIds: troubled ? unsavedEntryIds(saved, shown) : none});
+}
+
 export function connectRepository(options) {
-  const onChange = ({saved, shown, troubled}) =>
-    useRecords.setState({...shown, troubled, unsavedIds: troubled ? unsavedEntryIds(saved, shown) : none});
   current = createRepository({...options, onChange});
   useRecords.setState({...current.latest(), troubled: false, unsavedIds: none});
 }

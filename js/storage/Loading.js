@@ -2,10 +2,11 @@ import {closingAtLastEntry, createCase, withOneActive} from '../record/Cases';
 import {idleTimer} from '../record/Countdown';
 import {compareEntries} from '../record/Entries';
 import {toMs} from '../record/Instants';
-import {caseKey, ENTRIES, HISTORY, pageKey, parseKey, timerKey} from './Keys';
+import {isOutdated, summarised} from './CaseRow';
+import {ACTIVE, caseKey, ENTRIES, HISTORY, pageKey, parseKey, PHRASES, SETTINGS, timerKey} from './Keys';
 import {withFaults} from './Losses';
 import {contentsOf, readPage, withoutTwins} from './Pages';
-import {isCaseRow, isHistoryRow, isPageRow, isTimerRow} from './RowShapes';
+import {isActiveRow, isCaseRow, isHistoryRow, isPageRow, isPhrasesRow, isSettingsRow, isTimerRow} from './RowShapes';
 
 const GENTLE_BATCH = 40;
 
@@ -41,7 +42,7 @@ function recordFrom(caseId, {details, timer, pageRows, historyRows}, activeId) {
   if (details.fault === 'unread' || (!details.value && contents.entries.length === 0)) {
     return null;
   }
-  return withFaults({
+  const record = withFaults({
     ...contents,
     details: details.value
       ? withOneActive(details.value, activeId)
@@ -50,6 +51,7 @@ function recordFrom(caseId, {details, timer, pageRows, historyRows}, activeId) {
     history: historyRows.map((row) => row.value ?? null),
     faults: {timer: timer.fault ?? null},
   });
+  return isOutdated(record.details) ? summarised(record) : record;
 }
 
 /**
@@ -90,7 +92,20 @@ export async function loadListing(rows, pause) {
 }
 
 /** Finds the Active case without the `active` key. */
-export async function searchActiveId(rows) {
+async function searchActiveId(rows) {
   const active = (await loadListing(rows)).filter((details) => details.status === 'active');
   return active.sort((a, b) => toMs(b.updatedAt) - toMs(a.updatedAt))[0]?.id ?? null;
+}
+
+/** Reads the rows that are not any case's. Resolves with what was `found` under each key, and the `activeId`. */
+export async function loadShared(rows) {
+  const [active, settings, phrases] = await rows.read([
+    [ACTIVE, isActiveRow],
+    [SETTINGS, isSettingsRow],
+    [PHRASES, isPhrasesRow],
+  ]);
+  return {
+    activeId: active.value === undefined ? await searchActiveId(rows) : active.value,
+    found: {[ACTIVE]: active, [SETTINGS]: settings, [PHRASES]: phrases},
+  };
 }

@@ -1,27 +1,36 @@
 import {inChunksOf} from '../record/Chunks';
 import {changedCaseIds, rowsToWrite, sharedRows} from './Differences';
 import {ACTIVE, PHRASES, SETTINGS, timerKey} from './Keys';
-import {loadListing, loadRecords, searchActiveId} from './Loading';
+import {loadListing, loadRecords, loadShared} from './Loading';
+import {migrate} from './Migration';
 import {createRows} from './Rows';
-import {isActiveRow, isPhrasesRow, isSettingsRow} from './RowShapes';
 import {createWriteQueue} from './WriteQueue';
 
-const CASES_AT_ONCE = 100;
+const CASES_A_READ = 100;
+
+const only = (records, isWanted) => Object.fromEntries(Object.entries(records).filter(([id]) => isWanted(id)));
 
 /**
  * Everything that the app stores, over an async-storage `driver`. `starting` has the settings and phrases of a first
  * launch. Nothing is written while `mayWrite()` is false. Changes.js has the data's shape and the changes that `keep`
- * and `attempt` take; WriteQueue.js says what those two and `onChange` do.
+ * and `attempt` take; WriteQueue.js says what those two, `discard` and `onChange` do.
  */
 export function createRepository({driver, starting, onChange, mayWrite = () => true}) {
   const rows = createRows(driver);
   // Keys whose value may be sound but has not been seen. Changes to them last only until the app closes.
   const unread = new Set([SETTINGS, PHRASES]);
-  // Shared keys that storage does not have yet. They go out with the next write.
-  let absent = new Set();
-
+  // Shared keys and ids of open cases that storage does not have. They go out whole with the next write.
+  const absent = new Set();
   // Open cases that another tab may have changed since they were read. Writing one could undo that tab's work.
   const stale = new Set();
+  let readings = 0;
+
+  async function write(before, after) {
+    const held = {...before, records: absent.size > 0 ? only(before.records, (id) => !absent.has(id)) : before.records};
+    const pairs = [...sharedRows(after).filter(([key]) => absent.has(key)), ...rowsToWrite(held, after)];
+    await rows.write(pairs.filter(([key]) => !unread.has(key)));
+    absent.clear();
+  }
 
   async function persist(before, after) {
     if (!mayWrite()) {
@@ -32,12 +41,13 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       queue.reload(readAllOrNothing);
       throw new Error('The case must be read again first');
     }
-    const pairs = [...sharedRows(after).filter(([key]) => absent.has(key)), ...rowsToWrite(before, after)];
-    await rows.write(pairs.filter(([key]) => !unread.has(key)));
-    absent.clear();
-    for (const caseId of caseIds.filter((id) => !after.records[id])) {
-      await rows.removeCase(caseId);
+    const deletedId = caseIds.find((caseId) => !after.records[caseId]);
+    if (!deletedId) {
+      return write(before, after);
     }
+    // The removal alone decides whether a case is deleted, because a full disk allows that and no write.
+    await rows.removeCase(deletedId);
+    await write(before, after).catch(() => absent.add(ACTIVE));
   }
 
   const unopened = {...starting, activeId: null, records: {}, listing: null, faults: {cases: true}};
@@ -52,57 +62,77 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     return record;
   }
 
-  async function readAll() {
-    await rows.scan();
-    const shared = [
-      [ACTIVE, isActiveRow],
-      [SETTINGS, isSettingsRow],
-      [PHRASES, isPhrasesRow],
-    ];
-    const found = await rows.read(shared);
-    const [active, settings, phrases] = found;
-    const activeId = active.value === undefined ? await searchActiveId(rows) : active.value;
+  /** After storage was emptied under the app, all that is in memory is written again, and the rest is lost. */
+  function afterErasure(knownIds) {
+    const {records} = queue.latest();
+    const lostCases = knownIds.filter((caseId) => !(caseId in records)).length;
+    [ACTIVE, SETTINGS, PHRASES, ...Object.keys(records)].forEach((key) => absent.add(key));
+    [unread, stale].forEach((keys) => keys.clear());
+    return (saved) => ({...saved, listing: null, faults: {erased: {lostCases}}});
+  }
 
+  async function readAll() {
+    const [knownIds, hadSettings] = [rows.caseIds(), rows.has(SETTINGS)];
+    readings += 1;
+    await rows.scan();
+    if (hadSettings && !rows.has(SETTINGS)) {
+      return afterErasure(knownIds);
+    }
+    const {activeId, found} = await loadShared(rows);
+    const {[SETTINGS]: settings, [PHRASES]: phrases} = found;
     const caseIds = [...new Set([activeId, ...Object.keys(queue.latest().records)])].filter(Boolean);
     const loaded = await Promise.all(caseIds.map((caseId) => readRecord(caseId, activeId)));
     const fresh = Object.fromEntries(loaded.filter(Boolean).map((record) => [record.details.id, record]));
 
     caseIds.filter((caseId) => fresh[caseId] || !isStored(caseId)).forEach((caseId) => stale.delete(caseId));
-    noteFault(SETTINGS, settings.fault);
-    noteFault(PHRASES, phrases.fault);
-    absent = new Set(
-      shared.filter((_, index) => !found[index].fault && !('value' in found[index])).map(([key]) => key),
-    );
+    [SETTINGS, PHRASES].forEach((key) => noteFault(key, found[key].fault));
+    Object.keys(found).forEach((key) => (rows.has(key) ? absent.delete(key) : absent.add(key)));
     return (saved) => {
       // A case that was open and cannot be read now stays open, so that its unsaved entries are not dropped.
-      const kept = Object.entries(saved.records).filter(([caseId, record]) => record && isStored(caseId));
-      const records = {...Object.fromEntries(kept), ...fresh};
+      const kept = only(saved.records, (caseId) => saved.records[caseId] && (isStored(caseId) || absent.has(caseId)));
+      const records = {...kept, ...fresh};
+      const current = records[activeId ?? (absent.has(saved.activeId) ? saved.activeId : null)];
       // Without its settings, the device goes on under the name that it has been recording with.
-      const deviceName = records[activeId]?.entries.findLast(({here}) => here)?.source ?? saved.settings.deviceName;
+      const deviceName = current?.entries.findLast(({here}) => here)?.source ?? saved.settings.deviceName;
       return {
         settings: settings.value ? {...starting.settings, ...settings.value} : {...saved.settings, deviceName},
         phrases: phrases.value ?? saved.phrases,
-        activeId: records[activeId]?.details.status === 'active' ? activeId : null,
+        activeId: current?.details.status === 'active' ? current.details.id : null,
         records,
         listing: null,
-        faults: {settings: settings.fault, phrases: phrases.fault, cases: Boolean(activeId && !records[activeId])},
+        faults: {
+          settings: settings.fault,
+          phrases: phrases.fault,
+          cases: isStored(activeId) && !current,
+          erased: saved.faults.erased,
+        },
       };
     };
   }
 
   const readAllOrNothing = () => readAll().catch(() => (saved) => ({...saved, faults: {...saved.faults, cases: true}}));
 
+  async function open() {
+    await queue.reload(readAllOrNothing);
+    if (absent.size > 0) {
+      queue.keep((data) => data);
+    }
+  }
+
   return {
     latest: queue.latest,
     keep: queue.keep,
     attempt: queue.attempt,
+    discard: queue.discard,
     idle: queue.idle,
 
     /** Reads the settings, the phrases and the Active case afresh. What cannot be read is named in `faults`. */
-    async open() {
-      await queue.reload(readAllOrNothing);
-      if (absent.size > 0) {
-        queue.keep((data) => data);
+    open,
+
+    /** Looks whether storage has been emptied, and if so writes the open cases again and sets `faults.erased`. */
+    async checkForErasure() {
+      if (mayWrite() && (await rows.hasVanished(SETTINGS))) {
+        await open();
       }
     },
 
@@ -128,10 +158,10 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     /** Resolves with each case's latest record, or null, and keeps none of them. */
     async readCases(caseIds, onProgress) {
       const records = [];
-      for (const some of inChunksOf(CASES_AT_ONCE, caseIds)) {
+      for (const some of inChunksOf(CASES_A_READ, caseIds)) {
         const stored = await loadRecords(rows, some, queue.latest().activeId);
-        const open = queue.latest().records;
-        records.push(...some.map((caseId, index) => (caseId in open ? open[caseId] : stored[index])));
+        const opened = queue.latest().records;
+        records.push(...some.map((caseId, index) => (caseId in opened ? opened[caseId] : stored[index])));
         onProgress?.(records.length);
       }
       return records;
@@ -142,9 +172,13 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
 
     /** Fills `listing` (see `loadListing`). A case in `records` may be newer than its line there. */
     async listCases(pause) {
-      if (!queue.latest().listing) {
+      while (!queue.latest().listing) {
+        const reading = readings;
         const listing = await loadListing(rows, pause);
-        queue.absorb((saved) => (saved.listing ? saved : {...saved, listing}));
+        if (reading === readings && !queue.latest().listing) {
+          queue.absorb((saved) => ({...saved, listing}));
+          migrate({rows, queue, mayWrite}, listing);
+        }
       }
     },
   };

@@ -54,6 +54,14 @@ export function createRows(driver) {
       slots.forEach(noteStored);
     },
 
+    has: (key) => stored.has(slotOf(key)),
+
+    /** Whether a key that was stored is gone. One that cannot be read is not. */
+    async hasVanished(key) {
+      const slot = slotOf(key);
+      return stored.has(slot) && (await driver.getMany([slot]).catch(() => ({})))[slot] === null;
+    },
+
     caseIds: () => [...slotsByCase.keys()],
 
     keysOfCase: (caseId) => slotsByCase.get(caseId) ?? [],
@@ -81,7 +89,9 @@ export function createRows(driver) {
     /** Writes `[key, value]` pairs, all or none. */
     async write(pairs) {
       const texts = pairs.map(([key, value]) => [slotOf(key, {forWriting: true}), JSON.stringify(value)]);
-      await driver.setMany(Object.fromEntries(texts));
+      if (texts.length > 0) {
+        await driver.setMany(Object.fromEntries(texts));
+      }
       texts.forEach(([slot]) => noteStored(slot));
     },
 

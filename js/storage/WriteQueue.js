@@ -159,6 +159,15 @@ export function createWriteQueue({initial, persist, onChange}) {
      */
     attempt: (change) => enqueue(() => ({change, value: latest(), once: true})),
 
+    /** Gives up the waiting changes, which someone else has taken over. */
+    discard() {
+      const kept = waiting.filter((job) => !job.once);
+      waiting = waiting.filter((job) => job.once);
+      kept.forEach((job) => job.resolve(clearTimeout(job.slow)));
+      replay();
+      report();
+    },
+
     /** Takes in something that was read from storage. Waiting changes are applied again on top of it. */
     absorb,
 

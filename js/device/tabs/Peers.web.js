@@ -6,26 +6,27 @@ const lockName = (tab) => `resus-log:tab:${tab}`;
 /** This page load's id. */
 export const thisTab = crypto.getRandomValues(new Uint32Array(4)).join('-');
 
-/** Replies to each `question` put to this tab, once `respond` has finished. */
+/** Replies to each `question` put to this tab with what `respond` resolves with. */
 export function answer(question, respond) {
   channel.addEventListener('message', async ({data}) => {
     if (data.to === thisTab && data.question === question) {
-      await respond();
-      channel.postMessage({to: data.from, from: thisTab, reply: question});
+      const value = await respond();
+      channel.postMessage({to: data.from, from: thisTab, reply: question, value});
     }
   });
 }
 
-/** Puts a question to another tab. Resolves to whether it replied within `waitMs`. */
+/** Puts a question to another tab. Resolves with its reply, or with undefined if none came within `waitMs`. */
 export function ask(tab, question, waitMs) {
   return new Promise((resolve) => {
-    const finish = (replied) => {
+    const finish = (value) => {
       clearTimeout(timer);
       channel.removeEventListener('message', listen);
-      resolve(replied);
+      resolve(value);
     };
-    const listen = ({data}) => data.to === thisTab && data.from === tab && data.reply === question && finish(true);
-    const timer = setTimeout(finish, waitMs, false);
+    const listen = ({data}) =>
+      data.to === thisTab && data.from === tab && data.reply === question && finish(data.value);
+    const timer = setTimeout(finish, waitMs);
     channel.addEventListener('message', listen);
     channel.postMessage({to: tab, from: thisTab, question});
   });
@@ -33,7 +34,7 @@ export function ask(tab, question, waitMs) {
 
 /** Lets other tabs see that this one is open, until it closes or crashes. */
 export function announce() {
-  answer('ping', () => {});
+  answer('ping', () => true);
   navigator.locks?.request(lockName(thisTab), () => new Promise(() => {})).catch(() => {});
 }
 
@@ -43,6 +44,6 @@ export async function isOpen(tab) {
     const {held} = await navigator.locks.query();
     return held.some((lock) => lock.name === lockName(tab));
   } catch {
-    return ask(tab, 'ping', pingWaitMs);
+    return Boolean(await ask(tab, 'ping', pingWaitMs));
   }
 }

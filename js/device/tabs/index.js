@@ -4,7 +4,7 @@ export function claimWriter({onGranted}) {
 }
 
 /** There is no other writer to take over from. */
-export async function takeOver() {}
+export const takeOver = async () => false;
 
 /** Always true. */
 export const isWriter = () => true;

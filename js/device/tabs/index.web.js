@@ -23,11 +23,15 @@ async function isVacant() {
   return !holder || (!(await isOpen(holder)) && otherHolder() === holder);
 }
 
+function claim(left) {
+  writeClaim({tab: thisTab, left});
+  claimedAs = readClaim().tab;
+}
+
 function becomeWriter() {
   if (role !== 'writer') {
     clearTimeout(watchTimer);
-    writeClaim({tab: thisTab});
-    claimedAs = readClaim().tab;
+    claim();
     role = 'writer';
     listeners.onGranted();
   }
@@ -62,8 +66,7 @@ function noticeLoss() {
 
 function markLeft(left) {
   if (isWriter()) {
-    writeClaim({tab: thisTab, left});
-    claimedAs = readClaim().tab;
+    claim(left);
   }
   noticeLoss();
 }
@@ -73,15 +76,17 @@ async function yieldToAsker() {
     await Promise.race([Promise.allSettled([listeners.beforeYield()]), pause(finishWritesMs)]);
     standAside();
   }
+  return listeners.onYielded();
 }
 
 /**
  * Called once, at launch. `onGranted()` runs each time this tab becomes the only writer (before this returns, when no
  * other tab has a claim); what was read before then is stale. `onRefused()` runs when another tab is or becomes the
- * writer. `beforeYield()` is awaited, for two seconds at most, before this tab gives way to a take-over.
+ * writer. `beforeYield()` is awaited, for two seconds at most, before this tab gives way to a take-over. Then
+ * `onYielded()` gives a flag for the other tab's `takeOver` to resolve with.
  */
-export function claimWriter({onGranted, onRefused, beforeYield}) {
-  listeners = {onGranted, onRefused, beforeYield};
+export function claimWriter({onGranted, onRefused, beforeYield, onYielded}) {
+  listeners = {onGranted, onRefused, beforeYield, onYielded};
   announce();
   answer('yield', yieldToAsker);
   window.addEventListener('storage', noticeLoss);
@@ -99,10 +104,9 @@ export function claimWriter({onGranted, onRefused, beforeYield}) {
 /** Makes this tab the writer, once the present one has finished its writes or has failed to answer. */
 export async function takeOver() {
   const holder = otherHolder();
-  if (holder) {
-    await ask(holder, 'yield', takeOverMs);
-  }
+  const reply = holder && (await ask(holder, 'yield', takeOverMs));
   becomeWriter();
+  return Boolean(reply);
 }
 
 /**
@@ -110,5 +114,14 @@ export async function takeOver() {
  * through a take-over.
  */
 export function isWriter() {
-  return role === 'writer' && readClaim().tab === claimedAs;
+  if (role !== 'writer') {
+    return false;
+  }
+  const {tab} = readClaim();
+  if (!tab && claimedAs) {
+    // Clearing the site's data takes the claim too.
+    claim();
+    return true;
+  }
+  return tab === claimedAs;
 }

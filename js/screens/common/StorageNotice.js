@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {useSpokenAlert} from '../../device/speech';
-import {readAgain} from '../../state/Launch';
+import {dismissErasure, readAgain, useStrandedElsewhere} from '../../state/Launch';
 import {useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
@@ -21,23 +21,37 @@ function describeUnread(data, caseId) {
   return faults.length > 0 ? unread(faults) : null;
 }
 
-/** Stands for as long as something is not saved, or could not be read. */
-export function StorageNotice({caseId, offersRetry}) {
-  const unsaved = useRecords((data) => (data.troubled ? words.storage.unsaved(data.unsavedIds.size) : null));
+/** The one thing that most needs saying, as `{text, isUrgent, action}`, or null. */
+function useNotice(caseId) {
+  const {storage, common} = words;
+  const unsaved = useRecords((data) => (data.troubled ? storage.unsaved(data.unsavedIds.size) : null));
+  const stranded = useStrandedElsewhere();
+  const erased = useRecords((data) => data.faults.erased);
   const unread = useRecords((data) => describeUnread(data, caseId));
+  if (unsaved || stranded) {
+    return {text: unsaved ?? storage.strandedElsewhere, isUrgent: true};
+  }
+  if (erased) {
+    const action = {text: common.dismiss, onTap: dismissErasure, testID: 'dismiss-erasure'};
+    return {text: storage.erased(erased.lostCases), action};
+  }
+  return unread && {text: unread, action: {text: storage.tryAgain, onTap: readAgain, testID: 'read-again'}};
+}
+
+/** Stands for as long as something is not saved, could not be read, or was erased. */
+export function StorageNotice({caseId, offersRetry}) {
+  const {text, isUrgent, action} = useNotice(caseId) ?? {};
   const {menu} = useLayout();
-  useSpokenAlert(unread);
-  if (!unsaved && !unread) {
+  useSpokenAlert(action && text);
+  if (!text) {
     return null;
   }
   return (
-    <View role="alert" testID="storage-notice" style={[styles.notice, styles[menu], unsaved && styles.unsaved]}>
-      <Label dense centred strong size={14} colour={unsaved ? colours.page : colours.text} style={styles.text}>
-        {unsaved ?? unread}
+    <View role="alert" testID="storage-notice" style={[styles.notice, styles[menu], isUrgent && styles.unsaved]}>
+      <Label dense centred strong size={14} colour={isUrgent ? colours.page : colours.text} style={styles.text}>
+        {text}
       </Label>
-      {!unsaved && offersRetry && (
-        <Pill text={words.storage.tryAgain} size={14} onTap={readAgain} testID="read-again" style={styles.retry} />
-      )}
+      {action && offersRetry && <Pill {...action} size={14} style={styles.retry} />}
     </View>
   );
 }

@@ -1,0 +1,48 @@
+import {keepAside, leaveForOthers, leftByOthers, onLeftByOthers} from '../device/rescue';
+import {isWriter} from '../device/tabs';
+import {describeUnsaved, takeOverUnsaved} from '../storage/Unsaved';
+import {onUnsaved, repository} from './Records';
+
+// While storage refuses changes, a copy of them is kept aside. Whichever tab records next takes it over.
+
+let unsaved = null;
+
+async function canTakeOver({id}) {
+  await repository().openCase(id);
+  return Boolean(repository().latest().records[id]) || !(await repository().holds(id));
+}
+
+async function takeOver({value, forget}) {
+  if ((await Promise.all(value.cases.map(canTakeOver))).every(Boolean)) {
+    await repository().keep(takeOverUnsaved(value));
+    repository()
+      .idle()
+      .then(() => isWriter() && forget());
+  }
+}
+
+/** Takes over what other tabs, or earlier launches, could not save. What it cannot take stays for the next time. */
+export async function takeOverLeftChanges() {
+  for (const left of isWriter() && !repository().latest().faults.cases ? leftByOthers() : []) {
+    await takeOver(left).catch(() => {});
+  }
+}
+
+/** Leaves this tab's unsaved changes to the tab that records now. If no copy can be kept, they go on waiting here. */
+export function leaveUnsavedChanges() {
+  if (unsaved && keepAside(unsaved)) {
+    leaveForOthers();
+    repository().discard();
+  }
+}
+
+/** Whether this tab has unsaved changes that no other tab could take over. */
+export const hasStrandedChanges = () => Boolean(unsaved) && !keepAside(unsaved);
+
+export function watchUnsavedChanges() {
+  onUnsaved((versions) => {
+    unsaved = versions && describeUnsaved(versions.saved, versions.shown);
+    keepAside(unsaved);
+  });
+  onLeftByOthers(takeOverLeftChanges);
+}
