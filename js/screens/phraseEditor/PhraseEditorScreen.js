@@ -1,20 +1,17 @@
 import {useCallback, useEffect, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {quickPhraseCount} from '../../catalog/Defaults';
 import {Hint} from '../../controls/Label';
 import {Message} from '../../controls/Message';
-import {Heading} from '../../controls/Panel';
+import {RevealingScroller} from '../../device/reveal';
 import {withHeadings} from '../../record/Phrases';
 import {useRecords} from '../../state/Records';
-import {colours} from '../../theme/Colours';
 import {words} from '../../wording';
 import {useBackAction} from '../common/BackAction';
 import {leave} from '../common/InFront';
 import {Screen} from '../common/Screen';
 import {Title} from '../common/Title';
-import {PhraseRow} from './PhraseRow';
-
-const ROW_HEIGHT = 56;
+import {GroupRow, PhraseRow} from './EditorRows';
 
 /** Dragging needs Reanimated, which a browser loads only here. The arrows work without it. */
 function useDraggable() {
@@ -25,10 +22,13 @@ function useDraggable() {
   return loaded.Draggable;
 }
 
-export function PhraseEditorScreen({navigation}) {
+/** The row whose key is `followed` (a phrase's id or a group's name) is kept in view. */
+export function PhraseEditorScreen({navigation, route}) {
   const Draggable = useDraggable();
   const rows = withHeadings(useRecords((data) => data.phrases));
   const edit = useCallback((phraseId) => navigation.navigate('PhraseForm', {phraseId}), [navigation]);
+  const rename = useCallback((group) => navigation.navigate('GroupForm', {group}), [navigation]);
+  const follow = useCallback((followed) => navigation.setParams({followed}), [navigation]);
   const add = {
     text: words.phrases.add,
     short: words.phrases.addShort,
@@ -43,22 +43,20 @@ export function PhraseEditorScreen({navigation}) {
       {rows.length === 0 ? (
         <Message body={words.phrases.editorEmpty} />
       ) : (
-        <ScrollView>
+        <RevealingScroller>
           <Hint centred style={styles.hint}>
             {words.phrases.editorHint(quickPhraseCount)}
           </Hint>
-          {rows.map(({id, text, group}) =>
-            id ? (
-              <PhraseRow key={id} id={id} text={text} height={ROW_HEIGHT} onEdit={edit} Draggable={Draggable} />
+          {rows.map(({id, text, group}, index) => {
+            const key = id ?? group;
+            const shared = {place: key === route.params?.followed && index + 1, onFollow: follow};
+            return id ? (
+              <PhraseRow key={key} {...{id, text, Draggable}} onEdit={edit} {...shared} />
             ) : (
-              <View key={group} style={styles.group}>
-                <Heading dense lines={2}>
-                  {group}
-                </Heading>
-              </View>
-            ),
-          )}
-        </ScrollView>
+              <GroupRow key={key} group={group} onEdit={rename} {...shared} />
+            );
+          })}
+        </RevealingScroller>
       )}
     </Screen>
   );
@@ -66,5 +64,4 @@ export function PhraseEditorScreen({navigation}) {
 
 const styles = StyleSheet.create({
   hint: {paddingHorizontal: 14, paddingBottom: 10},
-  group: {height: ROW_HEIGHT, justifyContent: 'center', paddingHorizontal: 14, backgroundColor: colours.section},
 });

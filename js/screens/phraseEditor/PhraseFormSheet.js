@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {limits} from '../../catalog/Limits';
-import {Field} from '../../controls/Field';
+import {Field, showProblems} from '../../controls/Field';
 import {Pill} from '../../controls/Pill';
 import {ask} from '../../controls/Questions';
 import {Tile} from '../../controls/Tile';
-import {groupPhrases} from '../../record/Phrases';
+import {groupPhrases, isSameGroup} from '../../record/Phrases';
 import {readText} from '../../record/TypedInput';
-import {deletePhrase, savePhrase} from '../../state/PreferenceActions';
+import {newId} from '../../state/Ids';
+import {deletePhrase, savePhrase} from '../../state/PhraseActions';
 import {useRecords} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
@@ -28,8 +29,11 @@ export function PhraseFormSheet({navigation, route}) {
   const save = whileInFront(navigation, () => {
     setRequired(true);
     if (text.value && group.value) {
-      savePhrase({id: original.id, text: text.value, group: group.value});
-      leave(navigation);
+      const id = original.id ?? newId();
+      savePhrase({id, text: text.value, group: group.value});
+      navigation.popTo('PhraseEditor', {followed: id});
+    } else {
+      showProblems();
     }
   });
 
@@ -69,7 +73,7 @@ export function PhraseFormSheet({navigation, route}) {
           <Tile
             key={name}
             text={name}
-            selected={name === group.value}
+            selected={isSameGroup(name, group.value ?? '')}
             onTap={() => setTyped({...typed, group: name})}
             style={shapes.shrink}
           />
