@@ -1,6 +1,8 @@
+import fs from 'node:fs/promises';
 import {isoAt, pass} from './support/Clock';
 import {centreOf, touchScreen} from './support/Fingers';
 import {expect, test} from './support/Fixtures';
+import {makeRecord} from './support/MadeRecords';
 import {control, tap} from './support/ShortCase';
 import {watchWakeLocks} from './support/Signals';
 import {
@@ -21,7 +23,7 @@ import {
   tapShowing,
 } from './support/Steps';
 import {storedRows} from './support/StoredRows';
-import {exportFile, importFile, mergeFile, reference} from './support/Transfers';
+import {exportFile, fileOf, importFile, mergeFile, reference} from './support/Transfers';
 
 test('the list is newest first with every field, and a row opens by its status @phone', async ({page}) => {
   await launchHeld(page);
@@ -173,34 +175,108 @@ test('a swipe asks, and deletes only on confirmation @phone', async ({page}) => 
   await expect(page.getByText('No cases yet')).toBeVisible();
 });
 
-test('deleting says if changes were never exported, and removes the case whole', async ({page}) => {
+test('the list marks what was not exported, and deleting says what would be lost', async ({page}) => {
+  async function expectQuestion(fact) {
+    await tap(page, 'delete-case');
+    await expect(control(page, 'dialog')).toContainText(fact);
+    await expect(control(page, 'dialog')).toContainText('This may be the only copy');
+  }
   await launchIntoCase(page);
   await tap(page, 'timer-restart');
   await log(page, 'shock');
-  await endCase(page);
-  await tap(page, 'go-back', 'delete-case');
-  await expect(control(page, 'dialog')).toContainText('never exported');
+  await tap(page, 'open-cases');
+  await expectQuestion(/is Active.*never exported/);
   await tap(page, 'cancel', 'case-row');
+  await endCase(page);
+  await tap(page, 'go-back');
+  await expectRows(page, 'not-exported', ['Not exported']);
+
+  await tap(page, 'case-row');
   const {record} = await exportFile(page);
-  await tap(page, 'go-back', 'delete-case');
-  await expect(control(page, 'dialog')).toContainText(/^(?!.*never exported).*cannot be undone/s);
+  await tap(page, 'go-back');
+  await expectRows(page, 'not-exported', []);
+  await expectQuestion('last handed over on Wed 15 April 2026, 10:00, and the case has not changed since');
+
+  await tap(page, 'cancel', 'case-row', 'edit-case', 'case-training', 'case-save', 'go-back');
+  await expectRows(page, 'not-exported', ['Changed since export']);
+  await expectQuestion('Later changes were never exported');
   await tap(page, 'confirm');
+  await expect.poll(async () => JSON.stringify(await storedRows(page))).not.toContain(record.case.id);
   await expectRows(page, 'case-row', []);
-  expect(JSON.stringify(await storedRows(page))).not.toContain(record.case.id);
 });
+
+test('the list says how each case ended, and narrows by kind and month, as its table does @phone', async ({page}) => {
+  await launchHeld(page);
+  for (const [index, [label, day, training, type]] of [
+    ['Bed 1', '2026-04-02', false, 'rosc'],
+    ['Drill', '2026-03-20', true, 'shock'],
+    ['Bed 2', '2026-03-01', false, 'termination'],
+  ].entries()) {
+    const [startedAt, endedAt] = [`${day}T00:00:00Z`, `${day}T00:20:00Z`];
+    await importFile(page, fileOf(makeRecord({label, training, startedAt, endedAt, entries: [{type, at: endedAt}]})));
+    await expect(control(page, 'case-row')).toHaveCount(index + 1);
+  }
+  await restart(page);
+  await expectRows(page, 'case-row', [/Bed 1.*ROSC/, /Drill.*No ending recorded/, /Bed 2.*Terminated/]);
+  await tap(page, 'filter-real');
+  await expectRows(page, 'case-row', ['Bed 1', 'Bed 2']);
+  await tap(page, 'filter-month');
+  await expectRows(page, 'month', [/2 cases.*Any month/, /1 case.*April 2026/, /1 case.*March 2026/]);
+  await tapShowing(page, 'month', 'April');
+  await tap(page, 'case-row', 'go-back');
+  await expectRows(page, 'case-row', ['Bed 1']);
+
+  const [table] = await Promise.all([page.waitForEvent('download'), tap(page, 'export-table')]);
+  expect((await fs.readFile(await table.path(), 'utf8')).match(/Bed \d|Drill/g)).toEqual(['Bed 1']);
+
+  await tap(page, 'filter-training');
+  await expectRows(page, 'case-row', []);
+  await tap(page, 'show-all');
+  await expect(control(page, 'case-row')).toHaveCount(3);
+});
+
+test('a Closed Training case offers the next drill, and New case stays real @phone', async ({page}) => {
+  await launchHeld(page);
+  await beginCase(page, {label: 'Drill', training: true});
+  await endCase(page);
+  await pass(page, 60);
+  await tap(page, 'next-drill', 'new-case-save');
+  await expectLivePanel(page);
+  await endCase(page);
+  await pass(page, 60);
+  await tap(page, 'go-back', 'next-drill');
+  await expect(control(page, 'new-case-training')).toBeChecked();
+  await tap(page, 'go-back');
+  await beginCase(page);
+  await endCase(page);
+  await expect(control(page, 'next-drill')).toHaveCount(0);
+  await tap(page, 'go-back');
+  await expectRows(page, 'case-row', [/^(?!.*Training)/, 'Training', 'Training']);
+  await expect(control(page, 'next-drill')).toHaveCount(0);
+});
+
+for (const [width, height] of [
+  [568, 320],
+  [800, 304],
+]) {
+  test(`at ${width}×${height} the offer of alerts leaves New case whole`, async ({page}) => {
+    await page.addInitScript(() => Object.defineProperty(Notification, 'permission', {value: 'default'}));
+    await page.setViewportSize({width, height});
+    await launch(page);
+    await expect(control(page, 'allow-alerts')).toBeAttached();
+    await expect(control(page, 'new-case')).toBeInViewport({ratio: 1});
+    const {x, y} = await centreOf(control(page, 'new-case'));
+    await page.touchscreen.tap(x, y);
+    await expect(control(page, 'new-case-save')).toBeInViewport({ratio: 1});
+  });
+}
 
 test('the banner stands on every screen, and the Training tag wherever the case does @phone', async ({page}) => {
   const banner = showing(page, 'aid-banner', 'Recording and teaching aid. It does not replace clinical judgement.');
   async function expectBanner(onScreenWith, tags) {
     await expect(control(page, onScreenWith)).toBeVisible();
     await expect(banner).toBeInViewport({ratio: 1});
-    await expect(
-      page
-        .getByRole('main')
-        .or(page.getByRole('navigation'))
-        .getByText('Training', {exact: true})
-        .filter({visible: true}),
-    ).toHaveCount(tags);
+    await expect(control(page, 'training-tag')).toHaveCount(tags);
   }
   await launchHeld(page);
   await beginCase(page, {label: 'Drill', training: true});

@@ -13,6 +13,7 @@ import {
   launchHeld,
   launchIntoCase,
   logApart,
+  restart,
   retime,
   showing,
   tapShowing,
@@ -72,6 +73,18 @@ test.describe('a recorded case', () => {
     await expectRows(page, 'timeline-row', ['Airway', /10:02:40.*02:40.*Shock.*Edited/]);
     await expect(control(page, 'summary-first-shock')).toContainText('02:40');
     await expectStored(page, [{at: isoAt(160), editedAt: isoAt(900)}, {editedAt: null}]);
+  });
+
+  test('the editor shows what was first logged, after any number of corrections', async ({page}) => {
+    await tapShowing(page, 'timeline-row', 'Shock');
+    await expect(control(page, 'entry-save')).toBeVisible();
+    await expect(control(page, 'first-logged')).toHaveCount(0);
+    await tap(page, 'choose-energy-150', 'entry-save');
+    await retime(page, 'Shock', '10:00:40');
+    await expectRows(page, 'timeline-row', [/^(?!.*Added later).*10:00:40.*150 J.*Edited/, 'Airway']);
+    await restart(page);
+    await tap(page, 'case-row', 'timeline-row');
+    await expect(control(page, 'first-logged')).toContainText(/First logged: 10:02:15$/);
   });
 
   test('times are read as people type them, back to an hour before the start', async ({page}) => {
@@ -218,6 +231,33 @@ test.describe('a recorded case', () => {
       endedAt: isoAt(360),
     });
   });
+});
+
+test('rows number the shocks, give notes as their text, and add up to the clock times @phone', async ({page}) => {
+  const at = (time) => `2026-03-10T${time}Z`;
+  const entries = [
+    {type: 'shock', at: at('23:56:00.100'), energyJ: 150},
+    {type: 'shock', at: at('23:56:30'), deleted: true},
+    {type: 'note', at: at('23:57:00'), text: 'Shock'},
+    {type: 'shock', at: at('23:58:00')},
+    {type: 'adrenaline', at: at('23:58:30'), text: 'ניתן 1 mg'},
+  ];
+  await launchHeld(page);
+  await importAndOpen(page, fileOf(makeRecord({startedAt: at('23:55:00.900'), endedAt: at('23:59:00'), entries})));
+  await expectRows(page, 'timeline-row', [
+    /23:56:00\+01:00.*Shock 1\s+150 J/,
+    /\+02:00\W*Shock(?! \d)/,
+    'Shock 2',
+    /Adrenaline\s+\u2068ניתן 1 mg\u2069/,
+  ]);
+});
+
+test('a Closed case opens at its summary @phone', async ({page}) => {
+  await launchHeld(page);
+  await importAndOpen(page, reference('vf-midnight.json'));
+  await tap(page, 'reopen-case');
+  await endCase(page);
+  await expect(control(page, 'summary-first-shock')).toBeInViewport({ratio: 1});
 });
 
 test('in a case ended a day late, typed times land beside its events', async ({page}) => {

@@ -1,5 +1,13 @@
 import {limits} from '../catalog/Limits';
-import {putPhrase, removePhrase, seedPhrases, shiftPhrase, stepGroup, stepPhrase, withGroupRenamed} from '../record/Phrases';
+import {
+  putPhrase,
+  removePhrase,
+  seedPhrases,
+  shiftPhrase,
+  stepGroup,
+  stepPhrase,
+  withGroupRenamed,
+} from '../record/Phrases';
 import {newId} from './support/Samples';
 
 const list = ['A:1', 'A:2', 'B:3'].map((name, order) => ({id: name[2], group: name[0], text: name[2], order}));

@@ -26,7 +26,8 @@ export function groupPhrases(phrases) {
   return [...groups.values()];
 }
 
-const listOf = (groups) => numbered(groups.flatMap(({group, phrases}) => phrases.map((phrase) => ({...phrase, group}))));
+const listOf = (groups) =>
+  numbered(groups.flatMap(({group, phrases}) => phrases.map((phrase) => ({...phrase, group}))));
 
 export const removePhrase = (phrases, id) => numbered(phrases.filter((phrase) => phrase.id !== id));
 

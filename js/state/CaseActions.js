@@ -39,14 +39,9 @@ export function reopenCase(caseId, askedAt) {
   return repository().keep(recordChange(caseId, reopen));
 }
 
-/** Corrects a case's label, Training flag, start or end. Saving also confirms details that had to be rebuilt. */
-export function correctCase(caseId, fields) {
-  function correct({details}) {
-    const changes = Object.entries(fields).filter(([name, value]) => value !== details[name]);
-    return changes.length > 0 || details.rebuilt ? {details: {...Object.fromEntries(changes), rebuilt: false}} : null;
-  }
-  return repository().keep(recordChange(caseId, correct));
-}
+/** Corrects a case's label, Training flag, start or end. That also confirms details that had to be rebuilt. */
+export const correctCase = (caseId, details) =>
+  repository().keep(recordChange(caseId, () => ({details: {...details, rebuilt: undefined}, cause: 'edit'})));
 
 /** Removes a case whole. Rejects if storage refuses. */
 export const deleteCase = (caseId) => repository().attempt(removeCase(caseId));

@@ -15,10 +15,10 @@ export const cases = {
   unreadableHint: 'Tap to open what can be read',
   cannotOpen: 'This case could not be read. It has not been changed.',
   deleteCase: (name) => `Delete the case ${name}`,
-  deleteTitle: 'Delete this case?',
-  deleteBody: (name, unexported) =>
-    `${name}\n\n${unexported ? 'It has changes that were never exported. ' : ''}Deleting it cannot be undone.`,
-  deleteFailed: 'The case could not be deleted. Try again.',
+  endings: {rosc: 'ROSC', termination: 'Terminated'},
+  noEnding: 'No ending recorded',
+  notExported: 'Not exported',
+  changedSinceExport: 'Changed since export',
   label: 'Label (optional)',
   labelHint: 'A place or a drill’s name. It is part of the export.',
   trainingHint: 'Marks a drill, so that it is not taken for a real case.',
@@ -27,6 +27,28 @@ export const cases = {
   begin: 'Start case',
   details: 'Case details',
   editDetails: 'Edit case details',
+};
+
+export const caseFilter = {
+  kind: 'Kind of case',
+  kinds: {all: 'All', real: 'Real', training: 'Training'},
+  month: 'Month',
+  anyMonth: 'Any month',
+  chooseMonth: (month) => `${month}. Choose a month`,
+  count: (count) => counted(count, 'case'),
+  none: 'No case is of this kind and month.',
+  showAll: 'Show all cases',
+};
+
+export const deleteCase = {
+  title: 'Delete this case?',
+  active: 'It is Active, and still being recorded.',
+  neverExported: 'It has changes that were never exported.',
+  unchanged: 'It has not changed since it was imported or last exported.',
+  changedSince: (time) => `A file was last handed over on ${time}. Later changes were never exported.`,
+  unchangedSince: (time) => `A file was last handed over on ${time}, and the case has not changed since.`,
+  onlyCopy: 'This may be the only copy. Deleting it cannot be undone.',
+  failed: 'The case could not be deleted, and is still here. Try again.',
 };
 
 export const ending = {

@@ -25,6 +25,8 @@ export const entryEditor = {
   detail: 'Detail',
   note: 'Note',
   optionalNote: 'Note (optional)',
+  firstLogged: 'First logged: ',
+  earlier: 'Earlier: ',
   madeOn: (source, time) => `Made on ${source}, ${time}`,
   refused: (cause) => `Nothing was saved. ${cause}`,
   deleteTitle: 'Delete this entry?',

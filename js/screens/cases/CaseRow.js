@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
+import {EventIcon} from '../../controls/EventIcon';
 import {Hint, Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Tag, TrainingTag} from '../../controls/Tag';
@@ -25,21 +26,50 @@ const DeleteHint = () => (
   </Box>
 );
 
+/** How a Closed case ended, in words. An older row may not say. */
+function endingOf({status, ending}) {
+  return status === 'closed' && ending !== undefined && (words.cases.endings[ending] ?? words.cases.noEnding);
+}
+
 function Facts({details, clock24h, narrow}) {
   const active = details.status === 'active';
   const now = useTickingNow(active ? toMs(details.startedAt) : null);
+  const ending = endingOf(details);
   return (
-    <Box style={narrow ? styles.stacked : shapes.row}>
-      <Box style={[styles.names, !narrow && shapes.fill]}>
-        <Label strong size={18} lines={1}>
-          {showDateAndTime(details.startedAt, clock24h)}
-        </Label>
-        {details.label && <Label lines={1}>{details.label}</Label>}
+    <Box style={narrow ? styles.stack : shapes.row}>
+      <Box style={[styles.stack, !narrow && shapes.fill]}>
+        <Box style={styles.flow}>
+          <Label strong size={18} style={shapes.shrink}>
+            {showDateAndTime(details.startedAt, clock24h)}
+          </Label>
+          {details.label && (
+            <Label size={narrow ? 16 : 18} style={shapes.shrink}>
+              {details.label}
+            </Label>
+          )}
+        </Box>
+        <Box style={styles.flow}>
+          <Hint size={15} style={shapes.shrink}>
+            {`${showSpan(durationOf(details, now))} · ${words.cases.events(details.eventCount)}`}
+          </Hint>
+          {ending && (
+            <Box style={styles.ending}>
+              {details.ending && <EventIcon type={details.ending} size={18} />}
+              <Label size={15} colour={details.ending ? colours.text : colours.muted} style={shapes.shrink}>
+                {ending}
+              </Label>
+            </Box>
+          )}
+        </Box>
       </Box>
-      <Box style={shapes.row}>
-        <Hint size={narrow ? 14 : 16} lines={1} style={shapes.shrink}>
-          {`${showSpan(durationOf(details, now))} · ${words.cases.events(details.eventCount)}`}
-        </Hint>
+      <Box style={[styles.tags, narrow ? styles.tagsBeneath : styles.tagsBeside]}>
+        {!active && details.unexported && (
+          <Tag
+            testID="not-exported"
+            tone="caution"
+            text={details.handedOverAt ? words.cases.changedSinceExport : words.cases.notExported}
+          />
+        )}
         {details.training && <TrainingTag />}
         <Tag tone={active ? 'active' : 'plain'} text={words.common[details.status]} />
       </Box>
@@ -78,7 +108,7 @@ export const CaseRow = memo(function Row({details, clock24h, narrow, onOpen, onD
 
 const styles = StyleSheet.create({
   row: {
-    flex: 1,
+    minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: 6,
@@ -86,8 +116,19 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colours.line,
   },
-  target: {flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 14, paddingRight: 6},
+  target: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: 14,
+    paddingRight: 6,
+    paddingVertical: 10,
+  },
   behind: {width: REACH, alignItems: 'center', justifyContent: 'center', backgroundColor: colours.red},
-  stacked: {gap: 4},
-  names: {gap: 2},
+  stack: {gap: 4},
+  flow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14, rowGap: 2},
+  ending: {flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4},
+  tagsBeside: {maxWidth: '48%', justifyContent: 'flex-end'},
+  tagsBeneath: {paddingTop: 2},
 });

@@ -1,19 +1,26 @@
 import {useEffect, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import {Message} from '../../controls/Message';
 import {Pill} from '../../controls/Pill';
 import {keepStore} from '../../device/store';
+import {filterCases, monthsOf} from '../../record/CaseFilter';
 import {allCases, listCases} from '../../state/CaseActions';
 import {useRecords} from '../../state/Records';
+import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {offerNewCase} from '../common/EndCase';
 import {importFile} from '../common/FileFlows';
+import {nextDrillAction} from '../common/NextDrill';
+import {useOneAtATime} from '../common/OneAtATime';
+import {exportTable} from '../common/Reporting';
 import {Screen} from '../common/Screen';
 import {Title} from '../common/Title';
 import {AlertOffer} from './AlertOffer';
 import {CaseList} from './CaseList';
+import {FilterBar} from './FilterBar';
+import {NoCases} from './NoCases';
 
 /** Every case, or null until the list has been read. */
 function useCases() {
@@ -33,22 +40,53 @@ function useCases() {
   return useMemo(() => data.listing && allCases(data), [data]);
 }
 
-export function CasesScreen({navigation}) {
+const unfiltered = {kind: 'all', month: null};
+
+/** The route's params are the list's filter, which so lasts until another case is recorded or imported. */
+export function CasesScreen({navigation, route}) {
   const cases = useCases();
-  const unread = useRecords((data) => data.faults.cases);
+  const {kind, month} = {...unfiltered, ...route.params};
+  const listed = useMemo(() => filterCases(cases ?? [], {kind, month}), [cases, kind, month]);
   const [arrivedId, setArrivedId] = useState(null);
+  const short = useLayout().height < 500;
   const empty = cases?.length === 0;
 
-  const newCase = (at) => offerNewCase(navigation, at);
-  const start = {text: words.cases.newCase, icon: 'plus', testID: 'new-case', onTap: newCase};
+  const showAll = () => navigation.setParams(unfiltered);
+  async function importCase() {
+    const caseId = await importFile(navigation);
+    if (caseId) {
+      showAll();
+      setArrivedId(caseId);
+    }
+  }
+  const exportListed = useOneAtATime(() => exportTable(listed.map(({id}) => id)));
+  const chooseMonth = () =>
+    navigation.navigate('CaseMonths', {months: monthsOf(filterCases(cases, {kind, month: null})), chosen: month});
+
+  const start = {
+    text: words.cases.newCase,
+    icon: 'plus',
+    testID: 'new-case',
+    onTap: (at) => offerNewCase(navigation, at),
+  };
   const actions = [
-    ...(empty ? [] : [{...start, main: true, mainOnBar: true}]),
+    !empty && {...start, main: true, mainOnBar: true},
+    nextDrillAction(navigation, cases?.[0]),
     {
       text: words.cases.importJson,
       short: words.cases.importShort,
       icon: 'import',
       testID: 'import-json',
-      onTap: async () => setArrivedId(await importFile(navigation)),
+      single: true,
+      onTap: importCase,
+    },
+    !empty && {
+      text: words.report.exportTable,
+      short: words.report.exportTableShort,
+      icon: 'table-arrow-right',
+      testID: 'export-table',
+      single: true,
+      onTap: exportListed,
     },
   ];
   const settings = {
@@ -58,23 +96,38 @@ export function CasesScreen({navigation}) {
     onTap: () => navigation.navigate('Settings'),
   };
 
+  // In a short window the filter and the notices scroll with the cases, which would else have no room.
+  const filterBar = cases?.length > 0 && (
+    <FilterBar
+      filter={{kind, month}}
+      count={listed.length}
+      onKind={(chosen) => navigation.setParams({kind: chosen})}
+      onMonths={chooseMonth}
+    />
+  );
+  const notices = <AlertOffer />;
+  const footer = (
+    <>
+      {listed.length === 0 && (
+        <Message body={words.caseFilter.none}>
+          <Pill testID="show-all" text={words.caseFilter.showAll} onTap={showAll} />
+        </Message>
+      )}
+      {short && notices}
+    </>
+  );
   return (
-    <Screen actions={actions} lastActions={[settings]}>
+    <Screen actions={actions.filter(Boolean)} lastActions={[settings]}>
       <Title text={words.cases.title} />
+      {!short && filterBar}
       <View style={shapes.fill}>
         {empty ? (
-          <Message title={unread ? words.cases.noneRead : words.cases.empty} body={words.cases.emptyHint}>
-            <Pill {...start} kind="filled" size={24} style={styles.large} />
-          </Message>
+          <NoCases {...{start, short}}>{short && notices}</NoCases>
         ) : (
-          cases && <CaseList {...{cases, arrivedId, navigation}} />
+          cases && <CaseList cases={listed} header={short && filterBar} {...{arrivedId, navigation, footer}} />
         )}
       </View>
-      <AlertOffer />
+      {!short && notices}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  large: {minHeight: 80, minWidth: 260},
-});

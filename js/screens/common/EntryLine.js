@@ -2,12 +2,10 @@ import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Hint, Label} from '../../controls/Label';
 import {Tag} from '../../controls/Tag';
-import {linesFor, widthOf} from '../../controls/TextSize';
 import {Box} from '../../device/plain';
-import {toMs} from '../../record/Instants';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
-import {showClock, showSpan} from '../../time/Display';
+import {showClock, showElapsed} from '../../time/Display';
 import {words} from '../../wording';
 import {detailOf} from './Naming';
 
@@ -15,50 +13,50 @@ import {detailOf} from './Naming';
 // A mark is `{text, tone}`, as a Tag takes it.
 
 const TEXT = 17;
-const LINE = Math.round(TEXT * 1.2);
-const MARK_LINE = 25;
 const PADDING = 12;
 const GAP = 10;
 const ICON = 26;
-const ELAPSED = 60;
 
-const stacksTimes = (view) => view.width < 560;
-const clockWidth = ({clock24h}) => (clock24h ? 68 : 94);
-
-/** How a row lays out: the lines of its text, whether its marks fit beside that, and its height. */
-export function measureLine({entry, marks}, view) {
-  const times = clockWidth(view) + (view.start === undefined || stacksTimes(view) ? 0 : ELAPSED + GAP);
-  const room = view.width - 2 * PADDING - times - ICON - 2 * GAP;
-  const textWidth = widthOf(`${words.events[entry.type]}  ${detailOf(entry)}`, TEXT);
-  const marksWidth = marks.reduce((sum, {text}) => sum + widthOf(text, 14) + 26, 0);
-  const marksBeside = textWidth + marksWidth <= room;
-  const lines = linesFor(textWidth, room);
-  const markLines = marksBeside
-    ? 0
-    : Math.min(marks.length, Math.ceil(marksWidth / (marksWidth > room ? room * 0.7 : room)));
-  return {lines, marksBeside, height: Math.max(54, 14 + lines * LINE + markLines * MARK_LINE)};
+/** A note is its text alone, and a timer's end recedes, so that the events stand out. */
+function Wording({entry, name}) {
+  const detail = detailOf(entry).replace(/\s+/g, ' ');
+  if (entry.type === 'note' && detail !== '') {
+    return (
+      <Label size={TEXT} style={shapes.shrink}>
+        {detail}
+      </Label>
+    );
+  }
+  const look = entry.type === 'timer_end' ? {size: 15, colour: colours.muted} : {size: TEXT};
+  return (
+    <Label strong={!look.colour} {...look} style={shapes.shrink}>
+      {name}
+      {detail !== '' && <Label {...look}>{`\u2002 ${detail}`}</Label>}
+    </Label>
+  );
 }
 
-/** One entry in a list: its times, icon, label, detail and marks. */
-export function EntryLine({entry, marks, view}) {
-  const {lines, marksBeside} = measureLine({entry, marks}, view);
-  const detail = detailOf(entry).replace(/\s+/g, ' ');
+/** One entry in a list: its times, icon, name, detail and marks. It is as high as those need. */
+export function EntryLine({entry, name = words.events[entry.type], marks, view}) {
+  const stacked = view.width < 560;
+  const recedes = entry.type === 'timer_end';
   return (
-    <Box style={styles.line}>
-      <Box style={!stacksTimes(view) && styles.times}>
-        <Label style={view.clock24h ? styles.clock24 : styles.clock12}>{showClock(entry.at, view.clock24h)}</Label>
+    <Box style={[styles.line, !recedes && styles.full]}>
+      <Box style={!stacked && styles.times}>
+        <Label colour={recedes ? colours.muted : colours.text} style={view.clock24h ? styles.clock24 : styles.clock12}>
+          {showClock(entry.at, view.clock24h)}
+        </Label>
         {view.start !== undefined && (
-          <Hint size={stacksTimes(view) ? 14 : 16} style={styles.elapsed}>
-            {showSpan(toMs(entry.at) - view.start)}
+          <Hint size={stacked ? 14 : 16} style={styles.elapsed}>
+            {showElapsed(view.start, entry.at)}
           </Hint>
         )}
       </Box>
-      <EventIcon type={entry.type} size={ICON} />
-      <Box style={marksBeside ? styles.beside : styles.beneath}>
-        <Label strong size={TEXT} lines={lines} style={shapes.shrink}>
-          {words.events[entry.type]}
-          {detail !== '' && <Label size={TEXT}>{`\u2002 ${detail}`}</Label>}
-        </Label>
+      <Box style={styles.icon}>
+        <EventIcon type={entry.type} size={recedes || entry.type === 'note' ? 20 : ICON} />
+      </Box>
+      <Box style={styles.content}>
+        <Wording entry={entry} name={name} />
         {marks.length > 0 && (
           <Box style={styles.marks}>
             {marks.map((mark) => (
@@ -80,25 +78,33 @@ export const ListBand = ({text}) => (
   </Box>
 );
 
-export const BAND_HEIGHT = 30;
-
 const styles = StyleSheet.create({
   line: {
-    flex: 1,
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
     paddingHorizontal: PADDING,
+    paddingVertical: 5,
     borderTopWidth: 1,
     borderTopColor: colours.line,
   },
+  full: {minHeight: 54, paddingVertical: 7},
   times: {flexDirection: 'row', gap: GAP},
-  clock24: {minWidth: clockWidth({clock24h: true})},
-  clock12: {minWidth: clockWidth({clock24h: false})},
-  elapsed: {minWidth: ELAPSED},
-  beside: {flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
-  beneath: {flex: 1, gap: 3},
-  marks: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 3},
+  clock24: {minWidth: 68},
+  clock12: {minWidth: 94},
+  elapsed: {minWidth: 66},
+  icon: {width: ICON, alignItems: 'center'},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: GAP,
+    rowGap: 3,
+  },
+  marks: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 3},
   mark: {maxWidth: '100%'},
-  band: {flex: 1, justifyContent: 'center', paddingHorizontal: PADDING, backgroundColor: colours.section},
+  band: {paddingVertical: 6, paddingHorizontal: PADDING, backgroundColor: colours.section},
 });

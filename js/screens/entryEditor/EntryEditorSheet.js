@@ -17,7 +17,7 @@ import {confirmDespite} from '../common/Doubts';
 import {leave, whileInFront} from '../common/InFront';
 import {RouteSheet} from '../common/RouteSheet';
 import {DetailChoice, EnergyChoice, EventChoice, PhraseChoice} from './Choices';
-import {Origin} from './Origin';
+import {FirstVersion, Making} from './Origin';
 
 /** Edits the entry named by `entryId`. Without one it adds a past entry, starting from any `type` and `at` (ms). */
 export function EntryEditorSheet({navigation, route}) {
@@ -92,6 +92,7 @@ export function EntryEditorSheet({navigation, route}) {
       changed={time.changed || ['type', 'energy', 'note'].some((name) => typed[name] !== original[name])}
       footer={footer}
     >
+      {entry && <FirstVersion {...{record, entry, clock24h}} />}
       <TimeEntry draft={time} onSubmit={save} />
       {!entry && <EventChoice value={typed.type} problem={shown(event.problem)} onChange={pickEvent} />}
       {takesEnergy && (
@@ -112,7 +113,7 @@ export function EntryEditorSheet({navigation, route}) {
         onChangeText={(value) => change({note: value})}
       />
       {!entry && (isNote || !typed.type) && <PhraseChoice value={note.value} onChange={pickText('note')} />}
-      {entry && <Origin {...{record, entry, clock24h}} />}
+      {entry && <Making {...{entry, clock24h}} />}
     </RouteSheet>
   );
 }

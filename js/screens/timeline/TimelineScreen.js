@@ -1,14 +1,18 @@
 import {useCallback} from 'react';
-import {IconButton} from '../../controls/Pill';
+import {StyleSheet} from 'react-native';
+import {IconButton, Pill} from '../../controls/Pill';
 import {reopenCase} from '../../state/CaseActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {showDateAndTime} from '../../time/Display';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
+import {isolated} from '../../wording/Isolation';
 import {useBackAction} from '../common/BackAction';
 import {askToMakeWay} from '../common/EndCase';
 import {exportFile, mergeFile} from '../common/FileFlows';
+import {nextDrillAction} from '../common/NextDrill';
 import {useOneAtATime} from '../common/OneAtATime';
+import {useBrowserPrint} from '../common/Reporting';
 import {showCases, showLive} from '../common/Routes';
 import {Screen} from '../common/Screen';
 import {Title} from '../common/Title';
@@ -23,6 +27,7 @@ export function TimelineScreen({navigation, route}) {
   const active = details.status === 'active';
   const text = words.timeline;
 
+  useBrowserPrint(caseId);
   const edit = useCallback((entryId) => navigation.navigate('EntryEditor', {caseId, entryId}), [navigation, caseId]);
   const editCase = useCallback(() => navigation.navigate('CaseDetails', {caseId}), [navigation, caseId]);
   const exportJson = useOneAtATime(() => exportFile(record));
@@ -33,16 +38,31 @@ export function TimelineScreen({navigation, route}) {
     }
   });
 
+  const nextDrill = nextDrillAction(navigation, details);
   const actions = [
+    {
+      text: words.report.title,
+      icon: 'file-document-outline',
+      testID: 'open-report',
+      onTap: () => navigation.navigate('Report', {caseId}),
+    },
     {text: text.addEntry, short: text.addShort, icon: 'plus', testID: 'add-entry', onTap: () => edit(null)},
     {
       text: text.mergeFile,
       short: text.mergeShort,
       icon: 'call-merge',
       testID: 'merge-file',
+      single: true,
       onTap: () => mergeFile(navigation, details),
     },
-    {text: text.exportJson, short: text.exportShort, icon: 'export-variant', testID: 'export-json', onTap: exportJson},
+    {
+      text: text.exportJson,
+      short: text.exportShort,
+      icon: 'export-variant',
+      testID: 'export-json',
+      single: true,
+      onTap: exportJson,
+    },
     !active && {
       text: text.reopen,
       short: text.reopenShort,
@@ -50,19 +70,31 @@ export function TimelineScreen({navigation, route}) {
       testID: 'reopen-case',
       onTap: reopen,
     },
+    // A phone's bar has no room for it.
+    !phone && nextDrill,
   ];
   const back = useBackAction(
     () => (active ? showLive : showCases)(navigation),
     active ? {text: words.common.live, short: text.liveShort} : {text: words.common.cases},
   );
-  const facts = [phone && details.label, showDateAndTime(details.startedAt, clock24h), words.common[details.status]];
+  const facts = [
+    phone && details.label && isolated(details.label),
+    showDateAndTime(details.startedAt, clock24h),
+    words.common[details.status],
+  ];
 
   return (
     <Screen details={details} actions={actions.filter(Boolean)} lastActions={[back]}>
       <Title text={text.title} detail={facts.filter(Boolean).join(' · ')}>
         <IconButton testID="edit-case" icon="pencil-outline" name={words.cases.editDetails} onTap={editCase} />
       </Title>
-      <TimelineList record={record} onEdit={edit} onEditCase={editCase} />
+      <TimelineList record={record} onEdit={edit} onEditCase={editCase}>
+        {phone && nextDrill && <Pill {...nextDrill} style={styles.nextDrill} />}
+      </TimelineList>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  nextDrill: {marginHorizontal: 12, marginBottom: 10},
+});
