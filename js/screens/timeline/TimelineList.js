@@ -1,4 +1,4 @@
-import {memo, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo} from 'react';
 import {Message} from '../../controls/Message';
 import {Pill} from '../../controls/Pill';
 import {RowList} from '../../controls/RowList';
@@ -12,14 +12,14 @@ import {AfterEndNotice} from '../common/AfterEndNotice';
 import {EntryLine, ListBand} from '../common/EntryLine';
 import {MergeNotices} from './MergeNotices';
 import {SummaryPanel} from './SummaryPanel';
-import {timelineRows} from './TimelineRows';
+import {describeEntries, timelineRows} from './TimelineRows';
 
-const Row = memo(function TimelineRow({row: {band, entry, name, marks}, view, onEdit}) {
+const Row = memo(function TimelineRow({row: {band, entry}, describe, view, onEdit}) {
   return band ? (
     <ListBand text={band} />
   ) : (
     <Target testID="timeline-row" onTap={() => onEdit(entry.id)}>
-      <EntryLine {...{entry, name, marks, view}} />
+      <EntryLine {...{entry, view}} {...describe(entry)} />
     </Target>
   );
 });
@@ -32,13 +32,13 @@ export const TimelineList = memo(function List({record, onEdit, onEditCase, chil
   const {clock24h, deviceName} = useSettings((settings) => settings);
   const unsavedIds = useRecords((data) => data.unsavedIds);
   const ordered = useMemo(() => inTimelineOrder(entries), [entries]);
-  const rows = useMemo(
-    () => timelineRows({record, ordered, unsavedIds, deviceName}),
+  const rows = useMemo(() => timelineRows(details.startedAt, ordered), [details.startedAt, ordered]);
+  const describe = useMemo(
+    () => describeEntries({record, ordered, unsavedIds, deviceName}),
     [record, ordered, unsavedIds, deviceName],
   );
   const view = useMemo(() => ({width, clock24h, start: toMs(details.startedAt)}), [width, clock24h, details.startedAt]);
-  // During a case, the entry to look at or correct is nearly always one of the last.
-  const [opensAtEnd] = useState(details.status === 'active');
+  const renderRow = useCallback((row) => <Row {...{row, describe, view, onEdit}} />, [describe, view, onEdit]);
 
   const overview = (
     <>
@@ -56,9 +56,10 @@ export const TimelineList = memo(function List({record, onEdit, onEditCase, chil
       <RowList
         testID="timeline-list"
         rows={rows}
-        opensAtEnd={opensAtEnd}
+        // During a case, the entry to look at or correct is nearly always one of the last.
+        opensAtEnd={details.status === 'active'}
         header={!pinned && overview}
-        renderRow={(row) => <Row {...{row, view, onEdit}} />}
+        renderRow={renderRow}
         empty={<Message body={words.timeline.empty} />}
       />
     </>
