@@ -1,7 +1,9 @@
+import {present} from '../device/clock';
 import {deliverFiles} from '../device/files';
 import {closingAtLastEntry} from '../record/Cases';
 import {readRecordFile, sizeProblem} from '../record/file/ReadRecordFile';
 import {writeRecordFiles} from '../record/file/WriteRecordFiles';
+import {toIso} from '../record/Instants';
 import {addCase, editCase} from '../storage/Changes';
 import {repository} from './Records';
 
@@ -33,18 +35,30 @@ export const importCase = (record) =>
     return addCase(details, entries, mustClose)(data);
   });
 
-/** Hands a case to the share sheet or the browser, unsaved entries too. Resolves with the number of files. */
-export async function exportCase(caseId) {
-  const {details, entries, faults} = repository().latest().records[caseId];
-  const files = writeRecordFiles({case: details, entries}, Date.now());
-  const marksExport = details.unexported && faults.entries === 0;
-  const mark = (unexported) => {
-    const ifUnchanged = (record) => (record.details.updatedAt === details.updatedAt ? {details: {unexported}} : null);
-    return marksExport && repository().keep(editCase(caseId, ifUnchanged));
-  };
-  if (!(await deliverFiles(files, () => mark(true)))) {
-    return 0;
-  }
-  mark(false);
+/** Notes that a file of `exported`, a record, was handed over. Whether anyone kept that file cannot be known. */
+function noteHandOver(exported) {
+  const handedOverAt = toIso(present());
+  const holdsAll = (record) =>
+    record.faults.entries === 0 &&
+    record.entries === exported.entries &&
+    record.details.updatedAt === exported.details.updatedAt;
+  const note = (record) => ({details: {handedOverAt, unexported: !holdsAll(record)}});
+  repository().keep(editCase(exported.details.id, note));
+}
+
+/**
+ * Gives a case, unsaved entries too, to the share sheet or the browser. `onHandedOver(fileCount)` is called when the
+ * files have been taken, which may be long after this resolves, or never.
+ */
+export async function exportCase(caseId, onHandedOver) {
+  const record = repository().latest().records[caseId];
+  const files = writeRecordFiles({case: record.details, entries: record.entries}, present());
+  const delivery = await deliverFiles(files);
+  (delivery.handedOver ?? Promise.resolve(delivery)).then((wasTaken) => {
+    if (wasTaken) {
+      noteHandOver(record);
+      onHandedOver?.(files.length);
+    }
+  });
   return files.length;
 }

@@ -7,10 +7,8 @@ import {openStore} from '../device/store';
 import {claimWriter, isWriter, takeOver} from '../device/tabs';
 import {seedPhrases} from '../record/Phrases';
 import {forgetErasure} from '../storage/Changes';
-import {resumeUndoOffers} from './EntryActions';
 import {newId} from './Ids';
-import {resetPanel} from './Panel';
-import {activeRecord, connectRepository, repository} from './Records';
+import {connectRepository, repository} from './Records';
 import {hasStrandedChanges, leaveUnsavedChanges, takeOverLeftChanges, watchUnsavedChanges} from './Rescue';
 
 /** 'opening', 'open', or 'elsewhere' while another browser tab holds the records. */
@@ -58,8 +56,6 @@ export async function launch() {
     async onGranted() {
       useLaunchStage.setState('opening');
       await readAgain();
-      resetPanel();
-      resumeUndoOffers(activeRecord(repository().latest())?.entries ?? []);
       stopWaiting();
     },
     onRefused() {

@@ -36,9 +36,18 @@ function splitToFit(lines, frame) {
   return parts;
 }
 
-function nameOf({id, startedAt, training}, index, count) {
-  const start = `${startedAt.slice(0, 10)}-${startedAt.slice(11, 13)}${startedAt.slice(14, 16)}Z`;
-  const words = [APP_ID, training && 'training', start, id.slice(0, 8), count > 1 && `part-${index + 1}-of-${count}`];
+/** An instant (ISO) in UTC with some digits of its time of day, as `2026-05-04-1015Z`. */
+const stampOf = (iso, digits) => `${iso.slice(0, 10)}-${iso.slice(11).replace(/:/g, '').slice(0, digits)}Z`;
+
+function nameOf({id, startedAt, training}, now, index, count) {
+  const words = [
+    APP_ID,
+    training && 'training',
+    stampOf(startedAt, 4),
+    id.slice(0, 8),
+    `exported-${stampOf(toIso(now), 6)}`,
+    count > 1 && `part-${index + 1}-of-${count}`,
+  ];
   return `${words.filter(Boolean).join('-')}.json`;
 }
 
@@ -50,7 +59,7 @@ export function writeRecordFiles(record, now) {
   const opening = openingOf(record.case, now);
   const lines = [...record.entries].sort(compareEntries).map((entry) => `    ${JSON.stringify(entry, entryKeys)}`);
   return splitToFit(lines, opening + closing).map((part, index, parts) => ({
-    name: nameOf(record.case, index, parts.length),
+    name: nameOf(record.case, now, index, parts.length),
     text: opening + part.join(separator) + closing,
   }));
 }
