@@ -4,7 +4,6 @@ import {Hint, Label} from '../../controls/Label';
 import {Panel} from '../../controls/Panel';
 import {summarise} from '../../record/Summary';
 import {useTickingNow} from '../../state/Clock';
-import {useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {dayOf, showClock, showDayAndClock, showElapsed, showSpan, wholeSecondOf} from '../../time/Display';
 import {words} from '../../wording';
@@ -39,12 +38,7 @@ function Figure({title, value, absent = text.none, caption, flagged, size, testI
   );
 }
 
-export function SummaryPanel({
-  details,
-  ordered,
-  view: {width, clock24h},
-  record = useRecords.getState().records[details.id],
-}) {
+export function SummaryPanel({record, ordered, view: {width, clock24h}}) {
   const active = record.details.status === 'active';
   const ticking = useTickingNow(active ? wholeSecondOf(record.details.startedAt) : null);
   const now = active ? wholeSecondOf(ticking) : null;
