@@ -1,5 +1,4 @@
 import {useCallback, useMemo} from 'react';
-import {View} from 'react-native';
 import {withProgress} from '../../controls/Progress';
 import {RowList} from '../../controls/RowList';
 import {tell, tellUntilDismissed} from '../../controls/Toasts';
@@ -8,7 +7,6 @@ import {present} from '../../device/clock';
 import {printDocument} from '../../device/print';
 import {useRecords, useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
-import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {describeCase} from '../common/document/Content';
 import {paperOf, textOf} from '../common/document/Current';
@@ -18,7 +16,7 @@ import {useBrowserPrint} from '../common/Reporting';
 import {Screen} from '../common/Screen';
 import {Title} from '../common/Title';
 import {Overview} from './Overview';
-import {heightOfRow, ReportRow} from './ReportRow';
+import {ReportRow} from './ReportRow';
 
 const text = words.report;
 
@@ -41,9 +39,7 @@ export function ReportScreen({caseId, back}) {
   const clock24h = useSettings((settings) => settings.clock24h);
   const {width} = useLayout();
   const content = useMemo(() => describeCase(record, present(), clock24h), [record, clock24h]);
-  const view = useMemo(() => ({width, clock24h}), [width, clock24h]);
-  const heightOf = useCallback((row) => heightOfRow(row, view), [view]);
-  const renderRow = useCallback((row) => <ReportRow row={row} view={view} />, [view]);
+  const renderRow = useCallback((row) => <ReportRow row={row} clock24h={clock24h} />, [clock24h]);
   useBrowserPrint(caseId);
 
   const printOnce = useOneAtATime(() => print(record));
@@ -54,18 +50,13 @@ export function ReportScreen({caseId, back}) {
   return (
     <Screen details={record.details} actions={actions} lastActions={[back]}>
       <Title text={text.title} />
-      <View testID="report" style={shapes.fill}>
-        <RowList
-          testID="report-list"
-          role="document"
-          aria-label={text.title}
-          tabIndex={0}
-          rows={content.rows}
-          heightOf={heightOf}
-          renderRow={renderRow}
-          header={<Overview record={record} content={content} width={width} />}
-        />
-      </View>
+      <RowList
+        focusable
+        testID="report"
+        rows={content.rows}
+        renderRow={renderRow}
+        header={<Overview record={record} content={content} width={width} />}
+      />
     </Screen>
   );
 }

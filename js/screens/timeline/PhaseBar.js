@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Label} from '../../controls/Label';
-import {widthOf} from '../../controls/TextSize';
 import {Box} from '../../device/plain';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
@@ -9,6 +8,7 @@ import {showSpan} from '../../time/Display';
 import {words} from '../../wording';
 
 const ICON = 20;
+const LETTER = 8;
 const fills = {arrest: colours.paleRed, rearrest: colours.paleRed, rosc: colours.paleGreen, terminated: colours.line};
 
 const namePhase = ({kind, from, to}) => `${words.summary.phases[kind]} ${showSpan(to - from)}`;
@@ -45,7 +45,7 @@ export function PhaseBar({summary: {start, end, phases, events}, width}) {
       {drawn.map((phase) => {
         const place = {left: xOf(phase.from), width: xOf(phase.to) - xOf(phase.from)};
         const text = [namePhase(phase), showSpan(phase.to - phase.from)].find(
-          (name) => widthOf(name, 14) <= place.width,
+          (name) => name.length * LETTER <= place.width,
         );
         return (
           <Box key={phase.from} style={[styles.phase, place, {backgroundColor: fills[phase.kind]}]}>

@@ -1,11 +1,11 @@
 import {HOUR, MINUTE, SECOND} from '../../../catalog/Limits';
-import {widthOf} from '../../../controls/TextSize';
 import {isEpisode} from '../../../record/measures/Phases';
 import {colours} from '../../../theme/Colours';
 import {showClock, showDay, showMinute} from '../../../time/Display';
 import {words} from '../../../wording';
 import {MARK, placeLanes} from './ChartLanes';
 import {markup} from './Markup';
+import {widthOf} from './TextRoom';
 
 const DAY = 24 * HOUR;
 const NARROW = 560;
@@ -102,7 +102,7 @@ export function drawChart({course, clock24h}, {width, textSize, fontFamily}) {
     });
 
   const ticks = ticksFor({from, to, plotWidth, textSize, clock24h}).map(({at, label}) => {
-    const half = widthOf(label, textSize) * 0.42;
+    const half = widthOf(label, textSize) / 2;
     const x = Math.min(Math.max(xOf(at), half), width - half);
     return [
       stroke(`M${rounded(xOf(at))} ${bottom}v5`, colours.muted),

@@ -1,7 +1,7 @@
 import {eventTypes} from '../../../catalog/EventTypes';
-import {widthOf} from '../../../controls/TextSize';
 import {colours} from '../../../theme/Colours';
 import {words} from '../../../wording';
+import {widthOf} from './TextRoom';
 
 const MOST_ROWS = 3;
 

@@ -18,7 +18,7 @@ function earlierVersionOf(record, entry, clock) {
 }
 
 /**
- * The entries as rows: `{key, clock, elapsed, name, detail, remarks}`, and `{key, day}` before the first of each day.
+ * The entries as rows: `{key, clock, elapsed, name, detail, remarks}`, and `{key, kind, day}` before the first of each day.
  * A note has no name.
  */
 export function describeEntries(record, entries, {start, clock, namesSources}) {
@@ -28,7 +28,7 @@ export function describeEntries(record, entries, {start, clock, namesSources}) {
   for (const entry of entries) {
     const at = toMs(entry.at);
     if (at >= dayEnds) {
-      rows.push({key: entry.at, day: showDate(at)});
+      rows.push({key: entry.at, kind: 'day', day: showDate(at)});
       dayEnds = nextDayAfter(at);
     }
     const remarks = [

@@ -1,10 +1,10 @@
-import {linesFor, widthOf} from '../../../controls/TextSize';
 import {inChunksOf} from '../../../record/Chunks';
 import {words} from '../../../wording';
 import {drawChart} from './Chart';
 import {afterLead, BETWEEN_ITEMS} from './Facts';
 import {markup} from './Markup';
 import {paper, paperStyle} from './PaperStyle';
+import {linesOf, linesOfPieces} from './TextRoom';
 
 // Safari, Firefox and iOS cannot number printed pages, so the report is cut into pages here. A block is `{html, height}`,
 // and is never split. Heights are estimated generously; a page that still ran over would spill, and lose nothing.
@@ -13,7 +13,7 @@ const text = words.report;
 const ITEMS_IN_BLOCK = 12;
 const TILES_IN_ROW = 4;
 
-const heightOf = (wording, room) => paper.line * linesFor(widthOf(wording, paper.text), room);
+const heightOf = (wording, room) => paper.line * linesOf(wording, paper.text, room);
 
 function headBlock({heading, training, label, span, origin}) {
   const room = paper.width - paper.labelBox.width - 12;
@@ -31,31 +31,22 @@ const gapBlock = ({sentence, effect}) => ({
   height: heightOf(`${sentence} ${effect}`, paper.width - 20) + 7,
 });
 
-/** The lines that items take when each moves whole to the next line, unless it is longer than one. */
-function linesOfItems(items, room) {
-  let [lines, used] = [0, Infinity];
-  for (const width of items.map((item) => widthOf(`${item}${BETWEEN_ITEMS}`, paper.text))) {
-    lines += used + width > room ? linesFor(width, room) : 0;
-    used = used + width > room ? width : used + width;
-  }
-  return lines;
-}
-
 function factBlocks({name, lead, items}) {
   const chunks = items.length > 0 ? inChunksOf(ITEMS_IN_BLOCK, items) : [[]];
   return chunks.map((chunk, index) => {
     const opening = index === 0 && lead ? markup`<b>${lead}</b>${afterLead({lead, items})}` : '';
     const listed = chunk.map((item, at) => markup`${at > 0 && BETWEEN_ITEMS}<span class="item">${item}</span>`);
+    const pieces = (opening ? [lead, ...chunk] : chunk).map((piece) => piece + BETWEEN_ITEMS);
     return {
       html: markup`<div class="fact"><p>${index === 0 && name}</p><p>${opening}${listed}</p></div>`,
-      height: paper.line * linesOfItems(opening ? [lead, ...chunk] : chunk, paper.width - paper.factName) + 2,
+      height: paper.line * linesOfPieces(pieces, paper.text, paper.width - paper.factName) + 2,
     };
   });
 }
 
 const smallBlock = (note) => ({
   html: markup`<p class="small">${note}</p>`,
-  height: 4 + 14 * linesFor(widthOf(note, 10), paper.width),
+  height: 4 + 14 * linesOf(note, 10, paper.width),
 });
 
 function chartBlock(content) {
