@@ -169,17 +169,21 @@ test.describe('printing', () => {
     }
   });
 
-  test('Print opens the browser’s dialog, and a screen with no case prints no report', async ({page}) => {
+  test('Print starts the browser’s printing, with the report in place', async ({page}) => {
     await openReport(page, reference('vf-midnight.json'));
-    await page.evaluate(() =>
-      window.addEventListener('beforeprint', () => (window.printed = document.body.textContent)),
-    );
+    await page.evaluate(() => window.addEventListener('beforeprint', () => (window.printing = true)));
     await tap(page, 'report-print');
-    await expect.poll(() => page.evaluate(() => window.printed)).toContain('page 1 of');
-    await tap(page, 'go-back', 'go-back');
+    await page.waitForFunction(() => window.printing);
+    await expect(page.locator('#paper')).toContainText('page 1 of 3');
+  });
+
+  test('a case that has been left is no longer printed', async ({page}) => {
+    await openTimeline(page, reference('vf-midnight.json'));
+    await printedPages(page);
+    await tap(page, 'go-back');
     await expect(control(page, 'new-case')).toBeVisible();
     await page.pdf();
-    expect(await page.evaluate(() => window.printed.includes('page 1 of'))).toBe(false);
+    await expect(page.locator('#paper')).toHaveCount(0);
   });
 });
 
