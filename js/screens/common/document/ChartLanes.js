@@ -36,7 +36,7 @@ function lanesOf({rhythms, events, gaps}) {
       name: names.shock,
       shape: shapes.bolt,
       colour: colours.brown,
-      marks: events('shock').map(({entry, at}) => ({at, label: String(entry.energyJ ?? '')})),
+      marks: events('shock').map(({entry, at}) => ({at, label: String(entry.energyJ ?? '?')})),
     },
     drug('adrenaline', shapes.diamond),
     drug('amiodarone', shapes.square),
@@ -60,15 +60,18 @@ function inRows(marks, textSize) {
   return placed;
 }
 
+const labelledAtChanges = (marks) =>
+  marks.map((mark, index) => (mark.label === marks[index - 1]?.label ? {...mark, label: ''} : mark));
+
 const unlabelled = (marks) => [...new Set(marks.map(({x}) => Math.round(x)))].map((x) => ({x, row: 0, label: ''}));
 
 /**
  * The chart's lanes that have marks between two instants, each `{name, shape, colour, rows, marks: [{x, row, label}]}`.
- * A lane too crowded for its labels has its marks alone.
+ * A crowded lane has labels only where they change, or else its marks alone.
  */
 export const placeLanes = (course, {from, to, xOf, textSize}) =>
   lanesOf(course).flatMap((lane) => {
     const shown = lane.marks.filter(({at}) => at >= from && at <= to).map(({at, label}) => ({x: xOf(at), label}));
-    const marks = inRows(shown, textSize) ?? unlabelled(shown);
+    const marks = inRows(shown, textSize) ?? inRows(labelledAtChanges(shown), textSize) ?? unlabelled(shown);
     return marks.length > 0 ? {...lane, marks, rows: Math.max(...marks.map(({row}) => row)) + 1} : [];
   });

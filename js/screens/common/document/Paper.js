@@ -38,7 +38,7 @@ function factBlocks({name, lead, items}) {
     const listed = chunk.map((item, at) => markup`${at > 0 && BETWEEN_ITEMS}<span class="item">${item}</span>`);
     const pieces = (opening ? [lead, ...chunk] : chunk).map((piece) => piece + BETWEEN_ITEMS);
     return {
-      html: markup`<div class="fact"><p>${index === 0 && name}</p><p>${opening}${listed}</p></div>`,
+      html: markup`<div class="fact"><p>${name}</p><p>${opening}${listed}</p></div>`,
       height: paper.line * linesOfPieces(pieces, paper.text, paper.width - paper.factName) + 2,
     };
   });
@@ -58,7 +58,10 @@ function chartBlock(content) {
 const tile = ({name, value, absent, definition}) =>
   markup`<div class="tile">${name}<b class="value ${absent && 'absent'}">${value}</b><p class="small">${definition}</p></div>`;
 
-const tilesBlock = (tiles) => ({html: markup`<div class="tiles">${tiles.map(tile)}</div>`, height: paper.tile + 6});
+function tilesBlock(tiles) {
+  const rows = inChunksOf(TILES_IN_ROW, tiles).map((row) => markup`<div class="tiles">${row.map(tile)}</div>`);
+  return {html: markup`<div>${rows}</div>`, height: rows.length * (paper.tile + 6)};
+}
 
 function rowBlock({day, clock, elapsed, name, detail, remarks}) {
   if (day) {
@@ -115,11 +118,7 @@ export function writePaper(content) {
     [sections.course, [chartBlock(content)]],
     [
       sections.measures,
-      [
-        ...inChunksOf(TILES_IN_ROW, measures.tiles).map(tilesBlock),
-        ...measures.facts.flatMap(factBlocks),
-        smallBlock(measures.method),
-      ],
+      [tilesBlock(measures.tiles), ...measures.facts.flatMap(factBlocks), smallBlock(measures.method)],
     ],
     // The signatures never stand on a page of their own.
     [sections.entries, [...entries.slice(0, -1), {...entries.at(-1), leads: true}, signaturesBlock]],
