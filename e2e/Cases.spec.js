@@ -65,6 +65,16 @@ test('a new case takes a label of 40 characters and a start up to 24 h back @pho
   await expect(control(page, 'elapsed')).toHaveText('23:59:59');
 });
 
+test.describe('in a hurry', () => {
+  test.use({hurried: true});
+
+  test('Start case can be tapped straight after the first New case @phone', async ({page}) => {
+    await launchHeld(page);
+    await tap(page, 'new-case', 'new-case-save');
+    await expectLivePanel(page);
+  });
+});
+
 test('a start 13 h back is taken as yesterday, in digits of any script', async ({page}) => {
   await launchHeld(page);
   await tap(page, 'new-case');

@@ -10,7 +10,8 @@ import {words} from '../wording';
 import {boxStyle, Field, Labelled, Problem} from './Field';
 import {Tile} from './Tile';
 
-const stepsS = [-600, -300, -60, -10, -1, 1, 10];
+const largeStepsS = [-600, -300, -60];
+const smallStepsS = [-10, -1, 1, 10];
 
 /**
  * The state of a TimeEntry that starts `at` an instant (ms). A typed time is read near that, or near those `around`
@@ -45,7 +46,8 @@ export function useTimeDraft({at, around = [], limits, clock24h}) {
 
 /** Takes a time by typing or by steps, and a date. `draft` comes from `useTimeDraft`. */
 export function TimeEntry({label = words.timeEntry.time, draft, onNow = draft.moveTo, onSubmit, testIDPrefix = ''}) {
-  const step = (text, onTap) => <Tile key={text} text={text} onTap={onTap} style={styles.step} textProps={stepText} />;
+  const tile = (text, onTap) => <Tile key={text} text={text} onTap={onTap} style={styles.step} textProps={stepText} />;
+  const step = (seconds) => tile(words.timeEntry.step(seconds), () => draft.moveTo(draft.instant + seconds * SECOND));
   return (
     <View role="group" aria-label={label} style={styles.entry}>
       <View style={styles.boxes}>
@@ -74,21 +76,23 @@ export function TimeEntry({label = words.timeEntry.time, draft, onNow = draft.mo
       </View>
       <Problem problem={draft.refusal} />
       <View style={shapes.wrap}>
-        {step(words.timeEntry.now, onNow)}
-        {stepsS.map((seconds) =>
-          step(words.timeEntry.step(seconds), () => draft.moveTo(draft.instant + seconds * SECOND)),
-        )}
+        <View style={[shapes.row, styles.steps]}>
+          {tile(words.timeEntry.now, onNow)}
+          {largeStepsS.map(step)}
+        </View>
+        <View style={[shapes.row, styles.steps]}>{smallStepsS.map(step)}</View>
       </View>
     </View>
   );
 }
 
-const stepText = {size: 15};
+const stepText = {size: 15, dense: true};
 
 const styles = StyleSheet.create({
   entry: {gap: 8},
   boxes: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   time: {flexGrow: 1, flexBasis: 125},
   date: {flexGrow: 1, flexBasis: 165},
-  step: {flexGrow: 1, flexBasis: 68, paddingHorizontal: 0},
+  steps: {flexGrow: 1, flexBasis: 256},
+  step: {flex: 1, paddingHorizontal: 0},
 });

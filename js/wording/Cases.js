@@ -53,11 +53,10 @@ export const deleteCase = {
 
 export const ending = {
   title: 'End this case?',
-  now: ({time, length}) => `It will end at ${time}, and last ${length}.`,
-  earlier: ({time, length}) =>
-    `No event was logged since it was reopened, so it keeps its earlier end: ${time}, after ${length}.`,
-  lastEntry: ({time, length}) =>
-    `Its last entry is over 30 minutes old, so it will end at that entry: ${time}, after ${length}.`,
+  now: (time) => `It will end at ${time}.`,
+  earlier: (time) => `No event was logged since it was reopened, so it keeps its earlier end: ${time}.`,
+  lastEntry: (time) => `Its last entry is over 30 minutes old, so it will end at that entry: ${time}.`,
+  duration: (span) => `That makes a duration of ${span}.`,
   unlogged: (text) => `The note “${text}” was typed under Phrases, but has not been logged.`,
   afterwards: 'Its timer stops. You can still correct it, or reopen it, from the Timeline.',
   confirm: 'End case',

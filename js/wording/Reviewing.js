@@ -22,6 +22,7 @@ export const entryEditor = {
   event: 'What happened',
   energy: 'Energy (J)',
   noEnergy: 'None',
+  phrasesOf: (group) => `Phrases: ${group}`,
   detail: 'Detail',
   note: 'Note',
   optionalNote: 'Note (optional)',

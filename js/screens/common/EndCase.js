@@ -16,10 +16,8 @@ function planEnding(now) {
   const {clock24h} = data.settings;
   const ends = endsFor(record, now);
   const [{reason, at}] = ends;
-  const end = words.ending[reason]({
-    time: showClockBeside(now, at, clock24h),
-    length: showSpan(spanBetween(details.startedAt, at)),
-  });
+  const duration = words.ending.duration(showSpan(spanBetween(details.startedAt, at)));
+  const end = `${words.ending[reason](showClockBeside(now, at, clock24h))} ${duration}`;
   const draft = details.draftNote?.text.trim();
   return {details, clock24h, ends, statement: draft ? `${end}\n\n${words.ending.unlogged(isolated(draft))}` : end};
 }

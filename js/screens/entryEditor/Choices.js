@@ -9,6 +9,7 @@ import {useRecords, useSettings} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
+import {isolated} from '../../wording/Isolation';
 
 const addable = [...tileRows.flat(), 'note'];
 const plainText = {size: 15, colour: colours.text};
@@ -91,7 +92,13 @@ export function DetailChoice({type, ...props}) {
 
 export function PhraseChoice(props) {
   return groupPhrases(useRecords((data) => data.phrases)).map(({group, phrases}) => (
-    <TextChoice key={group} testID="choose-phrase" label={group} texts={phrases.map(({text}) => text)} {...props} />
+    <TextChoice
+      key={group}
+      testID="choose-phrase"
+      label={words.entryEditor.phrasesOf(isolated(group))}
+      texts={phrases.map(({text}) => text)}
+      {...props}
+    />
   ));
 }
 

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {showProblems} from '../../controls/Field';
 import {Pill} from '../../controls/Pill';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
@@ -6,6 +7,8 @@ import {onDeviceClock, present} from '../../device/clock';
 import {newStartLimits} from '../../record/Cases';
 import {startCase} from '../../state/CaseActions';
 import {useSettings} from '../../state/Records';
+import {useLayout} from '../../theme/Layout';
+import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {CaseFields, readLabel} from '../common/CaseFields';
 import {useOneAtATime} from '../common/OneAtATime';
@@ -18,6 +21,7 @@ import {RouteSheet} from '../common/RouteSheet';
  */
 export function NewCaseSheet({navigation, route}) {
   const {touchedAt, training} = route.params;
+  const {phone} = useLayout();
   const [values, setValues] = useState({label: '', training});
   const start = useTimeDraft({
     at: onDeviceClock(touchedAt),
@@ -41,7 +45,14 @@ export function NewCaseSheet({navigation, route}) {
       title={training ? words.cases.nextDrill : words.cases.newCase}
       changed={values.label !== '' || values.training !== training || start.changed}
       footer={
-        <Pill testID="new-case-save" kind="filled" size={20} text={words.cases.begin} onTap={save} style={wide} />
+        <Pill
+          testID="new-case-save"
+          kind="filled"
+          size={20}
+          text={words.cases.begin}
+          onTap={save}
+          style={[styles.start, phone && shapes.fill]}
+        />
       }
     >
       <CaseFields values={values} onChange={setValues} onSubmit={save} testIDPrefix="new-case" />
@@ -55,4 +66,6 @@ export function NewCaseSheet({navigation, route}) {
   );
 }
 
-const wide = {flex: 1, minHeight: 64};
+const styles = StyleSheet.create({
+  start: {minWidth: 240, minHeight: 64},
+});
