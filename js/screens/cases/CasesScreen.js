@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 import {Message} from '../../controls/Message';
 import {Pill} from '../../controls/Pill';
-import {keepStore} from '../../device/store';
 import {filterCases, monthsOf} from '../../record/CaseFilter';
 import {allCases, listCases} from '../../state/CaseActions';
 import {useRecords} from '../../state/Records';
@@ -11,6 +10,7 @@ import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {offerNewCase} from '../common/EndCase';
+import {EvictionNotice} from '../common/EvictionNotice';
 import {importFile} from '../common/FileFlows';
 import {nextDrillAction} from '../common/NextDrill';
 import {useOneAtATime} from '../common/OneAtATime';
@@ -25,18 +25,12 @@ import {NoCases} from './NoCases';
 /** Every case, or null until the list has been read. */
 function useCases() {
   const data = useRecords(useShallow(({listing, records, activeId}) => ({listing, records, activeId})));
-  const {listing, activeId} = data;
+  const {listing} = data;
   useEffect(() => {
     if (!listing) {
       listCases();
     }
   }, [listing]);
-  useEffect(() => {
-    // A browser may answer this with a prompt, which must not come during a case.
-    if (activeId === null) {
-      keepStore();
-    }
-  }, [activeId]);
   return useMemo(() => data.listing && allCases(data), [data]);
 }
 
@@ -105,7 +99,12 @@ export function CasesScreen({navigation, route}) {
       onMonths={chooseMonth}
     />
   );
-  const notices = <AlertOffer />;
+  const notices = (
+    <>
+      <EvictionNotice />
+      <AlertOffer />
+    </>
+  );
   const footer = (
     <>
       {listed.length === 0 && (
