@@ -1,47 +1,15 @@
 import fc from 'fast-check';
 import {startingSettings} from '../catalog/Defaults';
 import {restarted} from '../record/Countdown';
-import {seedPhrases} from '../record/Phrases';
 import {addCase, editCase, editPhrases, editSettings, removeCase} from '../storage/Changes';
 import {unsavedEntryIds} from '../storage/Differences';
 import {createRepository} from '../storage/Repository';
+import {ids, launch, pass, recording, relaunch} from './support/Launches';
 import {createMemoryStore} from './support/MemoryStore';
-import {newId, sampleCase, sampleEntry, START} from './support/Samples';
+import {sampleCase, sampleEntry, START} from './support/Samples';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
-const ids = (entries) => entries.map((entry) => entry.id);
-
-/** Launches on a store. `app.shown` is what the screen would show. */
-async function launch(store, options) {
-  const starting = {settings: {...startingSettings, deviceName: newId()}, phrases: seedPhrases(newId)};
-  const app = createRepository({driver: store, starting, onChange: (state) => Object.assign(app, state), ...options});
-  await app.open();
-  await pass();
-  return app;
-}
-
-/** Launches on a copy of what a store holds, as after the app was killed. */
-const relaunch = (store) => launch(createMemoryStore(new Map(store.rows)));
-
-async function recording(entryCount = 0, fields = {}) {
-  const store = createMemoryStore();
-  const app = await launch(store);
-  const details = sampleCase();
-  const {id} = details;
-  const make = (index) => sampleEntry('note', index, {caseId: id, text: `note ${index}`, ...fields});
-  const entries = Array.from({length: entryCount}, (_, index) => make(index));
-  await app.keep(addCase(details, entries));
-  const log = (on = app) => {
-    const entry = make(entries.length);
-    entries.push(entry);
-    on.keep(editCase(id, () => ({added: [entry]})));
-    return entry;
-  };
-  return {store, app, id, entries, make, log};
-}
 
 describe('a first launch', () => {
   it('stores the starting settings and phrases, and no case', async () => {
@@ -205,7 +173,7 @@ describe('Android’s limits', () => {
   });
 });
 
-describe.each(['{"cut', '', 'null', '{}', '[1]'])('a value damaged to %j', (damage) => {
+describe.each(['{"cut', '', 'null', '{}', '[1]', '[{"id":1}]'])('a value damaged to %j', (damage) => {
   it('in the last page is reported and kept, and recording goes on', async () => {
     const {store, id, entries, log} = await recording(150);
     store.rows.set(`entries:${id}:1`, damage);

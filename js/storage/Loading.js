@@ -36,8 +36,9 @@ const pageKeysOf = (rows, caseId, kind) => {
 };
 
 function recordFrom(caseId, {details, timer, pageRows, historyRows}, activeId) {
-  const pageCount = Math.max(pageRows.length, details.value?.pageSums?.length ?? 0);
-  const pages = withoutTwins(Array.from({length: pageCount}, (_, page) => readPage(pageRows[page]?.value)));
+  const sums = details.value?.pageSums ?? [];
+  const pageCount = Math.max(pageRows.length, sums.length);
+  const pages = withoutTwins(Array.from({length: pageCount}, (_, page) => readPage(pageRows[page]?.value, sums[page])));
   const contents = contentsOf(pages);
   if (details.fault === 'unread' || (!details.value && contents.entries.length === 0)) {
     return null;

@@ -22,7 +22,7 @@ function countLostPages(record) {
 
 // The damage may be in the id itself.
 const isCopyOf = (damaged) => (entry) =>
-  entry.id === damaged.id || ['at', 'type', 'createdAt', 'source'].every((field) => entry[field] === damaged[field]);
+  entry.id === damaged?.id || ['at', 'type', 'createdAt', 'source'].every((field) => entry[field] === damaged?.[field]);
 
 const countLostEntries = ({damaged, entries}) => damaged.filter((stored) => !entries.some(isCopyOf(stored))).length;
 

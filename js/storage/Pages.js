@@ -20,8 +20,11 @@ class DamagedEntry {
   }
 }
 
-/** The page for a stored row's value, which is undefined if the row could not be read. */
-export const readPage = (stored) => stored?.map((entry) => (isEntry(entry) ? entry : new DamagedEntry(entry))) ?? null;
+/** Takes a row's value, or undefined if it could not be read, and the sum that the case row has for it. */
+export function readPage(stored, sum) {
+  const isLost = !stored || (stored.length === 0 && sum > 0);
+  return isLost ? null : stored.map((entry) => (isEntry(entry) ? entry : new DamagedEntry(entry)));
+}
 
 const contentsByPage = new WeakMap();
 

@@ -55,7 +55,7 @@ export const isCaseRow = having({
 });
 
 /** Its entries are checked one by one, so that a bad one hides no other. */
-export const isPageRow = listOf(isObject);
+export const isPageRow = (page) => Array.isArray(page) && (page.length === 0 || page.some((entry) => entry?.caseId));
 
 export const isEntry = having(checksOf(entryFields));
 
