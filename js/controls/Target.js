@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TouchArea} from '../device/touch';
 import {colours} from '../theme/Colours';
@@ -25,7 +25,7 @@ export function Target({
   ...props
 }) {
   const [fingers, setFingers] = useState(0);
-  const [control] = useState({});
+  const control = useRef({});
 
   function onTouch(at) {
     const afterHold = whileHeld?.(at);
@@ -41,13 +41,18 @@ export function Target({
     return (result) => (waits && result ? result.then(darken) : darken());
   }
 
-  const action = `${props.testID}/${name}/${props['aria-checked']}/${props['aria-expanded']}`;
-  Object.assign(control, {onTap, onTouch, action, single, reach, disabled});
   const shared = {role, 'aria-label': name, ...props};
   if (disabled) {
+    // Presses that are under way stay with the old control, so none of them can become a tap.
+    control.current.disabled = true;
+    control.current = {};
     return <View accessible aria-disabled {...shared} style={[styles.target, style, styles.disabled]} />;
   }
-  return <TouchArea {...shared} control={control} style={[styles.target, style, fingers > 0 && pressedStyle]} />;
+  const action = `${props.testID}/${name}/${props['aria-checked']}`;
+  Object.assign(control.current, {onTap, onTouch, action, single, reach});
+  return (
+    <TouchArea {...shared} control={control.current} style={[styles.target, style, fingers > 0 && pressedStyle]} />
+  );
 }
 
 const styles = StyleSheet.create({
