@@ -17,24 +17,42 @@ function reportTrouble({troubled}, before) {
   }
 }
 
-/** What the open app does whichever screen is showing. */
-export function useDuties() {
+function useActiveCase() {
   const activeId = useRecords((data) => data.activeId);
-  const recording = activeId !== null;
   // Before the first paint, which must show the case's own clock.
   useLayoutEffect(() => (activeId ? runActiveCase(words.deviceClock.keptNote) : undefined), [activeId]);
+}
+
+function useWakefulness() {
+  const recording = useRecords((data) => data.activeId !== null);
   useEffect(() => {
     if (recording) {
       prepareTone();
       return keepAwake();
     }
   }, [recording]);
+}
+
+function useTimerAlert() {
   useEffect(() => followTimerWithAlert(words.timer.alert), []);
+}
+
+function useTroubleReports() {
   useEffect(() => useRecords.subscribe(reportTrouble), []);
+}
+
+function useChores() {
   useEffect(() => {
     clearOldFiles();
     startOffline();
     const afterFirstScreen = setTimeout(listCasesAhead, SECOND / 4);
     return () => clearTimeout(afterFirstScreen);
   }, []);
+}
+
+/** What the open app does whichever screen is showing, as one hook each. */
+export const duties = [useActiveCase, useWakefulness, useTimerAlert, useTroubleReports, useChores];
+
+export function useDuties() {
+  duties.forEach((run) => run());
 }

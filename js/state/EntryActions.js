@@ -79,5 +79,3 @@ export const shiftEntry = (entry, byMs) =>
     correct(entry, 'edit', ({at}) => ({at: toIso(toMs(at) + byMs)})),
     {type: 'correctionOpened', entry},
   );
-
-export function resumeUndoOffers() {}

@@ -75,5 +75,3 @@ export const startTimer = timerAction(started);
 export const pauseTimer = timerAction(paused);
 export const resetTimer = timerAction(stopped);
 export const keepTimerRunning = timerAction(keptRunning);
-
-export const settleTimer = endTimerIfDue;

@@ -1,5 +1,14 @@
 /** The routes that are sheets over another screen. */
-export const sheetNames = ['NewCase', 'Phrases', 'Timer', 'EntryEditor', 'CaseDetails', 'PhraseForm'];
+export const sheetNames = [
+  'NewCase',
+  'Phrases',
+  'Timer',
+  'EntryEditor',
+  'CaseDetails',
+  'PhraseForm',
+  'GroupForm',
+  'CaseMonths',
+];
 
 /** Makes a screen the only one on the stack. If it is there already it is kept as it is, not built again. */
 function showOnly(navigation, name, params) {

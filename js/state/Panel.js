@@ -1,1 +1,0 @@
-export {withdrawOffers as resetPanel} from './Offers';
