@@ -50,14 +50,14 @@ export function TimeLeft({slot: {type, openedAt, until}}) {
 }
 
 /** The energies or details for the strip's entry, in one row of a `width` if they fit and else in two. */
-export function Choices({slot, width, largestText}) {
+export function Choices({slot, width}) {
   const all = choicesOf(
     slot.type,
     useSettings((settings) => settings.energyPresetsJ),
   );
   const rows = inChunksOf(rowWidthOf(all) > width ? Math.ceil(all.length / 2) : all.length, all);
   const fits = (size) => rows.every((row) => rowWidthOf(row, size * 1.15) <= width);
-  const size = [26, 22, 19, 16].find((each) => each <= largestText && fits(each)) ?? SMALLEST_TEXT;
+  const size = [19, 16].find(fits) ?? SMALLEST_TEXT;
   return (
     <Box role="group" aria-label={words.live.choices[slot.type].caption} style={styles.rows}>
       {rows.map((row) => (
@@ -70,7 +70,7 @@ export function Choices({slot, width, largestText}) {
               textProps={{size, colour: colours.text, dense: true}}
               waits
               onTap={() => chooseDetail(slot, choice.detail)}
-              style={[styles.choice, {flexBasis: widthOf(choice, size)}]}
+              style={[styles.choice, {minWidth: widthOf(choice, size)}]}
             />
           ))}
         </Box>
@@ -82,6 +82,6 @@ export function Choices({slot, width, largestText}) {
 const styles = StyleSheet.create({
   rows: {flex: 1, gap: CHOICE_GAP},
   row: {flex: 1, flexDirection: 'row', gap: CHOICE_GAP},
-  choice: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 0, borderWidth: 1},
+  choice: {flex: 1, paddingHorizontal: 0, borderWidth: 1},
   timeLeft: {position: 'absolute', left: 0, bottom: 0, height: 3},
 });

@@ -20,7 +20,7 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
               key={id}
               testID="quick-phrase"
               text={text}
-              textProps={{size: text.length > 26 || width < 900 ? 14 : 16, lines: phraseLines, dense: true}}
+              textProps={{size: text.length > SHARE || width < 1000 ? 14 : 15, lines: phraseLines, dense: true}}
               waits
               onTap={(at) => logNote(text, at)}
               style={[styles.phrase, {flex: Math.max(1, text.length / SHARE)}]}

@@ -1,4 +1,5 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {tileRows} from '../../catalog/EventTypes';
 import {Hint} from '../../controls/Label';
 import {Box, selfContained} from '../../device/plain';
 import {stateEntry} from '../../record/Counters';
@@ -13,6 +14,11 @@ const LINES = 2;
 const MOST_SCALE = 1.2;
 // The mean width of a character, for the font's size.
 const CHARACTER_WIDTH = 0.5;
+
+const recalls = (type) => hasChoices(type) || type === 'cpr_pause';
+
+// On a tablet a tile with nothing to recall keeps the room if its row has any, so that their names line up.
+const tabletPlaces = tileRows.filter((row) => row.some(recalls)).flat();
 
 function recalledEntry(type, counts) {
   if (type === 'cpr_pause') {
@@ -42,12 +48,15 @@ function Recalled({type, size, characters}) {
 }
 
 /** The reserved lines of a tile, which say how many of its entries there are, the last one's detail, and its age. */
-export function Recall({type, metrics: {recallText: size, tileWidth}}) {
+export function Recall({type, metrics: {recallText: size, tileWidth, phone}}) {
   const scaled = size * Math.min(useWindowDimensions().fontScale, MOST_SCALE);
   const characters = (tileWidth - 8) / (scaled * CHARACTER_WIDTH);
+  if (!(phone ? recalls(type) : tabletPlaces.includes(type))) {
+    return null;
+  }
   return (
     <Box style={[styles.place, selfContained, {height: LINES * Math.round(scaled * 1.2)}]}>
-      {(hasChoices(type) || type === 'cpr_pause') && <Recalled {...{type, size, characters}} />}
+      {recalls(type) && <Recalled {...{type, size, characters}} />}
     </Box>
   );
 }

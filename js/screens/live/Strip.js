@@ -39,7 +39,7 @@ function TabletCaption({slot}) {
 }
 
 /** A tablet's strip: the choices for an entry, or a question, or else the state of the arrest. */
-export function TabletStrip({metrics: {stripWidth, stripHeight, roomy}}) {
+export function TabletStrip({metrics: {stripWidth, stripHeight}}) {
   const slot = useSlot();
   const presets = useSettings((settings) => settings.energyPresetsJ);
   const room = stripWidth - 2 * PADDING;
@@ -60,7 +60,7 @@ export function TabletStrip({metrics: {stripWidth, stripHeight, roomy}}) {
       {open ? (
         <Box style={[styles.content, styles.beside]}>
           {captioned && <TabletCaption slot={slot} />}
-          <Choices slot={slot} width={captioned ? room - CAPTION_WIDTH : room} largestText={roomy ? 22 : 19} />
+          <Choices slot={slot} width={captioned ? room - CAPTION_WIDTH : room} />
           <TimeLeft slot={slot} />
         </Box>
       ) : (
@@ -119,7 +119,7 @@ export function PhoneStrip({metrics: {stripWidth}, notice}) {
             {slot.entryId && <PhoneCaption slot={slot} />}
             <NotSaved />
           </Box>
-          {open && <Choices slot={slot} width={room} largestText={19} />}
+          {open && <Choices slot={slot} width={room} />}
           {Question && <Question narrow />}
           {slot.entryId && <TimeLeft slot={slot} />}
         </Box>

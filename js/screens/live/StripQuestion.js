@@ -18,7 +18,7 @@ function Question({text, no, yes, narrow, testID}) {
   const answer = {size: narrow ? 14 : 16, style: narrow && styles.narrowAnswer};
   return (
     <Box role="alert" testID={idOf(testID)} style={[shapes.fill, shapes.row]}>
-      <Label strong dense size={narrow || text.length > 30 ? 14 : 17} style={shapes.fill}>
+      <Label strong dense size={narrow || text.length > 30 ? 14 : 17} style={styles.text}>
         {text}
       </Label>
       <Pill {...answer} {...no} testID={idOf(no.testID)} />
@@ -54,5 +54,6 @@ function DeviceClock({narrow}) {
 export const stripQuestions = {stopTimer: StopTimer, deviceClock: DeviceClock};
 
 const styles = StyleSheet.create({
+  text: {flex: 1, paddingLeft: 4},
   narrowAnswer: {maxWidth: 104, paddingHorizontal: 10},
 });

@@ -12,9 +12,8 @@ import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
-import {Header} from '../common/header/Header';
 import {leave, whileInFront} from '../common/InFront';
-import {RouteSheet} from '../common/RouteSheet';
+import {LiveSheet} from '../common/LiveSheet';
 import {TypedNote} from './TypedNote';
 
 const SCREENFUL = 30;
@@ -73,7 +72,7 @@ export function PhrasesSheet({navigation}) {
   );
 
   return (
-    <RouteSheet above={<Header />} title={words.phrases.title} maxWidth={1200}>
+    <LiveSheet title={words.phrases.title} maxWidth={1200}>
       {note ? (
         <TypedNote note={note} onChange={changeNote} onLog={logTyped} />
       ) : (
@@ -88,7 +87,7 @@ export function PhrasesSheet({navigation}) {
         </Box>
       )}
       <Groups onPick={pick} />
-    </RouteSheet>
+    </LiveSheet>
   );
 }
 

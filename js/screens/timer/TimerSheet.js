@@ -15,9 +15,8 @@ import {useActive, useSettings} from '../../state/Records';
 import {holdTimerEnd, pauseTimer, resetTimer, setTimerDuration, startTimer} from '../../state/TimerActions';
 import {showPreset} from '../../time/Display';
 import {words} from '../../wording';
-import {Header} from '../common/header/Header';
 import {leave} from '../common/InFront';
-import {RouteSheet} from '../common/RouteSheet';
+import {LiveSheet} from '../common/LiveSheet';
 
 function captionOf(seconds, intervalS) {
   if (seconds === cycleS) {
@@ -77,7 +76,7 @@ export function TimerSheet({navigation}) {
     </>
   );
   return (
-    <RouteSheet above={<Header />} title={words.timer.title} footer={footer}>
+    <LiveSheet title={words.timer.title} footer={footer}>
       <View role="radiogroup" aria-label={words.timer.title} style={styles.presets}>
         {[cycleS, ...intervalPresetsS].map((seconds) => (
           <Tile
@@ -120,7 +119,7 @@ export function TimerSheet({navigation}) {
           onTap={() => takeDeviceClock(words.deviceClock.takenNote)}
         />
       )}
-    </RouteSheet>
+    </LiveSheet>
   );
 }
 

@@ -15,21 +15,21 @@ import {useTimerReading} from '../TimerReading';
 
 // Each card follows only its own part of the record, so that a tap repaints only what it changed.
 
-function WallClock({phone}) {
+function WallClock({bare}) {
   const clock24h = useSettings((settings) => settings.clock24h);
   const apart = useActive(({details}) => Boolean(details.clockJumps));
   const time = showClock(useTickingNow(0), clock24h);
-  return phone ? time : words.live[apart ? 'caseTime' : 'now'](time);
+  return bare ? time : words.live[apart ? 'caseTime' : 'now'](time);
 }
 
-export function Elapsed({size, phone}) {
+export function Elapsed({size, narrow}) {
   const start = toMs(useActive((record) => record.details.startedAt));
   const now = useTickingNow(start);
   return (
     <StatusCard
       title={words.live.elapsed}
       value={showSpan(Math.max(0, now - start))}
-      caption={<WallClock phone={phone} />}
+      caption={<WallClock bare={narrow} />}
       size={size}
       testID="elapsed-card"
       valueTestID="elapsed"

@@ -16,7 +16,10 @@ export const Header = memo(function ClocksAndCounts() {
   const {gap, rowHeights, clockSize} = headerMetrics(layout);
   const large = {size: clockSize, phone: layout.phone};
   const small = layout.phone ? {...large, size: 22} : large;
-  const clocks = [<Elapsed key="elapsed" {...large} />, <Countdown key="countdown" {...large} />];
+  const clocks = [
+    <Elapsed key="elapsed" size={clockSize} narrow={layout.phone && layout.landscape} />,
+    <Countdown key="countdown" {...large} />,
+  ];
   const counts = [<SinceAdrenaline key="since" {...small} />, <CountCards key="counts" gap={gap} {...small} />];
   const rows = rowHeights.length === 1 ? [[...clocks, ...counts]] : [clocks, counts];
   return (
