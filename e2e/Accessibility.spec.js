@@ -44,11 +44,11 @@ test.describe('axe finds no failure in', {tag: '@phone'}, () => {
     await expect(control(page, 'since-adrenaline')).toContainText('Near interval');
     await auditAsItStands('amber, Done, an undone row and the strip');
 
-    await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + 60_000);
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
     await setWrites(page, 'failing');
     await log(page, 'access');
     await expect(control(page, 'since-adrenaline')).toContainText('Past interval');
-    await audit(page, 'red and Not saved');
+    await auditAsItStands('red and Not saved');
   });
 });
 
@@ -87,7 +87,7 @@ test.describe('by keyboard alone', () => {
     await expect(control(page, 'reopen-case')).toBeVisible();
     await expectStored(page, [
       ...types.map((type) => ({type, energyJ: type === 'shock' ? 200 : null, deleted: type === 'termination'})),
-      ...Array(2).fill({text: 'VF confirmed'}),
+      ...Array(2).fill({text: 'Pulse check: no pulse'}),
     ]);
   });
 
@@ -126,4 +126,5 @@ test('a screen reader finds each tile by name, logs with it, and hears the entry
   await pass(page, 1);
   await expect(page.locator('[aria-live]').filter({hasText: 'Logged Adrenaline'})).toBeAttached();
   await expect(page.getByRole('button', {name: 'Undo Adrenaline'})).toBeVisible();
+  await expect(control(page, 'log-adrenaline')).toHaveAccessibleName(/^Adrenaline ×1 00:01 ago$/);
 });

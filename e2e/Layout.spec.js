@@ -1,4 +1,4 @@
-import {isoAt, pass} from './support/Clock';
+import {isoAt, pass, START} from './support/Clock';
 import {expect, test} from './support/Fixtures';
 import {countScrollers, layoutFaults, tileBoxes} from './support/Geometry';
 import {control, tap} from './support/ShortCase';
@@ -27,22 +27,33 @@ const tablets = [size(1366, 1024), size(1180, 820), size(1024, 768), size(960, 6
   wide,
   turned(wide),
 ]);
-const phones = [size(390, 844), size(360, 640), size(844, 390)];
+const phones = [size(390, 844), size(360, 640), size(844, 390), size(667, 375), size(640, 360)];
 
 const longPhrase = 'Mechanical compression device repositioned and restarted after pad change by ICU';
+const longestDetails = Object.entries({
+  rhythm_check: 'Organised rhythm',
+  adrenaline: '1 mg IO',
+  amiodarone: '300 mg',
+  airway: 'Supraglottic airway',
+  access: 'Central line',
+});
 const headerIds = ['elapsed', 'countdown', 'timer-restart', 'since-adrenaline', 'count-adrenaline', 'count-shock'];
 
-/** Eight presets in an open strip, an 80-character phrase, over an hour elapsed, and a full ticker. */
+/** Eight presets in an open strip, an 80-character phrase, over an hour elapsed, every recall and a full ticker. */
 async function crowdThePanel(page) {
   await launchHeld(page);
   await inSettings(page, async () => {
     await addPresets(page, 100, 250, 300, 400);
     await tap(page, 'edit-phrases');
-    await renamePhrase(page, 'PEA confirmed', longPhrase);
+    await renamePhrase(page, 'Defibrillator pads attached', longPhrase);
     await tap(page, 'go-back');
   });
   await beginCase(page, {label: 'Emergency department resuscitation bay 2', training: true});
-  await log(page, 'adrenaline');
+  for (const [type, detail] of longestDetails) {
+    await log(page, type, type);
+    await tapShowing(page, 'detail', detail);
+  }
+  await log(page, 'cpr_pause');
   await pass(page, 4000);
   await restartTimer(page);
   await log(page, 'amiodarone');
@@ -60,6 +71,31 @@ async function expectInView(page, ids) {
   }
 }
 
+/** Checks the strip with each thing that it can hold, and that no tile moves or changes size for any of them. */
+async function expectEachSlotToFit(page) {
+  const places = async () =>
+    (await tileBoxes(page)).map(({x, y, width, height}, _, [first]) => [x, y - first.y, width, height]);
+  const before = await places();
+  await pass(page, 5);
+  const slots = {
+    'the rhythms': () => log(page, 'rhythm_check'),
+    'the airways': () => log(page, 'airway'),
+    'a correction': () => control(page, 'ticker-row').first().getByText('Add type').tap(),
+    'the question after ROSC': () => log(page, 'rosc'),
+    async 'a changed clock'() {
+      await tap(page, 'cancel');
+      await page.clock.setSystemTime(START);
+      await pass(page, 2);
+      await expect(control(page, 'clock-changed')).toBeVisible();
+    },
+  };
+  for (const [name, open] of Object.entries(slots)) {
+    await open();
+    expect.soft(await layoutFaults(page), name).toEqual([]);
+    expect.soft(await places(), name).toEqual(before);
+  }
+}
+
 for (const viewport of tablets) {
   test.describe(`a tablet of ${nameOf(viewport)}`, () => {
     test.use({viewport});
@@ -71,6 +107,7 @@ for (const viewport of tablets) {
       expect(Math.min(...sides)).toBeGreaterThanOrEqual(96);
       await expectInView(page, [...headerIds, 'log-termination', 'energy-400', 'end-case', 'aid-banner']);
       expect(await layoutFaults(page)).toEqual([]);
+      await expectEachSlotToFit(page);
     });
   });
 }
@@ -84,9 +121,23 @@ for (const viewport of phones) {
       expect(new Set((await tileBoxes(page)).map(({x}) => x)).size).toBe(2);
       for (const end of [control(page, 'log-cpr_start'), control(page, 'ticker-row').last()]) {
         await end.scrollIntoViewIfNeeded();
-        await expectInView(page, [...headerIds, 'undo', 'energy-400', 'end-case', 'aid-banner']);
+        await expectInView(page, [...headerIds, 'arrest-state', 'undo', 'energy-400', 'end-case', 'aid-banner']);
         expect.soft(await layoutFaults(page)).toEqual([]);
       }
+      await expectEachSlotToFit(page);
+    });
+
+    test('has the last five entries, each with its Undo, one tap away', async ({page}) => {
+      await launchIntoCase(page);
+      await log(page, 'cpr_start', 'cpr_pause', 'rhythm_check', 'shock', 'adrenaline');
+      await control(page, 'log-cpr_start').scrollIntoViewIfNeeded();
+      await tap(page, 'show-last-entries');
+      await expect(control(page, 'undo')).toHaveCount(5);
+      for (const undo of await control(page, 'undo').all()) {
+        await expect(undo).toBeInViewport({ratio: 0.7});
+      }
+      await tap(page, 'show-tiles');
+      await expectInView(page, ['log-cpr_start']);
     });
   });
 }

@@ -3,7 +3,7 @@ import {centreOf, touchScreen} from './support/Fingers';
 import {expect, test} from './support/Fixtures';
 import {coveredTiles, tileBoxes} from './support/Geometry';
 import {control, tap} from './support/ShortCase';
-import {expectCounts, expectRows, launchIntoCase, log, logApart, restart} from './support/Steps';
+import {expectCounts, expectRows, launchIntoCase, log, logApart, restart, tapShowing} from './support/Steps';
 import {expectStored, storedEntries} from './support/StoredRows';
 
 test.beforeEach(({page}) => launchIntoCase(page));
@@ -76,3 +76,17 @@ test('Add energy in the ticker reopens the strip, and the choice is an edit @pho
   await expectRows(page, 'ticker-row', ['120 J']);
   await expectStored(page, [{at: isoAt(0), energyJ: 120, editedAt: isoAt(20)}]);
 });
+
+for (const [type, id, text, field] of [
+  ['shock', 'energy-200', '200 J', {energyJ: 200}],
+  ['adrenaline', 'detail', '1 mg IV', {text: '1 mg IV'}],
+]) {
+  test(`undoing a repeated ${type} hands ${text} to the one that it repeats @phone`, async ({page}) => {
+    await (await touchScreen(page)).doubleTap(control(page, `log-${type}`));
+    await expectCounts(page, {[`count-${type}`]: 2});
+    await tapShowing(page, id, text);
+    await expectRows(page, 'ticker-row', ['Repeat?', 'Add']);
+    await tap(page, 'undo');
+    await expectStored(page, [{...field, at: isoAt(0), deleted: false}, {deleted: true}]);
+  });
+}

@@ -1,4 +1,5 @@
 import {isoAt, pass} from './support/Clock';
+import {centreOf, touchScreen} from './support/Fingers';
 import {expect, test} from './support/Fixtures';
 import {coveredTiles, tileBoxes} from './support/Geometry';
 import {control, tap} from './support/ShortCase';
@@ -18,7 +19,7 @@ import {
   restartTimer,
   startTimer,
 } from './support/Steps';
-import {expectStored, expectStoredTypes} from './support/StoredRows';
+import {expectStored, expectStoredTypes, setWrites} from './support/StoredRows';
 
 const expectCountdown = (page, reading) => expect(control(page, 'countdown')).toHaveText(reading);
 
@@ -71,6 +72,80 @@ test.describe('the controls', () => {
       await page.clock.runFor(1000);
       await expect(control(page, 'elapsed')).toHaveText(elapsed);
       await expectCountdown(page, countdown);
+    }
+  });
+
+  test('the header’s button names what it will do', async ({page}) => {
+    await expect(control(page, 'timer-restart')).toContainText('Start 2:00');
+    await startTimer(page, 'timer-preset-240');
+    await expect(control(page, 'timer-restart')).toContainText('Restart 4:00');
+  });
+
+  test('Restart works above an open sheet, and leaves the sheet as it is @phone', async ({page}) => {
+    await restartTimer(page);
+    await tap(page, 'open-phrases', 'type-note');
+    await enter(page, 'note-input', 'Family at');
+    await pass(page, 125);
+    await expectCountdown(page, 'Done');
+    await tap(page, 'timer-restart');
+    await expectCountdown(page, '02:00');
+    await expect(control(page, 'note-input')).toHaveValue('Family at');
+  });
+
+  test('pausing and resuming adds no time, and a typed length is not called Resume', async ({page}) => {
+    await restartTimer(page);
+    await pass(page, 10.9);
+    await tap(page, 'open-timer', 'timer-pause');
+    await expect(control(page, 'timer-start')).toHaveText('Resume');
+    await enter(page, 'timer-custom', '90');
+    await expect(control(page, 'timer-start')).toHaveText('Start');
+    await enter(page, 'timer-custom', '');
+    await pass(page, 50);
+    await tap(page, 'timer-start');
+    await pass(page, 120);
+    await expectStored(page, [{type: 'timer_end', at: isoAt(170)}]);
+  });
+
+  for (const [touch, pressS, ends, reading] of [
+    ['Restart touched before zero and released after it logs no end', 1, [], '01:59'],
+    ['a hand resting on Restart holds the end back for 3 s at most', 3.1, [{at: isoAt(120)}], 'Done'],
+  ]) {
+    test(touch, async ({page}) => {
+      await restartTimer(page);
+      await pass(page, 119.5);
+      const screen = await touchScreen(page);
+      await screen.down(await centreOf(control(page, 'timer-restart')));
+      await pass(page, pressS);
+      await screen.up();
+      await log(page, 'cpr_start');
+      await expectCountdown(page, reading);
+      await expectStored(page, [...ends, {type: 'cpr_start'}]);
+    });
+  }
+
+  test('a press on Pause does nothing once that is disabled', async ({page}) => {
+    await restartTimer(page);
+    await tap(page, 'open-timer');
+    const screen = await touchScreen(page);
+    await screen.down(await centreOf(control(page, 'timer-pause')), {id: 0});
+    await screen.down(await centreOf(control(page, 'timer-reset')), {id: 1});
+    await screen.up({id: 1});
+    await expect(control(page, 'timer-pause')).toHaveAttribute('aria-disabled', 'true');
+    await control(page, 'timer-restart').press('Enter');
+    await screen.up({id: 0});
+    await pass(page, 5);
+    await expectCountdown(page, '01:55');
+  });
+
+  test('Start with CPR begins a 2:00 for each new cycle, and only then', async ({page}) => {
+    await log(page, 'cpr_start');
+    await expect(control(page, 'timer-card')).toContainText('Not started');
+    await tap(page, 'open-timer', 'timer-preset-240', 'timer-with-cpr', 'go-back');
+    await logApart(page, 5, 'cpr_start', 'cpr_pause', 'cpr_start');
+    await expectCountdown(page, '01:50');
+    for (const type of ['rhythm_check', 'shock']) {
+      await logApart(page, 5, type, 'cpr_start');
+      await expectCountdown(page, '02:00');
     }
   });
 
@@ -137,6 +212,11 @@ test.describe('at zero', () => {
     });
   }
 
+  test('with the entry editor open, Done stays readable @phone', async ({page}) => {
+    await runToZero(page, 'log-airway', 'open-timeline', 'timeline-row');
+    await expect(page.getByRole('dialog').getByTestId('timer-chip')).toHaveText('Timer Done');
+  });
+
   test('the flash blocks no tile', async ({page}) => {
     await runToZero(page);
     await expect(control(page, 'flash')).toBeVisible();
@@ -200,14 +280,42 @@ test.describe('ROSC', () => {
     await expectRows(page, 'ticker-row', ['Airway', 'ROSC', 'ROSC', 'ROSC']);
   });
 
-  test('keeps the adrenaline card neutral until a re-arrest', async ({page}) => {
+  for (const type of ['rosc', 'termination']) {
+    test(`the question stands as long as a ${type} does`, async ({page}) => {
+      const question = control(page, 'dialog');
+      await restartTimer(page);
+      await (await touchScreen(page)).doubleTap(control(page, `log-${type}`));
+      await expect(control(page, 'undo')).toHaveCount(2);
+      await tap(page, 'undo');
+      await expect(control(page, 'restore')).toBeVisible();
+      await restart(page);
+      await expect(question).toContainText('Stop the timer?');
+      await tap(page, 'undo');
+      await expect(question).toBeHidden();
+      await tap(page, 'restore');
+      await expect(question).toBeVisible();
+      await log(page, 'rearrest');
+      await expect(question).toBeHidden();
+    });
+  }
+
+  test('its question does not hide that an entry is not saved @phone', async ({page}) => {
+    await restartTimer(page);
+    await setWrites(page, 'failing');
+    await log(page, 'rosc');
+    await expect(control(page, 'dialog')).toBeInViewport();
+    await expect(control(page, 'storage-notice')).toContainText(/not saved/i);
+  });
+
+  test('keeps the adrenaline card neutral until a re-arrest, a later dose notwithstanding', async ({page}) => {
     const since = control(page, 'since-adrenaline');
-    await log(page, 'adrenaline');
-    await logApart(page, 200, 'rosc');
+    await log(page, 'rosc');
+    await logApart(page, 5, 'adrenaline');
+    await pass(page, 200);
     await expect(since).toContainText(/03:20(?!.*interval)/);
     await expectFill(since, 'white');
     await logApart(page, 10, 'rearrest');
-    await expect(since).toContainText('Past interval');
+    await expect(since).toContainText(/Past interval.*10:00:05/);
     await expectFill(since, 'red');
   });
 });

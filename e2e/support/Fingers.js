@@ -1,3 +1,5 @@
+import {pass} from './Clock';
+
 /** The middle of a control, in the window. */
 export async function centreOf(locator) {
   const {x, y, width, height} = await locator.boundingBox();
@@ -36,5 +38,21 @@ export async function touchScreen(page) {
   /** Taps a point, whatever is there. */
   const tapAt = (point) => Promise.all([down(point), up()]);
 
-  return {down, up, drag, tapAt};
+  /** Taps a point again, 200 ms later by a controlled clock. */
+  async function tapAgainAt(point) {
+    await pass(page, 0.2);
+    await page.evaluate(() => (window.nextTouchFollowsAtOnce = true));
+    await tapAt(point);
+  }
+
+  /** Taps the middle of a control twice. The second tap finds what the first has put there once `shown` resolves. */
+  async function doubleTap(locator, shown = () => {}) {
+    await locator.scrollIntoViewIfNeeded();
+    const point = await centreOf(locator);
+    await tapAt(point);
+    await shown();
+    await tapAgainAt(point);
+  }
+
+  return {down, up, drag, tapAt, tapAgainAt, doubleTap};
 }

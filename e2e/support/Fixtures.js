@@ -3,11 +3,18 @@ import {startServer} from './Server';
 
 export {expect};
 
-/** Runs in the page. Makes each touch seem to come half a second after the last, with no waiting and no clock moved. */
+/**
+ * Runs in the page. Makes each touch seem to come half a second after the last, with no waiting and no clock moved,
+ * unless `doubleTap` has said that it follows at once.
+ */
 function spaceOutTouches() {
   let pausedMs = 0;
   const restamp = (event) => Object.defineProperty(event, 'timeStamp', {value: event.timeStamp + pausedMs});
-  window.addEventListener('pointerdown', (event) => (pausedMs += event.isPrimary ? 500 : 0), true);
+  const pause = (event) => {
+    pausedMs += event.isPrimary && !window.nextTouchFollowsAtOnce ? 500 : 0;
+    window.nextTouchFollowsAtOnce = false;
+  };
+  window.addEventListener('pointerdown', pause, true);
   window.addEventListener('pointerdown', restamp, true);
   window.addEventListener('pointerup', restamp, true);
 }

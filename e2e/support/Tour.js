@@ -2,7 +2,7 @@ import {START} from './Clock';
 import {expect} from './Fixtures';
 import {control, tap} from './ShortCase';
 import {beginCase, enter, expectMessage, launch, log, restartTimer} from './Steps';
-import {applyMerge, importAndOpen, importFile, mergeFile, reference} from './Transfers';
+import {applyMerge, fileOf, importAndOpen, importFile, mergeFile, readJson, reference} from './Transfers';
 
 /** Each tour opens a fresh app and calls `look(name)` on every screen, sheet and dialog along its way. */
 export const tours = {
@@ -31,6 +31,9 @@ export const tours = {
     await beginCase(page, {label: 'Ward 4 drill', training: true});
     await visit('new Live panel', 'elapsed');
     await restartTimer(page);
+    await log(page, 'rhythm_check');
+    await control(page, 'ticker-row').getByText('Add rhythm').tap();
+    await visit('details and a correction', 'correction');
     await log(page, 'adrenaline', 'rosc');
     await visit('ROSC question', 'confirm');
     await tap(page, 'open-phrases');
@@ -56,6 +59,14 @@ export const tours = {
     await visit('Add entry', 'energy-input');
     await tap(page, 'go-back', 'edit-case');
     await visit('case details', 'case-save');
+  },
+
+  async 'the Report'(page, look) {
+    const visit = await beginTour(page, look);
+    const record = await readJson(reference('vf-midnight.json'));
+    await importAndOpen(page, fileOf({...record, entries: record.entries.slice(0, -1)}));
+    await tap(page, 'open-report');
+    await visit('Report with a gap', 'record-gap');
   },
 
   async 'the merge preview'(page, look) {
