@@ -1,7 +1,6 @@
-const {createHash} = require('node:crypto');
 const fs = require('node:fs');
 const {IOSConfig, withInfoPlist, withXcodeProject} = require('expo/config-plugins');
-const {withFiles} = require('./Editing');
+const {deriveIds, withFiles} = require('./Editing');
 
 // Android finds a font by its file's name, and iOS by its PostScript name. These are both.
 const fonts = {
@@ -20,10 +19,7 @@ const copiesIn = (folder, sources) =>
 
 function listInXcode(mod) {
   const {modResults: project, modRequest} = mod;
-  // The library's ids are random, which would make every prebuild differ from the last.
-  let idCount = 0;
-  project.generateUuid = () =>
-    createHash('sha256').update(`resource ${++idCount}`).digest('hex').slice(0, 24).toUpperCase();
+  deriveIds(project, 'resource');
   for (const name of Object.keys(iosResources)) {
     IOSConfig.XcodeUtils.addResourceFileToGroup({
       filepath: `${modRequest.projectName}/${name}`,

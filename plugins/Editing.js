@@ -1,3 +1,4 @@
+const {createHash} = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const {withDangerousMod} = require('expo/config-plugins');
@@ -52,4 +53,11 @@ const beforeActivityCreation = (className, statement) => (source) =>
     `$1${statement}\n$&`,
   );
 
-module.exports = {beforeActivityCreation, replaceOnce, withFiles, withText};
+/** Derives an Xcode project's next ids from `kind`. Random ones would make every prebuild differ from the last. */
+function deriveIds(project, kind) {
+  let idCount = 0;
+  project.generateUuid = () =>
+    createHash('sha256').update(`${kind} ${++idCount}`).digest('hex').slice(0, 24).toUpperCase();
+}
+
+module.exports = {beforeActivityCreation, replaceOnce, deriveIds, withFiles, withText};

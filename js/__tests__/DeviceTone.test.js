@@ -16,6 +16,13 @@ describe.each(platforms)('the tone on %s', (os) => {
     expect(device.speaker.players.size).toBe(0);
   });
 
+  test("another app's metronome plays on", async () => {
+    const {device, playTone} = loadAdapter(os, 'tone');
+    playTone();
+    await settle();
+    expect(device.speaker).toMatchObject({played: [expect.any(String)], otherAppPlays: true});
+  });
+
   test('a sound that fails to load, or a module that throws, is only silence', async () => {
     const {device, playTone} = loadAdapter(os, 'tone');
     device.speaker.broken = true;

@@ -31,6 +31,9 @@ test.each([
   [PLIST, '<string>Roboto-Medium.ttf</string>', '', 'Roboto-Medium.ttf is listed'],
   [PLIST, '<dict>', '<dict><key>NSLocationWhenInUseUsageDescription</key><string/>', 'No other access'],
   ['ios/CardiacArrestRecord.xcodeproj/project.pbxproj', /.*timer_tone.*/g, '', 'timer_tone.wav is bundled'],
+  ['ios/CardiacArrestRecord.xcodeproj/project.pbxproj', /.*AVFoundation.*/g, '', 'AVFoundation is linked'],
+  ['ios/CardiacArrestRecord/AppDelegate.swift', '.mixWithOthers', '', 'The tone mixes'],
+  ['android/gradle.properties', 'MetaspaceSize=2048m', 'MetaspaceSize=512m', '1 GB of metaspace'],
 ])('a change to %s (%s) is caught', async (name, from, to, rule) => {
   const files = changed(name, Buffer.from(committed.get(name).toString().replace(from, to)));
   expect(await problemsIn(files)).toEqual([expect.stringContaining(rule)]);

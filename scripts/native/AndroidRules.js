@@ -58,6 +58,8 @@ async function androidProblems(files, libraryManifests) {
       "Notifee's Maven folder is listed": text('android/gradle.properties').includes(
         '@notifee/react-native/android/libs',
       ),
+      'Gradle has 1 GB of metaspace':
+        text('android/gradle.properties').match(/^org.*MaxMetaspaceSize=(\d+)m/m)?.[1] >= 1024,
       'The app has its name': text(`${MAIN}/res/values/strings.xml`).includes(`"app_name">${APP_NAME}<`),
       'The theme is light': /"AppTheme" parent="[\w.]*\.Light\./.test(text(`${MAIN}/res/values/styles.xml`)),
       'Every orientation is allowed': (activity['android:screenOrientation'] ?? 'unspecified') === 'unspecified',

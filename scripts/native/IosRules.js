@@ -20,17 +20,20 @@ function postScriptName(font) {
   return new TextDecoder('utf-16be').decode(table.subarray(start, start + table.readUInt16BE(record + 8)));
 }
 
+/** Whether the app delegate's source sets an audio session that plays when silenced and stops no other app. */
+const mixesAudio = (source) => /setCategory\(\.playback,.*\[\.mixWithOthers\]\)/.test(source);
+
 /** The rules that ios/ breaks. `files` maps paths to bytes. */
 function iosProblems(files) {
   const info = plist.parse(files.get(`${APP}/Info.plist`).toString());
   const project = files.get(`${APP}.xcodeproj/project.pbxproj`).toString();
-  const resources = project.match(/Begin PBXResourcesBuildPhase[^]*End PBXResourcesBuildPhase/)[0];
+  const phase = (name) => project.match(`Begin PBX${name}BuildPhase[^]*End PBX${name}BuildPhase`)[0];
   const turnsAllWays = (key) => orientations.every((way) => info[key]?.includes(`UIInterfaceOrientation${way}`));
   const hasName = (font) => files.has(`${APP}/${font}.ttf`) && postScriptName(files.get(`${APP}/${font}.ttf`)) === font;
 
   return [
     ...[...fontFiles, 'Roboto-LICENSE.txt', 'timer_tone.wav']
-      .filter((name) => !files.has(`${APP}/${name}`) || !resources.includes(`${name} in Resources`))
+      .filter((name) => !files.has(`${APP}/${name}`) || !phase('Resources').includes(`${name} in Resources`))
       .map((name) => `${name} is bundled`),
     ...[...fontFiles, 'MaterialDesignIcons.ttf']
       .filter((name) => !info.UIAppFonts?.includes(name))
@@ -43,6 +46,8 @@ function iosProblems(files) {
       'Tablets allow every orientation': turnsAllWays('UISupportedInterfaceOrientations~ipad'),
       'The interface is light': info.UIUserInterfaceStyle === 'Light',
       'Scenes are supported': Boolean(info.UIApplicationSceneManifest),
+      'AVFoundation is linked': phase('Frameworks').includes('AVFoundation.framework in Frameworks'),
+      "The tone mixes with other apps' sound": mixesAudio(files.get(`${APP}/AppDelegate.swift`).toString()),
       'Arbitrary loads are off': info.NSAppTransportSecurity?.NSAllowsArbitraryLoads !== true,
       'The reference to Photos is explained': Boolean(info.NSPhotoLibraryUsageDescription),
       'No other access is asked for': Object.keys(info).every(
@@ -52,4 +57,4 @@ function iosProblems(files) {
   ].map((rule) => `iOS: ${rule}`);
 }
 
-module.exports = {iosProblems};
+module.exports = {iosProblems, mixesAudio};
