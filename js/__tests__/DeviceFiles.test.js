@@ -5,6 +5,7 @@ const part = (number) => ({name: `case part ${number} of 3 #é%.json`, text: `{"
 const textOf = async (file) => Buffer.from(await file.read()).toString();
 
 let device, pickFile, deliverFiles, clearOldFiles;
+const handsOver = async (files) => (await deliverFiles(files)).handedOver;
 const start = (os) => ({device, pickFile, deliverFiles, clearOldFiles} = loadAdapter(os, 'files'));
 
 describe.each(platforms)('files on %s', (os) => {
@@ -68,22 +69,28 @@ describe.each(platforms)('files on %s', (os) => {
     'one sheet offers exactly these files (%#)',
     async (files) => {
       await deliverFiles([{name: 'earlier.json', text: '{}'}]);
-      expect(await deliverFiles(files)).toBe(true);
+      expect(await handsOver(files)).toBe(true);
       expect(device.sheet.offers.slice(1)).toEqual([files]);
     },
   );
 
-  test('a sheet that never answers is not waited for', async () => {
+  test('a sheet that never answers is not waited for, and hands nothing over', async () => {
     device.sheet.answer = 'never';
     const delivery = deliverFiles([part(1)]);
     await jest.runAllTimersAsync();
-    expect(await delivery).toBe(true);
+    const {handedOver} = await delivery;
+    expect(await Promise.race([handedOver, 'pending'])).toBe('pending');
     expect(device.sheet.offers).toHaveLength(1);
   });
 
-  test('a sheet dismissed at once gives false, and one that cannot open rejects', async () => {
-    device.sheet.answer = 'dismissed';
-    expect(await deliverFiles([part(1)])).toBe(false);
+  test('a sheet that fails after it has opened hands nothing over', async () => {
+    device.sheet.answer = new Promise((resolve, reject) => setTimeout(reject, 5000, new Error('crashed')));
+    const outcome = handsOver([part(1)]);
+    await jest.runAllTimersAsync();
+    expect(await outcome).toBe(false);
+  });
+
+  test('a sheet that cannot open rejects', async () => {
     device.sheet.answer = 'failed';
     await expect(deliverFiles([part(1)])).rejects.toThrow('not_available');
   });
@@ -104,6 +111,21 @@ describe.each(platforms)('files on %s', (os) => {
     await clearOldFiles();
     expect(device.disk.cached()).toEqual([other]);
   });
+});
+
+test('a dismissal on iOS hands nothing over, however late it comes', async () => {
+  start('ios');
+  device.sheet.answer = new Promise((resolve) => setTimeout(resolve, 60000, false));
+  const outcome = handsOver([part(1)]);
+  await jest.runAllTimersAsync();
+  expect(await outcome).toBe(false);
+});
+
+test("an email on Android is a hand-over, though it answers as a dismissal, and is told each file's type", async () => {
+  start('android');
+  expect(await handsOver([part(1)])).toBe(true);
+  expect(await handsOver([{name: 'cases.csv', text: 'a,b'}])).toBe(true);
+  expect(device.sheet.types).toEqual(['application/json', 'text/csv']);
 });
 
 describe('an Android provider', () => {

@@ -1,6 +1,4 @@
-// Browsers drop downloads that start in the same instant, and fetch a download's address some time after the click.
-const DOWNLOAD_GAP_MS = 250;
-const ADDRESS_LIFE_MS = 60000;
+export {deliverFiles} from './Exports.web';
 
 let abandonChooser;
 
@@ -28,19 +26,6 @@ export function pickFile() {
     document.body.append(input);
     input.click();
   });
-}
-
-/** Downloads each of `[{name, text}]`. Resolves true once the last has started. */
-export async function deliverFiles(files) {
-  for (const [index, {name, text}] of files.entries()) {
-    if (index > 0) {
-      await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_GAP_MS));
-    }
-    const href = URL.createObjectURL(new Blob([text], {type: 'application/json'}));
-    Object.assign(document.createElement('a'), {href, download: name}).click();
-    setTimeout(() => URL.revokeObjectURL(href), ADDRESS_LIFE_MS);
-  }
-  return true;
 }
 
 /** A browser keeps no copies, so there are none to remove. */

@@ -1,11 +1,12 @@
 import {never} from './Answers';
 
 /**
- * The native sides of the share sheets. `offers` holds, for each sheet opened, the `[{name, text}]` in it.
- * `answer` is 'shared', 'dismissed', 'failed', 'never', or a promise of whether it was shared.
+ * The native sides of the share sheets. `offers` holds, for each sheet opened, the `[{name, text}]` in it, and `types`
+ * what Android was told that they are. `answer` is 'shared', 'dismissed', 'failed', 'never', or a promise of whether
+ * it was shared. Android's answer is that of the chosen app, and a mail app's is "cancelled" whatever it did.
  */
 export function createSheet(disk) {
-  const sheet = {answer: 'shared', offers: []};
+  const sheet = {answer: 'shared', offers: [], types: []};
 
   function open(uris) {
     if (sheet.answer === 'failed') {
@@ -29,7 +30,11 @@ export function createSheet(disk) {
   sheet.androidNative = {
     getConstants: () => ({}),
     isBase64File: async (uri) => uri.startsWith('data:'),
-    open: async ({url, urls = [url]}) => ({success: await open(urls), message: ''}),
+    async open({url, urls = [url], type}) {
+      sheet.types.push(type);
+      await open(urls);
+      return {success: false, message: 'CANCELED'};
+    },
   };
   return sheet;
 }

@@ -2,6 +2,7 @@ import {randomFillSync} from 'node:crypto';
 import {emitterCalls} from './Answers';
 import {createDisk} from './Disk';
 import {createNotifications} from './Notifications';
+import {createClipboard, createPrinter} from './Output';
 import {createPicker} from './Picker';
 import {createScreen} from './Screen';
 import {createSheet} from './Sheet';
@@ -48,10 +49,12 @@ export function installDevice(os, {version = os === 'ios' ? '18.0' : 35, modules
   const disk = createDisk(os);
   const device = {
     calendar: {open: jest.fn(async () => ({action: 'dismissedAction'}))},
+    clipboard: createClipboard(),
     disk,
     info: {...emitterCalls, model: models[os], isTablet: true, getDeviceName: async () => models[os]},
     notifications: createNotifications(os, version),
     picker: createPicker(os, disk),
+    printer: createPrinter(),
     screen: createScreen(),
     setAppState: installAppState(AppState),
     sheet: createSheet(disk),
@@ -79,6 +82,8 @@ export function installDevice(os, {version = os === 'ios' ? '18.0' : 35, modules
     modules,
   );
   Linking.openSettings = async () => device.notifications.opened.push('app settings');
+  jest.doMock('expo-clipboard', () => device.clipboard.library);
+  jest.doMock('expo-print', () => device.printer.library);
   jest.doMock('expo-crypto', () => ({getRandomValues: randomFillSync}));
   jest.doMock('expo-keep-awake', () => device.screen.library);
   return device;
