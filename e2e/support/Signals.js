@@ -32,7 +32,12 @@ export async function watchWakeLocks(page) {
   await page.addInitScript(() => {
     window.wakeLocks = new Set();
     const request = async () => {
-      const lock = {release: async () => window.wakeLocks.delete(lock)};
+      const lock = Object.assign(new EventTarget(), {released: false});
+      lock.release = async () => {
+        lock.released = true;
+        window.wakeLocks.delete(lock);
+        lock.dispatchEvent(new Event('release'));
+      };
       window.wakeLocks.add(lock);
       return lock;
     };

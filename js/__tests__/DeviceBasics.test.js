@@ -20,22 +20,34 @@ describe.each(platforms)('on %s', (os) => {
     expect(randomBytes(16)).not.toEqual(randomBytes(16));
   });
 
-  test('the screen stays on until the last hold is released, even if one is released twice', async () => {
+  test('the screen stays on until the hold is released, also when one hold follows another at once', async () => {
     const {device, keepAwake} = loadAdapter(os, 'awake');
-    const [first, second] = [keepAwake(), keepAwake()];
-    first();
-    first();
+    keepAwake()();
+    const release = keepAwake();
     await settle();
     expect(device.screen.awake).toBe(true);
-    second();
+    release();
     device.setAppState('active');
     await settle();
     expect(device.screen.awake).toBe(false);
   });
 
+  test('a refused hold is reported until it is taken', async () => {
+    const {device, keepAwake, useSleepRisk} = loadAdapter(os, 'awake');
+    device.screen.hasWindow = false;
+    keepAwake();
+    await settle();
+    expect(useSleepRisk.getState()).toBe('refused');
+    device.screen.hasWindow = true;
+    device.setAppState('active');
+    await settle();
+    expect([device.screen.awake, useSleepRisk.getState()]).toEqual([true, null]);
+  });
+
   test('the hold is retaken on return to a new window', async () => {
     const {device, keepAwake} = loadAdapter(os, 'awake');
     keepAwake();
+    await settle();
     device.screen.awake = false;
     device.setAppState('active');
     await settle();

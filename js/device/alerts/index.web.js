@@ -1,13 +1,21 @@
-const statuses = {granted: 'allowed', denied: 'denied', default: 'unasked'};
+import {isAppleTouch} from '../AppleTouch.web';
+
+const statuses = {granted: 'whileRunning', denied: 'denied', default: 'unasked'};
 
 let dueAt = Infinity;
 let timeout;
 let dismiss;
 
-const readStatus = () => (window.isSecureContext && statuses[window.Notification?.permission]) || 'unavailable';
+function readStatus() {
+  // An alert here is a timer in the page, and an iPad or iPhone runs none in a hidden page, whatever it has allowed.
+  if (isAppleTouch) {
+    return 'stoppedWhenHidden';
+  }
+  return (window.isSecureContext && statuses[window.Notification?.permission]) || 'unavailable';
+}
 
 async function show({title, body, sound}) {
-  if (!document.hidden || readStatus() !== 'allowed') {
+  if (!document.hidden || readStatus() !== 'whileRunning') {
     return;
   }
   const options = {body, tag: 'timer', renotify: true, silent: !sound};
@@ -23,7 +31,10 @@ async function show({title, body, sound}) {
   }
 }
 
-/** Resolves 'allowed', 'unasked', 'denied' or 'unavailable' (plain http, or no such feature). Never prompts. */
+/**
+ * Resolves 'whileRunning' (allowed), 'unasked', 'denied', 'stoppedWhenHidden' or 'unavailable' (plain http, or no such
+ * feature). Never prompts.
+ */
 export const alertStatus = async () => readStatus();
 
 /** Prompts if the browser still allows that, and resolves the new status. */

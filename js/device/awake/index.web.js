@@ -1,18 +1,52 @@
-/** Keeps the screen on until the returned function is called, where the browser allows it. Never throws. */
+import {isEarlyHomeScreen} from '../AppleTouch.web';
+import {onGestures} from '../Gestures.web';
+import {useSleepRisk} from './SleepRisk';
+
+export {useSleepRisk};
+
+let steps = Promise.resolve();
+let lock;
+
+function enqueue(step) {
+  steps = steps.then(step).catch(() => {});
+}
+
+const isHeld = () => lock !== undefined && !lock.released;
+
+async function take(riskIfRefused) {
+  // The early home-screen app grants a lock that does nothing.
+  if (!navigator.wakeLock || isEarlyHomeScreen) {
+    useSleepRisk.setState('refused');
+  } else if (!document.hidden && !isHeld()) {
+    lock = await navigator.wakeLock.request('screen').catch(() => {});
+    lock?.addEventListener('release', noticeRelease);
+    useSleepRisk.setState(lock ? null : riskIfRefused);
+  }
+}
+
+// A browser drops the lock when the page is hidden, and may do so in view to save its battery.
+function noticeRelease() {
+  if (!document.hidden && !isHeld()) {
+    useSleepRisk.setState('untilTouched');
+  }
+}
+
+function drop() {
+  useSleepRisk.setState(null);
+  lock?.removeEventListener('release', noticeRelease);
+  return lock?.release();
+}
+
+/** Keeps the screen on until the returned function is called. There is one hold at a time. Never throws. */
 export function keepAwake() {
-  let lock;
-  const drop = () => lock?.then((held) => held?.release()).catch(() => {});
-  // A browser drops the lock whenever the tab is hidden.
-  const take = () => {
-    if (!document.hidden) {
-      drop();
-      lock = navigator.wakeLock?.request('screen').catch(() => {});
-    }
-  };
-  take();
-  document.addEventListener('visibilitychange', take);
+  const takeUnprompted = () => enqueue(() => take('untilTouched'));
+  // Safari grants a page's first lock only just after a touch.
+  const stopListening = onGestures(() => enqueue(() => take('refused')));
+  document.addEventListener('visibilitychange', takeUnprompted);
+  takeUnprompted();
   return () => {
-    document.removeEventListener('visibilitychange', take);
-    drop();
+    stopListening();
+    document.removeEventListener('visibilitychange', takeUnprompted);
+    enqueue(drop);
   };
 }

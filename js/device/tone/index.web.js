@@ -1,11 +1,16 @@
+import {onGestures} from '../Gestures.web';
 import {CHIME_RATE, chimeSamples} from './Chime';
 
-const GESTURES = ['click', 'touchend', 'keydown'];
 // Opening the audio device is slow, so it follows the tap's own work. Safari honours a gesture for one second.
 const AFTER_TAP_MS = 200;
 const TOO_LATE_MS = 1000;
 
 let context;
+let hiddenSinceOpened = false;
+let reopening;
+let holders = 0;
+
+document.addEventListener('visibilitychange', () => (hiddenSinceOpened ||= document.hidden));
 
 async function openAudio() {
   if (navigator.audioSession) {
@@ -16,20 +21,38 @@ async function openAudio() {
   await context.resume();
 }
 
-function unlock() {
-  GESTURES.forEach((gesture) => window.removeEventListener(gesture, unlock, true));
-  setTimeout(() => openAudio().catch(() => {}), AFTER_TAP_MS);
+function closeAudio() {
+  clearTimeout(reopening);
+  context?.close().catch(() => {});
+  [context, reopening, hiddenSinceOpened] = [undefined, undefined, false];
 }
 
-/** Has the tap in progress, or else the next one, unlock audio. Does nothing once it is unlocked. */
+// After a lock, a call or another app, Safari's context can refuse to resume, or claim to run and stay silent.
+function reopenIfInDoubt() {
+  if (hiddenSinceOpened || context?.state !== 'running') {
+    reopening ??= setTimeout(() => {
+      closeAudio();
+      openAudio().catch(() => {});
+    }, AFTER_TAP_MS);
+  }
+}
+
+/**
+ * Has the tap in progress, and any later one that finds audio locked, unlock it. Returns a function that gives the audio
+ * back to other apps.
+ */
 export function prepareTone() {
-  if (context?.state === 'running') {
-    return;
-  }
   if (navigator.userActivation?.isActive) {
-    unlock();
+    reopenIfInDoubt();
   }
-  GESTURES.forEach((gesture) => window.addEventListener(gesture, unlock, {capture: true, passive: true}));
+  holders++;
+  const stopListening = onGestures(reopenIfInDoubt);
+  return () => {
+    if (--holders === 0) {
+      stopListening();
+      closeAudio();
+    }
+  };
 }
 
 async function play() {

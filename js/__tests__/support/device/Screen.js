@@ -2,22 +2,28 @@ import {nativeError} from './Answers';
 
 /**
  * Stands in for expo-keep-awake. `awake` is the window's flag, which only a first tag sets and a new window lacks.
- * Releasing an unknown tag rejects.
+ * Releasing an unknown tag does nothing. Without `hasWindow` both calls reject, as Android's do with no activity.
  */
 export function createScreen() {
   const tags = new Set();
-  const screen = {awake: false};
+  const screen = {awake: false, hasWindow: true};
+  const inWindow =
+    (change) =>
+    async (tag = 'default') => {
+      if (!screen.hasWindow) {
+        throw nativeError('ERR_MISSING_ACTIVITY');
+      }
+      change(tag);
+    };
   screen.library = {
-    async activateKeepAwakeAsync(tag) {
+    activateKeepAwakeAsync: inWindow((tag) => {
       screen.awake ||= tags.size === 0;
       tags.add(tag);
-    },
-    async deactivateKeepAwake(tag) {
-      if (!tags.delete(tag)) {
-        throw nativeError('ERR_KEEP_AWAKE_TAG_INVALID');
-      }
+    }),
+    deactivateKeepAwake: inWindow((tag) => {
+      tags.delete(tag);
       screen.awake &&= tags.size > 0;
-    },
+    }),
   };
   return screen;
 }
