@@ -10,7 +10,7 @@ const layers = {
   storage: ['catalog', 'record'],
   device: [],
   state: ['catalog', 'device', 'record', 'storage'],
-  theme: [],
+  theme: ['device'],
   controls: ['catalog', 'device', 'theme', 'time', 'wording'],
   screens: ['catalog', 'controls', 'device', 'record', 'state', 'theme', 'time', 'wording'],
 };
@@ -32,7 +32,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: {es2022: true},
-  globals: {TextDecoder: 'readonly', TextEncoder: 'readonly'},
+  globals: {performance: 'readonly', TextDecoder: 'readonly', TextEncoder: 'readonly'},
   ignorePatterns: ['android/', 'ios/', 'dist/', 'build/', 'coverage/', 'test-results/', '!.*.js'],
   rules: {
     'import/no-cycle': ['error', {ignoreExternal: true}],

@@ -1,5 +1,5 @@
-import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useWindowSize} from '../device/window';
 
 const TABLET_SIDE = 600;
 
@@ -8,7 +8,7 @@ const TABLET_SIDE = 600;
  * for a screen beside the rail and inside the safe area.
  */
 export function useLayout() {
-  const window = useWindowDimensions();
+  const window = useWindowSize();
   const insets = useSafeAreaInsets();
   const phone = Math.min(window.width, window.height) < TABLET_SIDE;
   const menu = phone ? 'bar' : window.width < 740 ? 'narrowRail' : 'rail';

@@ -1,0 +1,21 @@
+import {create} from 'zustand';
+
+const measure = ({clientWidth, clientHeight} = document.documentElement) => ({
+  width: clientWidth,
+  height: clientHeight,
+});
+
+/**
+ * Returns the window's `{width, height}`. As on a device, the on-screen keyboard takes nothing from it: react-native-web's
+ * measure loses that room, which would give a tablet the phone's layout in the middle of a word.
+ */
+export const useWindowSize = create(() => measure());
+
+const mayShowKeyboard = () => document.activeElement.matches('input, textarea') && navigator.maxTouchPoints > 0;
+
+window.addEventListener('resize', () => {
+  const [before, now] = [useWindowSize.getState(), measure()];
+  if (now.width !== before.width || now.height > before.height || !mayShowKeyboard()) {
+    useWindowSize.setState(now);
+  }
+});
