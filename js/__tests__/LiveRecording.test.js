@@ -3,7 +3,7 @@ import {tileRows} from '../catalog/EventTypes';
 import {createMemoryStore} from './support/MemoryStore';
 import {START} from './support/Samples';
 
-jest.mock('../device/tone', () => ({playTone() {}, prepareTone() {}}));
+jest.mock('../device/tone', () => ({playTone() {}}));
 jest.mock('../device/random', () => ({randomBytes: (count) => require('node:crypto').randomBytes(count)}));
 
 const {AppState} = require('react-native');

@@ -1,5 +1,6 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog, MD3LightTheme, Surface, ThemeProvider} from 'react-native-paper';
+import {useWindowSize} from '../device/window';
 import {colours} from '../theme/Colours';
 import {shapes} from '../theme/Shapes';
 import {words} from '../wording';
@@ -15,7 +16,7 @@ export function QuestionDialog({
   question: {title, body, confirm, other, cancel = words.common.cancel, danger, answer},
 }) {
   const decline = () => answer(false);
-  const {width, height} = useWindowDimensions();
+  const {width, height} = useWindowSize();
   // In points, because on iOS Paper gives the width and the limits to different layers.
   const size = {width: Math.min(480, 0.9 * width), maxHeight: 0.92 * height};
   return (

@@ -1,7 +1,7 @@
 import {create} from 'zustand';
 import {timings} from '../catalog/Limits';
 import {present} from '../device/clock';
-import {playTone, prepareTone} from '../device/tone';
+import {playTone} from '../device/tone';
 import {finished, keptRunning, paused, restarted, started, stopped, withDuration, zeroOf} from '../record/Countdown';
 import {editCase} from '../storage/Changes';
 import {timerEndId} from './Ids';
@@ -63,7 +63,6 @@ export function holdTimerEnd(at) {
 
 const timerAction = (change) => (at, durationS) => {
   endTimerIfDue(at);
-  prepareTone();
   const edit = ({timer}) => ({timer: change(timer, at, durationS)});
   return briefly(repository().keep(editCase(repository().latest().activeId, edit)));
 };

@@ -9,7 +9,7 @@ let jumps = [];
 const listeners = new Set();
 
 // The device's clock is compared with one that nobody can set, and that may stop while the device sleeps.
-const look = () => ({aheadMs: Date.now() - globalThis.performance.now(), inView: AppState.currentState === 'active'});
+const look = () => ({aheadMs: Date.now() - performance.now(), inView: AppState.currentState === 'active'});
 
 function allowForJump() {
   const [before, now] = [lastLook, look()];

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {PixelRatio, StyleSheet} from 'react-native';
 import {tileRows} from '../../catalog/EventTypes';
 import {Hint} from '../../controls/Label';
 import {Box, selfContained} from '../../device/plain';
@@ -49,7 +49,7 @@ function Recalled({type, size, characters}) {
 
 /** The reserved lines of a tile, which say how many of its entries there are, the last one's detail, and its age. */
 export function Recall({type, metrics: {recallText: size, tileWidth, phone}}) {
-  const scaled = size * Math.min(useWindowDimensions().fontScale, MOST_SCALE);
+  const scaled = size * Math.min(PixelRatio.getFontScale(), MOST_SCALE);
   const characters = (tileWidth - 8) / (scaled * CHARACTER_WIDTH);
   if (!(phone ? recalls(type) : tabletPlaces.includes(type))) {
     return null;

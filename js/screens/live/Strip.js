@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {detailChoices} from '../../catalog/Details';
 import {Hint, Label} from '../../controls/Label';
+import {useSleepRisk} from '../../device/awake';
 import {Box, selfContained} from '../../device/plain';
 import {hasChoices} from '../../record/Offers';
 import {useOffers} from '../../state/Offers';
@@ -24,6 +25,17 @@ const idle = {kind: 'rest'};
 
 /** The slot, which is all one to the strip while it has nothing to tap. */
 const useSlot = () => useOffers(({slot}) => (slot.kind === 'question' || slot.kind === 'choices' ? slot : idle));
+
+function SleepRisk() {
+  const risk = useSleepRisk();
+  return (
+    risk && (
+      <Label testID="sleep-risk" dense centred size={14} colour={colours.brown}>
+        {words.sleepRisk[risk]}
+      </Label>
+    )
+  );
+}
 
 function TabletCaption({slot}) {
   const row = useRow(slot.entryId);
@@ -57,16 +69,23 @@ export function TabletStrip({metrics: {stripWidth, stripHeight}}) {
         open && stripTints(slot.type).strip,
       ]}
     >
-      {open ? (
+      {open && (
         <Box style={[styles.content, styles.beside]}>
           {captioned && <TabletCaption slot={slot} />}
           <Choices slot={slot} width={captioned ? room - CAPTION_WIDTH : room} />
           <TimeLeft slot={slot} />
         </Box>
-      ) : (
+      )}
+      {Question && (
         <Box style={[styles.content, styles.spaced]}>
-          <ArrestState size={Question ? 18 : 28} />
-          {Question && <Question narrow={stripWidth < 600} />}
+          <ArrestState size={18} />
+          <Question narrow={stripWidth < 600} />
+        </Box>
+      )}
+      {!open && !Question && (
+        <Box style={styles.resting}>
+          <ArrestState centred size={28} />
+          <SleepRisk />
         </Box>
       )}
     </View>
@@ -110,6 +129,7 @@ export function PhoneStrip({metrics: {stripWidth}, notice}) {
       {slot === idle ? (
         <Box style={styles.resting}>
           <ArrestState centred size={22} />
+          <SleepRisk />
           {notice}
         </Box>
       ) : (
