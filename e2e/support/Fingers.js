@@ -38,19 +38,19 @@ export async function touchScreen(page) {
   /** Taps a point, whatever is there. */
   const tapAt = (point) => Promise.all([down(point), up()]);
 
-  /** Taps a point again, 200 ms later by a controlled clock. */
+  /** Taps a point as soon after the last tap as a controlled clock says. */
   async function tapAgainAt(point) {
-    await pass(page, 0.2);
     await page.evaluate(() => (window.nextTouchFollowsAtOnce = true));
     await tapAt(point);
   }
 
-  /** Taps the middle of a control twice. The second tap finds what the first has put there once `shown` resolves. */
+  /** Taps the middle of a control twice, 200 ms apart. `shown` waits for what the first tap puts there. */
   async function doubleTap(locator, shown = () => {}) {
     await locator.scrollIntoViewIfNeeded();
     const point = await centreOf(locator);
     await tapAt(point);
     await shown();
+    await pass(page, 0.2);
     await tapAgainAt(point);
   }
 

@@ -7,7 +7,7 @@ export {expect};
  * Runs in the page. Makes each touch seem to come half a second after the last, with no waiting and no clock moved,
  * unless `doubleTap` has said that it follows at once.
  */
-function spaceOutTouches() {
+export function spaceOutTouches() {
   let pausedMs = 0;
   const restamp = (event) => Object.defineProperty(event, 'timeStamp', {value: event.timeStamp + pausedMs});
   const pause = (event) => {
