@@ -9,19 +9,23 @@ import {words} from '../wording';
 
 const RESTART_MS = 2 * SECOND;
 
-/** Shows its children, or after they have crashed a `Fallback` with the other props and `restart`. */
+/** Shows its children until they crash, then `Fallback`, which gets the other props, `restart` and `restarts`. */
 class Boundary extends Component {
-  state = {crashed: false};
+  state = {crashed: false, restarts: 0};
 
   static getDerivedStateFromError() {
     return {crashed: true};
   }
 
-  restart = () => this.setState({crashed: false});
+  restart = () => this.setState(({restarts}) => ({crashed: false, restarts: restarts + 1}));
 
   render() {
     const {Fallback, children, ...props} = this.props;
-    return this.state.crashed ? <Fallback {...props} restart={this.restart} /> : children;
+    return this.state.crashed ? (
+      <Fallback {...props} restart={this.restart} restarts={this.state.restarts} />
+    ) : (
+      children
+    );
   }
 }
 
@@ -52,13 +56,15 @@ function WayToStart({restart}) {
   return <WayBack onLive={restart} onCases={recording ? null : restart} />;
 }
 
-function Restarting({restart, onCrash}) {
+function Restarting({restart, restarts, onCrash}) {
   useEffect(() => {
     onCrash?.();
-    tellClearOfTiles(words.shell.partCrashed);
+    if (restarts === 0) {
+      tellClearOfTiles(words.shell.partCrashed);
+    }
     const timeout = setTimeout(restart, RESTART_MS);
     return () => clearTimeout(timeout);
-  }, [restart, onCrash]);
+  }, [restart, restarts, onCrash]);
   return null;
 }
 

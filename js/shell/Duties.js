@@ -52,7 +52,3 @@ function useChores() {
 
 /** What the open app does whichever screen is showing, as one hook each. */
 export const duties = [useActiveCase, useWakefulness, useTimerAlert, useTroubleReports, useChores];
-
-export function useDuties() {
-  duties.forEach((run) => run());
-}

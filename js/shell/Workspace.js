@@ -5,7 +5,7 @@ import {useQuestion} from '../controls/Questions';
 import {Toasts} from '../controls/Toasts';
 import {shapes} from '../theme/Shapes';
 import {PartGuard} from './CrashGuard';
-import {useDuties} from './Duties';
+import {duties} from './Duties';
 import {Flash} from './Flash';
 import {Navigator} from './Navigator';
 
@@ -15,8 +15,8 @@ function Question(props) {
   return <QuestionDialog {...props} />;
 }
 
-function Duties() {
-  useDuties();
+function Duty({useDuty}) {
+  useDuty();
   return null;
 }
 
@@ -49,9 +49,11 @@ export function Workspace() {
       <PartGuard>
         <Flash />
       </PartGuard>
-      <PartGuard>
-        <Duties />
-      </PartGuard>
+      {duties.map((useDuty, index) => (
+        <PartGuard key={index}>
+          <Duty useDuty={useDuty} />
+        </PartGuard>
+      ))}
     </>
   );
 }
