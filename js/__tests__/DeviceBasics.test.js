@@ -62,7 +62,7 @@ describe.each(platforms)('on %s', (os) => {
     };
 
     test('is the named one, left out of backup where the manifest cannot do that', async () => {
-      const {device, keepStore, openStore} = load();
+      const {device, requestPersistence, openStore} = load();
       await openStore().setMany({a: '1', b: '2'});
       expect(setValues.mock.calls).toEqual([
         [
@@ -76,7 +76,7 @@ describe.each(platforms)('on %s', (os) => {
       expect(device.disk.leftOutOfBackup).toEqual(
         os === 'ios' ? [expect.stringMatching(/Library\/Application Support$/)] : [],
       );
-      expect(await keepStore()).toBe(true);
+      expect(await requestPersistence()).toBe(true);
     });
 
     test.each([never, () => Promise.reject(new Error('refused'))])(

@@ -29,7 +29,7 @@ export const timings = {
   duplicateMs: 3 * SECOND,
   clockOffsetMaxMs: 2 * HOUR,
   staleAlarmMs: 5 * SECOND,
-  briefWaitMs: 100,
+  repaintWaitMs: 100,
   slowWriteMs: SECOND,
   retryWriteMs: SECOND,
 };

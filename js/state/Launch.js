@@ -49,7 +49,7 @@ export async function launch() {
     settings: {...startingSettings, deviceName: await startingDeviceName()},
     phrases: seedPhrases(newId),
   };
-  const driver = openStore({onDoubt: () => repository().checkForErasure()});
+  const driver = openStore({onPossibleErasure: () => repository().checkForErasure()});
   connectRepository({driver, starting, mayWrite: isWriter});
   watchUnsavedChanges();
   claimWriter({

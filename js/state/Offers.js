@@ -2,7 +2,7 @@ import {create} from 'zustand';
 import {present} from '../device/clock';
 import {questionAbout} from '../record/LiveQuestions';
 import {nextOffers, noOffers} from '../record/Offers';
-import {activeRecord, briefly, repository} from './Records';
+import {activeRecord, untilShownOrSlow, repository} from './Records';
 
 /** What the Live panel offers now (see record/Offers.js). */
 export const useOffers = create(() => noOffers);
@@ -25,7 +25,7 @@ export function tellOffers(event) {
 /** As `tellOffers`, for an event that comes with a write: both are shown in one repaint. Resolves once they are. */
 export function tellOffersWith(written, event) {
   apply(event);
-  return briefly(written).then(show);
+  return untilShownOrSlow(written).finally(show);
 }
 
 export function withdrawOffers() {

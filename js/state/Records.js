@@ -1,6 +1,7 @@
 import {create} from 'zustand';
 import {timings} from '../catalog/Limits';
 import {present} from '../device/clock';
+import {settleWithin} from '../device/SettleWithin';
 import {caseFields} from '../record/CaseFields';
 import {toIso} from '../record/Instants';
 import {editCase} from '../storage/Changes';
@@ -17,7 +18,7 @@ export const useRecords = create(() => ({records: {}, activeId: null, troubled: 
 
 const {subscribe} = useRecords;
 
-// A listener that throws would otherwise keep the change from every later one, the screens included.
+// zustand stops at a listener that throws, and the later ones, the screens included, would miss the change.
 useRecords.subscribe = (listener) =>
   subscribe((...states) => {
     try {
@@ -59,15 +60,8 @@ export function connectRepository(options) {
   useRecords.setState({...current.latest(), troubled: false, unsavedIds: none});
 }
 
-/**
- * Resolves when a write is shown, or after a moment if storage is slow. What a tap changes on screen waits for this,
- * because a repaint in the middle of the write would make its result a frame late.
- */
-export const briefly = (shown) =>
-  new Promise((resolve) => {
-    const timeout = setTimeout(resolve, timings.briefWaitMs);
-    shown.then(() => resolve(clearTimeout(timeout)));
-  });
+/** What else a tap changes on screen waits for this: a repaint during the write would make its result a frame late. */
+export const untilShownOrSlow = (written) => settleWithin(written, timings.repaintWaitMs);
 
 const altersExport = (record, {details, added = [], entries = [], removed = []}) =>
   added.length + entries.length + removed.length > 0 ||

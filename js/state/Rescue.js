@@ -1,9 +1,9 @@
-import {keepAside, leaveForOthers, leftByOthers, onLeftByOthers} from '../device/rescue';
+import {storeUnsavedCopy, releaseUnsavedCopy, copiesLeftByOthers, onCopyLeftByOthers} from '../device/rescue';
 import {isWriter} from '../device/tabs';
 import {describeUnsaved, takeOverUnsaved} from '../storage/Unsaved';
 import {onUnsaved, repository} from './Records';
 
-// While storage refuses changes, a copy of them is kept aside. Whichever tab records next takes it over.
+// While storage refuses changes, a copy of them is stored elsewhere. Whichever tab records next takes it over.
 
 let unsaved = null;
 
@@ -23,26 +23,26 @@ async function takeOver({value, forget}) {
 
 /** Takes over what other tabs, or earlier launches, could not save. What it cannot take stays for the next time. */
 export async function takeOverLeftChanges() {
-  for (const left of isWriter() && !repository().latest().faults.cases ? leftByOthers() : []) {
+  for (const left of isWriter() && !repository().latest().faults.cases ? copiesLeftByOthers() : []) {
     await takeOver(left).catch(() => {});
   }
 }
 
 /** Leaves this tab's unsaved changes to the tab that records now. If no copy can be kept, they go on waiting here. */
 export function leaveUnsavedChanges() {
-  if (unsaved && keepAside(unsaved)) {
-    leaveForOthers();
-    repository().discard();
+  if (unsaved && storeUnsavedCopy(unsaved)) {
+    releaseUnsavedCopy();
+    repository().discardWaiting();
   }
 }
 
 /** Whether this tab has unsaved changes that no other tab could take over. */
-export const hasStrandedChanges = () => Boolean(unsaved) && !keepAside(unsaved);
+export const hasStrandedChanges = () => Boolean(unsaved) && !storeUnsavedCopy(unsaved);
 
 export function watchUnsavedChanges() {
   onUnsaved((versions) => {
     unsaved = versions && describeUnsaved(versions.saved, versions.shown);
-    keepAside(unsaved);
+    storeUnsavedCopy(unsaved);
   });
-  onLeftByOthers(takeOverLeftChanges);
+  onCopyLeftByOthers(takeOverLeftChanges);
 }

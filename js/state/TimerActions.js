@@ -7,7 +7,7 @@ import {editCase} from '../storage/Changes';
 import {timerEndId} from './Ids';
 import {entryMadeHere} from './NewEntries';
 import {tellOffersWith} from './Offers';
-import {activeRecord, briefly, recordChange, repository} from './Records';
+import {activeRecord, untilShownOrSlow, recordChange, repository} from './Records';
 
 /** Counts the times that a timer has reached zero with the app open. The flash follows it. */
 export const useAlarmCount = create(() => 0);
@@ -64,7 +64,7 @@ export function holdTimerEnd(at) {
 const timerAction = (change) => (at, durationS) => {
   endTimerIfDue(at);
   const edit = ({timer}) => ({timer: change(timer, at, durationS)});
-  return briefly(repository().keep(editCase(repository().latest().activeId, edit)));
+  return untilShownOrSlow(repository().keep(editCase(repository().latest().activeId, edit)));
 };
 
 // These act on the Active case's timer. Each takes the touch-down in ms, and the first also a duration in seconds.

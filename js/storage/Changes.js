@@ -19,8 +19,8 @@ function withRecord(data, record) {
   return {...data, records, activeId: status === 'active' ? id : (other?.details.id ?? null)};
 }
 
-/** A new value makes good a damaged one. One that is only unread may be sound, and is never written over. */
-const mended = (faults, part) => (faults[part] === 'damaged' ? {...faults, [part]: null} : faults);
+/** A new value replaces a damaged one. An unread one may be sound and is not written over, so its fault stands. */
+const withoutDamage = (faults, part) => (faults[part] === 'damaged' ? {...faults, [part]: null} : faults);
 
 function withEntries(record, {added = [], entries = [], removed = []}) {
   if (added.length + entries.length + removed.length === 0) {
@@ -57,7 +57,7 @@ function amended(record, edits) {
     ...changed,
     details: changeBetween(record.details, details) ? details : record.details,
     timer: edits.timer ?? record.timer,
-    faults: edits.timer ? mended(record.faults, 'timer') : record.faults,
+    faults: edits.timer ? withoutDamage(record.faults, 'timer') : record.faults,
     history: edits.cause ? historyAfter(record, changed, edits) : record.history,
   };
   return withFaults(changed === record && next.details === record.details ? next : summarised(next, record));
@@ -94,13 +94,13 @@ export const removeCase = (caseId) => (data) => ({
 export const editSettings = (changes) => (data) => ({
   ...data,
   settings: {...data.settings, ...changes},
-  faults: mended(data.faults, 'settings'),
+  faults: withoutDamage(data.faults, 'settings'),
 });
 
 export const editPhrases = (edit) => (data) => ({
   ...data,
   phrases: edit(data.phrases),
-  faults: mended(data.faults, 'phrases'),
+  faults: withoutDamage(data.faults, 'phrases'),
 });
 
 /** Notes that the user has seen that storage was erased. */

@@ -5,15 +5,12 @@ import {toMs} from '../record/Instants';
 import {isOutdated, summarised} from './CaseRow';
 import {ACTIVE, caseKey, ENTRIES, HISTORY, pageKey, parseKey, PHRASES, SETTINGS, timerKey} from './Keys';
 import {withFaults} from './Losses';
-import {contentsOf, readPage, withoutTwins} from './Pages';
+import {contentsOf, readPage, withLatestOfEachId} from './Pages';
 import {isActiveRow, isCaseRow, isHistoryRow, isPageRow, isPhrasesRow, isSettingsRow, isTimerRow} from './RowShapes';
 
-const GENTLE_BATCH = 40;
+const CASES_BETWEEN_PAUSES = 40;
 
-/**
- * Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user
- * has checked it.
- */
+/** Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user has checked it. */
 function detailsFromEntries(caseId, entries, activeId) {
   const [first] = [...entries].sort(compareEntries);
   const start = toMs(first.at);
@@ -38,7 +35,9 @@ const pageKeysOf = (rows, caseId, kind) => {
 function recordFrom(caseId, {details, timer, pageRows, historyRows}, activeId) {
   const sums = details.value?.pageSums ?? [];
   const pageCount = Math.max(pageRows.length, sums.length);
-  const pages = withoutTwins(Array.from({length: pageCount}, (_, page) => readPage(pageRows[page]?.value, sums[page])));
+  const pages = withLatestOfEachId(
+    Array.from({length: pageCount}, (_, page) => readPage(pageRows[page]?.value, sums[page])),
+  );
   const contents = contentsOf(pages);
   if (details.fault === 'unread' || (!details.value && contents.entries.length === 0)) {
     return null;
@@ -84,7 +83,7 @@ export async function loadListing(rows, pause) {
   const ids = rows.caseIds();
   const listing = [];
   while (ids.length > 0) {
-    const some = ids.splice(0, pause ? GENTLE_BATCH : Infinity);
+    const some = ids.splice(0, pause ? CASES_BETWEEN_PAUSES : Infinity);
     const found = await rows.read(some.map((id) => [caseKey(id), isCaseRow]));
     found.forEach((row, index) => listing.push(row.value ?? {id: some[index], unreadable: true}));
     await pause?.();

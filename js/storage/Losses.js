@@ -5,7 +5,7 @@ import {PAGE_SIZE} from './Pages';
 
 const plus = (a, b) => (a + b) % 2 ** 32;
 
-/** One number for a set of entries, in any order. A case's row has it for each page, and so knows a lost one again. */
+/** A checksum of ids in any order. A case's row has one a page, which tells when a merge has brought a lost page back. */
 export const sumOfIds = (entries) => entries.map(({id}) => (id ? parseInt(id.slice(0, 8), 16) : 0)).reduce(plus, 0);
 
 function countLostPages(record) {

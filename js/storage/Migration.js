@@ -3,12 +3,12 @@ import {isOutdated} from './CaseRow';
 import {caseKey} from './Keys';
 import {loadRecords} from './Loading';
 
-// Loading a case brings it up to date in memory, so nothing waits for this. It stores the result for the case list,
-// which reads no entries. Each row says its own version, so a kill at any point leaves only old rows and new ones.
+// Loading a case migrates it in memory, so nothing waits for this. The stored rows are migrated for the case list's
+// sake, which reads no entries. Each row has its own version, so a kill at any point leaves a mix that opens.
 
 const CASES_A_WRITE = 25;
 
-const breather = () => new Promise((resolve) => setTimeout(resolve, 5));
+const letOthersWrite = () => new Promise((resolve) => setTimeout(resolve, 5));
 
 async function migrateSome({rows, queue, mayWrite}, caseIds) {
   const {activeId, records: open} = queue.latest();
@@ -28,7 +28,7 @@ async function migrateSome({rows, queue, mayWrite}, caseIds) {
 export async function migrate(storage, listing) {
   const outdated = listing.filter((line) => !line.unreadable && isOutdated(line)).map(({id}) => id);
   for (const caseIds of inChunksOf(CASES_A_WRITE, outdated)) {
-    await breather();
+    await letOthersWrite();
     await storage.queue.reload(() => migrateSome(storage, caseIds));
   }
 }

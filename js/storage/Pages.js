@@ -20,7 +20,7 @@ class DamagedEntry {
   }
 }
 
-/** Takes a row's value, or undefined if it could not be read, and the sum that the case row has for it. */
+/** `stored` is undefined if the row could not be read. `sum` is the page's `sumOfIds` according to the case's row. */
 export function readPage(stored, sum) {
   const isLost = !stored || (stored.length === 0 && sum > 0);
   return isLost ? null : stored.map((entry) => (isEntry(entry) ? entry : new DamagedEntry(entry)));
@@ -51,7 +51,7 @@ export function contentsOf(pages) {
   };
 }
 
-/** A number for the place that the next item takes. No earlier place has had it. */
+/** The position of the next item to be appended, counting every earlier page as full. */
 export const nextPlace = (pages) => (pages.length - 1) * PAGE_SIZE + (pages.at(-1)?.length ?? PAGE_SIZE);
 
 /** Returns the pages with more items at the end. */
@@ -66,8 +66,8 @@ export function append(pages, items) {
 }
 
 /**
- * Returns the pages with each entry laid over the one with its id, which keeps the keys that only this device has, or
- * at the end. It looks at the newest first.
+ * Returns the pages with these entries in them, new ones at the end. An entry that is there already keeps any keys that
+ * its new version lacks, such as those that only this device has.
  */
 export function putEntries(pages, entries) {
   const unplaced = new Map(entries.map((entry) => [entry.id, entry]));
@@ -92,8 +92,8 @@ export function removeEntries(pages, ids) {
   return going.size > 0 ? without(pages, ({id}) => going.has(id)) : pages;
 }
 
-/** Keeps the later version of an id that stands twice, as when a file was merged in while a page was unreadable. */
-export function withoutTwins(pages) {
+/** An id can be stored twice, if a file was merged in while its page was unreadable. */
+export function withLatestOfEachId(pages) {
   const latest = new Map();
   const {entries} = contentsOf(pages);
   for (const entry of entries) {

@@ -13,11 +13,11 @@ const only = (records, isWanted) => Object.fromEntries(Object.entries(records).f
 /**
  * Everything that the app stores, over an async-storage `driver`. `starting` has the settings and phrases of a first
  * launch. Nothing is written while `mayWrite()` is false. Changes.js has the data's shape and the changes that `keep`
- * and `attempt` take; WriteQueue.js says what those two, `discard` and `onChange` do.
+ * and `attempt` take; WriteQueue.js says what those two, `discardWaiting` and `onChange` do.
  */
 export function createRepository({driver, starting, onChange, mayWrite = () => true}) {
   const rows = createRows(driver);
-  // Keys whose value may be sound but has not been seen. Changes to them last only until the app closes.
+  // Keys that could not be read. Their values may be sound, so changes to them stay in memory and are not written.
   const unread = new Set([SETTINGS, PHRASES]);
   // Shared keys and ids of open cases that storage does not have. They go out whole with the next write.
   const absent = new Set();
@@ -38,14 +38,14 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     }
     const caseIds = changedCaseIds(before, after);
     if (caseIds.some((caseId) => stale.has(caseId))) {
-      queue.reload(readAllOrNothing);
+      queue.reload(readAllOrReportFault);
       throw new Error('The case must be read again first');
     }
     const deletedId = caseIds.find((caseId) => !after.records[caseId]);
     if (!deletedId) {
       return write(before, after);
     }
-    // The removal alone decides whether a case is deleted, because a full disk allows that and no write.
+    // A full disk allows a removal but no write, so the deletion stands even if the write after it fails.
     await rows.removeCase(deletedId);
     await write(before, after).catch(() => absent.add(ACTIVE));
   }
@@ -110,10 +110,11 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     };
   }
 
-  const readAllOrNothing = () => readAll().catch(() => (saved) => ({...saved, faults: {...saved.faults, cases: true}}));
+  const readAllOrReportFault = () =>
+    readAll().catch(() => (saved) => ({...saved, faults: {...saved.faults, cases: true}}));
 
   async function open() {
-    await queue.reload(readAllOrNothing);
+    await queue.reload(readAllOrReportFault);
     if (absent.size > 0) {
       queue.keep((data) => data);
     }
@@ -123,7 +124,7 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     latest: queue.latest,
     keep: queue.keep,
     attempt: queue.attempt,
-    discard: queue.discard,
+    discardWaiting: queue.discardWaiting,
     idle: queue.idle,
 
     /** Reads the settings, the phrases and the Active case afresh. What cannot be read is named in `faults`. */
@@ -136,10 +137,7 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       }
     },
 
-    /**
-     * Notes that another tab is writing, so that nothing read so far is written back until `open` has
-     * read it again.
-     */
+    /** Notes that another tab is writing: nothing read so far is written back until `open` has read it again. */
     standAside() {
       Object.keys(queue.latest().records).forEach((caseId) => stale.add(caseId));
       [SETTINGS, PHRASES].forEach((key) => unread.add(key));
@@ -151,7 +149,7 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       const {records, activeId} = queue.latest();
       const record = caseId in records ? null : await readRecord(caseId, activeId);
       if (record) {
-        queue.absorb((saved) => ({...saved, records: {[caseId]: record, ...saved.records}}));
+        queue.applyRead((saved) => ({...saved, records: {[caseId]: record, ...saved.records}}));
       }
     },
 
@@ -176,7 +174,7 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
         const reading = readings;
         const listing = await loadListing(rows, pause);
         if (reading === readings && !queue.latest().listing) {
-          queue.absorb((saved) => ({...saved, listing}));
+          queue.applyRead((saved) => ({...saved, listing}));
           migrate({rows, queue, mayWrite}, listing);
         }
       }

@@ -4,8 +4,8 @@ import {parseKey} from './Keys';
 // Older Android versions bind at most 999 keys to one statement.
 const BATCH = 800;
 
-// A damaged value stays where it is for good. Its key's later values go to the key with this mark added.
-const SPARE = '~';
+// A damaged value is never written over. Later values go to a replacement slot: its key with this mark added.
+const REPLACEMENT_MARK = '~';
 
 function parse(text, isSound) {
   try {
@@ -32,8 +32,8 @@ export function createRows(driver) {
 
   function slotOf(key, {forWriting = false} = {}) {
     let slot = key;
-    while (stored.has(slot + SPARE) || (forWriting && damaged.has(slot))) {
-      slot += SPARE;
+    while (stored.has(slot + REPLACEMENT_MARK) || (forWriting && damaged.has(slot))) {
+      slot += REPLACEMENT_MARK;
     }
     return slot;
   }

@@ -24,7 +24,7 @@ export function describeUnsaved(saved, shown) {
   return {cases, settings: pairOf('settings'), phrases: pairOf('phrases')};
 }
 
-/** The changed value of a pair, unless the value has been changed in another way since. */
+/** Applies a `[before, after]` pair to the current value, unless that has been changed in another way since. */
 const settled = (current, pair) => (pair && same(current, pair[0]) ? pair[1] : current);
 
 const settledByKey = (current, [before, after]) =>

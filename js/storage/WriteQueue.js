@@ -68,7 +68,7 @@ export function createWriteQueue({initial, persist, onChange}) {
     }
   }
 
-  function absorb(read) {
+  function applyRead(read) {
     saved = read(saved);
     readDuringWrite.push(read);
     replay();
@@ -160,7 +160,7 @@ export function createWriteQueue({initial, persist, onChange}) {
     attempt: (change) => enqueue(() => ({change, value: latest(), once: true})),
 
     /** Gives up the waiting changes, which someone else has taken over. */
-    discard() {
+    discardWaiting() {
       const kept = waiting.filter((job) => !job.once);
       waiting = waiting.filter((job) => job.once);
       kept.forEach((job) => job.resolve(clearTimeout(job.slow)));
@@ -169,12 +169,12 @@ export function createWriteQueue({initial, persist, onChange}) {
     },
 
     /** Takes in something that was read from storage. Waiting changes are applied again on top of it. */
-    absorb,
+    applyRead,
 
-    /** Like `absorb`, for a read that no write may overlap. `read` resolves with the change. */
+    /** Like `applyRead`, for a read that no write may overlap. `read` resolves with the change. */
     reload: (read) =>
       new Promise((resolve, reject) => {
-        reloads.push(() => read().then(absorb).then(resolve, reject));
+        reloads.push(() => read().then(applyRead).then(resolve, reject));
         drain();
       }),
 

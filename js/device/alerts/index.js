@@ -1,6 +1,6 @@
 import notifee, {TriggerType} from '@notifee/react-native';
 import {AppState} from 'react-native';
-import {settleWithin} from '../Patience';
+import {settleWithin} from '../SettleWithin';
 import {askSystem, describeTrigger, readStatus, showsInForeground} from './System';
 
 const ALERT_ID = 'timer';

@@ -1,4 +1,4 @@
-import {settleWithin} from '../Patience';
+import {settleWithin} from '../SettleWithin';
 
 // A sheet that cannot open says so at once. One that has opened may never answer.
 const SHEET_REFUSAL_MS = 500;

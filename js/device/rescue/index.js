@@ -1,6 +1,6 @@
 // A native app has no second tab to leave changes to. See index.web.js for the contract.
 
-export const keepAside = () => false;
-export function leaveForOthers() {}
-export const leftByOthers = () => [];
-export function onLeftByOthers() {}
+export const storeUnsavedCopy = () => false;
+export function releaseUnsavedCopy() {}
+export const copiesLeftByOthers = () => [];
+export function onCopyLeftByOthers() {}

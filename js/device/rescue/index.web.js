@@ -1,4 +1,4 @@
-// A second place for one value a tab, in localStorage, which often works while IndexedDB does not.
+// Each tab's copy of its unsaved changes. It is in localStorage, which often works while IndexedDB does not.
 const prefix = 'resus-log:unsaved:';
 
 const newKey = () => prefix + crypto.getRandomValues(new Uint32Array(2)).join('-');
@@ -13,8 +13,8 @@ function unlessRefused(work, otherwise) {
   }
 }
 
-/** Keeps a JSON value in place of this tab's last, or with null removes it. Returns whether the browser did so. */
-export const keepAside = (value) =>
+/** Stores a JSON value as this tab's copy, or with null removes that. Returns whether the browser did so. */
+export const storeUnsavedCopy = (value) =>
   unlessRefused(() => {
     if (value === null) {
       localStorage.removeItem(ownKey);
@@ -24,8 +24,8 @@ export const keepAside = (value) =>
     return true;
   }, false);
 
-/** Makes the value that was kept aside count as another's from now on. */
-export function leaveForOthers() {
+/** Leaves the stored copy for any tab to take over, this one included. */
+export function releaseUnsavedCopy() {
   ownKey = newKey();
 }
 
@@ -34,13 +34,12 @@ function leftUnder(key) {
   return {value: JSON.parse(text), forget: () => localStorage.getItem(key) === text && localStorage.removeItem(key)};
 }
 
-/** What other tabs and earlier launches have kept aside, as `[{value, forget()}]`. */
-export const leftByOthers = () =>
+/** The copies of other tabs and earlier launches, as `[{value, forget()}]`. */
+export const copiesLeftByOthers = () =>
   unlessRefused(() => Object.keys(localStorage), [])
     .filter((key) => key.startsWith(prefix) && key !== ownKey)
     .flatMap((key) => unlessRefused(() => leftUnder(key), []));
 
-/** Calls `listener` whenever another tab keeps something aside. */
-export function onLeftByOthers(listener) {
+export function onCopyLeftByOthers(listener) {
   window.addEventListener('storage', ({key, newValue}) => key?.startsWith(prefix) && newValue && listener());
 }

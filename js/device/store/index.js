@@ -12,4 +12,4 @@ export function openStore() {
 }
 
 /** Resolves true: the system never evicts a native app's store. */
-export const keepStore = async () => true;
+export const requestPersistence = async () => true;

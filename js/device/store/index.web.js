@@ -4,19 +4,19 @@ const TABLE = 'entries';
 // Long enough for a tap's result to be painted, and short enough to be over before the next tap.
 const FLUSH_DELAY_MS = 80;
 
-/** async-storage has no public way to ask for a sync or to hear of a closed connection. This is its own connection. */
+/** Reaches into async-storage, which has no public way to ask for a sync or to hear of a closed connection. */
 const connectionOf = (store) => store.db.db();
 
 /**
  * Returns the app's store. What it has written is synced to disk a moment later. If the browser drops its connection,
- * as Safari can in the background, the next call has a new one. `onDoubt` is called when the rows may have been erased.
+ * as Safari can in the background, the next call has a new one.
  */
-export function openStore({onDoubt}) {
+export function openStore({onPossibleErasure}) {
   let store = null;
   let flushing = null;
 
   function connect() {
-    // async-storage keeps one connection for each name, for good. A boxed name is a new key to the same database.
+    // async-storage caches its connections in a Map by name, and never reopens one. A String object misses that cache.
     const opened = namedStore(Object(STORE_NAME));
     connectionOf(opened).then(
       (connection) => {
@@ -36,7 +36,7 @@ export function openStore({onDoubt}) {
   function disconnect(closed) {
     if (store === closed) {
       store = null;
-      setTimeout(onDoubt);
+      setTimeout(onPossibleErasure);
     }
   }
 
@@ -59,7 +59,7 @@ export function openStore({onDoubt}) {
   function flushSoon() {
     flushing ??= setTimeout(() => {
       flushing = null;
-      using(flush).then(onDoubt, () => {});
+      using(flush).then(onPossibleErasure, () => {});
     }, FLUSH_DELAY_MS);
   }
 
@@ -83,7 +83,7 @@ export function openStore({onDoubt}) {
  * Resolves with whether the browser has agreed not to evict the store. If it has not and `mayPrompt`, it is asked,
  * which in Firefox asks the user.
  */
-export async function keepStore({mayPrompt = true} = {}) {
+export async function requestPersistence({mayPrompt = true} = {}) {
   try {
     return (await navigator.storage.persisted()) || (mayPrompt && (await navigator.storage.persist()));
   } catch {

@@ -83,7 +83,7 @@ async function yieldToAsker() {
  * Called once, at launch. `onGranted()` runs each time this tab becomes the only writer (before this returns, when no
  * other tab has a claim); what was read before then is stale. `onRefused()` runs when another tab is or becomes the
  * writer. `beforeYield()` is awaited, for two seconds at most, before this tab gives way to a take-over. Then
- * `onYielded()` gives a flag for the other tab's `takeOver` to resolve with.
+ * the other tab's `takeOver` resolves with the flag that `onYielded()` returns.
  */
 export function claimWriter({onGranted, onRefused, beforeYield, onYielded}) {
   listeners = {onGranted, onRefused, beforeYield, onYielded};
@@ -109,10 +109,7 @@ export async function takeOver() {
   return Boolean(reply);
 }
 
-/**
- * Whether this tab may write now. It reads the stored claim, so it is right even in a tab that slept
- * through a take-over.
- */
+/** Whether this tab may write now. It reads the stored claim, so it is right in a tab that slept through a take-over. */
 export function isWriter() {
   if (role !== 'writer') {
     return false;

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Label} from '../../controls/Label';
-import {keepStore} from '../../device/store';
+import {requestPersistence} from '../../device/store';
 import {useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {words} from '../../wording';
@@ -12,10 +12,10 @@ export function EvictionNotice() {
   const [isKept, setKept] = useState(true);
   useEffect(() => {
     // A prompt can stay unanswered, and must not come during a case.
-    keepStore({mayPrompt: false}).then(async (kept) => {
+    requestPersistence({mayPrompt: false}).then(async (kept) => {
       setKept(kept);
       if (!kept && betweenCases) {
-        setKept(await keepStore({mayPrompt: true}));
+        setKept(await requestPersistence({mayPrompt: true}));
       }
     });
   }, [betweenCases]);
