@@ -1,5 +1,5 @@
 import {START, holdClock, isoAt, pass} from './support/Clock';
-import {expect, test} from './support/Fixtures';
+import {expect, spaceOutTouches, test} from './support/Fixtures';
 import {control, tap} from './support/ShortCase';
 import {expectFill} from './support/Signals';
 import {
@@ -155,6 +155,7 @@ test.describe('acceptance check', {tag: '@phone'}, () => {
     await endCase(page);
 
     const profile = await browser.newContext();
+    await profile.addInitScript(spaceOutTouches);
     const other = await profile.newPage();
     await holdClock(other, START + 600_000);
     await launch(other);

@@ -84,6 +84,8 @@ async function expectEachSlotToFit(page) {
     'the question after ROSC': () => log(page, 'rosc'),
     async 'a changed clock'() {
       await tap(page, 'cancel');
+      await expect(control(page, 'cancel')).toBeHidden();
+      await pass(page, 2);
       await page.clock.setSystemTime(START);
       await pass(page, 2);
       await expect(control(page, 'clock-changed')).toBeVisible();

@@ -55,9 +55,9 @@ export const tours = {
     await tap(page, 'entry-save');
     await expectMessage(page, 'hh:mm:ss');
     await visit('entry editor', 'entry-save');
-    await tap(page, 'go-back', 'add-entry', 'choose-shock');
+    await tap(page, 'go-back', 'confirm', 'add-entry', 'choose-shock');
     await visit('Add entry', 'energy-input');
-    await tap(page, 'go-back', 'edit-case');
+    await tap(page, 'go-back', 'confirm', 'edit-case');
     await visit('case details', 'case-save');
   },
 

@@ -56,6 +56,6 @@ export function StatusCard({title, value, caption, size, inline, tone, valueTest
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', paddingVertical: 2},
   figure: {flex: 1, alignItems: 'center'},
-  inline: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4},
+  inline: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6},
   caption: {minHeight: 17},
 });

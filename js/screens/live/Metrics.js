@@ -6,17 +6,18 @@ import {useLayout} from '../../theme/Layout';
 import {clamp, TARGET} from '../../theme/Shapes';
 import {headerMetrics} from '../common/header/HeaderMetrics';
 
-const SMALL_LINE = 17;
 const TICKER_TITLE = 38;
 const TICKER_EDGES = 6;
 
-/** The lines of the smallest text that fit a height. */
-const linesIn = (height) => Math.floor(height / SMALL_LINE);
+/** The height of a line of a long note or phrase. */
+export const TIGHT_LINE = 16;
+
+const linesIn = (height) => Math.floor(height / TIGHT_LINE);
 
 function phoneMetrics({width, landscape, gap}) {
   const dockWidth = landscape ? clamp(width * 0.45, 336, 400) : width;
   const tileWidth = ((landscape ? width - dockWidth : width) - 3 * gap) / 2;
-  const tickerRowHeight = landscape ? TARGET + 4 : 56;
+  const tickerRowHeight = landscape ? TARGET : 56;
   return {
     tileWidth,
     tileHeight: 74,
@@ -27,8 +28,7 @@ function phoneMetrics({width, landscape, gap}) {
     stripWidth: dockWidth - 2 * gap,
     phraseHeight: 56,
     tickerRowHeight,
-    tickerHeight: (tickerLength - 1) * tickerRowHeight + TICKER_EDGES,
-    tickerTitled: false,
+    tickerHeight: (tickerLength - 1) * tickerRowHeight,
     noteLines: linesIn(tickerRowHeight),
   };
 }

@@ -34,8 +34,10 @@ export function PhonePanel({metrics, caseId}) {
   const [atEntries, setAtEntries] = useState(false);
   const onScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) =>
     setAtEntries(contentSize.height - contentOffset.y - layoutMeasurement.height < tickerHeight / 2);
-  const jump = () =>
-    atEntries ? scroller.current.scrollTo({y: 0, animated: false}) : scroller.current.scrollToEnd({animated: false});
+  const jump = () => {
+    scroller.current[atEntries ? 'scrollTo' : 'scrollToEnd']({y: 0, animated: false});
+    setAtEntries(!atEntries);
+  };
   return (
     <View style={shapes.fill}>
       <Header />
@@ -56,7 +58,7 @@ export function PhonePanel({metrics, caseId}) {
           onScroll={onScroll}
           scrollEventThrottle={100}
           style={shapes.fill}
-          contentContainerStyle={{gap, padding: gap}}
+          contentContainerStyle={{gap, paddingHorizontal: gap, paddingTop: gap}}
         >
           {inChunksOf(2, tileRows.flat()).map((types) => (
             <View key={types[0]} style={[styles.tiles, {gap, minHeight: tileHeight}]}>

@@ -4,6 +4,7 @@ import {Tile} from '../../controls/Tile';
 import {inChunksOf} from '../../record/Chunks';
 import {logNote} from '../../state/EntryActions';
 import {useRecords} from '../../state/Records';
+import {TIGHT_LINE} from './Metrics';
 
 // A phrase of up to this many characters takes one share of its row, and a longer one takes more.
 const SHARE = 32;
@@ -20,7 +21,12 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
               key={id}
               testID="quick-phrase"
               text={text}
-              textProps={{size: text.length > SHARE || width < 1000 ? 14 : 15, lines: phraseLines, dense: true}}
+              textProps={{
+                size: text.length > SHARE || width < 1000 ? 14 : 15,
+                lines: phraseLines,
+                dense: true,
+                style: text.length > SHARE && styles.long,
+              }}
               waits
               onTap={(at) => logNote(text, at)}
               style={[styles.phrase, {flex: Math.max(1, text.length / SHARE)}]}
@@ -34,5 +40,6 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  phrase: {minWidth: 84, paddingHorizontal: 4},
+  long: {lineHeight: TIGHT_LINE},
+  phrase: {minWidth: 94, paddingHorizontal: 0},
 });

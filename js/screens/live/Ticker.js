@@ -60,19 +60,20 @@ function TabletRows({metrics: {noteLines, tickerTitled}}) {
   );
 }
 
-const Frame = ({name, titled, style, children}) => (
-  <Panel role="group" aria-label={name} title={titled && name} style={[styles.panel, style]}>
-    <View style={shapes.fill}>
-      <View style={[StyleSheet.absoluteFill, selfContained]}>{children}</View>
-    </View>
-  </Panel>
-);
-
 /** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
 export const Ticker = ({metrics, style}) => (
-  <Frame name={words.live.lastEntries} titled={metrics.tickerTitled} style={style}>
-    <TabletRows metrics={metrics} />
-  </Frame>
+  <Panel
+    role="group"
+    aria-label={words.live.lastEntries}
+    title={metrics.tickerTitled && words.live.lastEntries}
+    style={[styles.panel, style]}
+  >
+    <View style={shapes.fill}>
+      <View style={[StyleSheet.absoluteFill, selfContained]}>
+        <TabletRows metrics={metrics} />
+      </View>
+    </View>
+  </Panel>
 );
 
 /** The newest entry, which a phone keeps in view, with the children beside it. A correction takes their place. */
@@ -102,26 +103,22 @@ function EarlierRows({lines}) {
   if (rows.length === 0) {
     return <Nothing text={words.live.noEarlierEntries} style={shapes.fill} />;
   }
-  return rows.map((row, index) => (
-    <TickerRow key={row.entry.id} {...row} lines={lines} style={index > 0 ? styles.quarter : styles.topQuarter} />
-  ));
+  return rows.map((row) => <TickerRow key={row.entry.id} {...row} lines={lines} style={styles.quarter} />);
 }
 
 /** The rest of a phone's ticker. */
 export const EarlierEntries = ({metrics: {noteLines, tickerHeight}}) => (
-  <Frame name={words.live.earlierEntries} style={{height: tickerHeight}}>
+  <View role="group" aria-label={words.live.earlierEntries} style={[selfContained, {height: tickerHeight}]}>
     <EarlierRows lines={noteLines} />
-  </Frame>
+  </View>
 );
 
-const shareOf = (rowCount) => ({height: `${100 / rowCount}%`, marginHorizontal: 4});
-const ruled = {borderTopWidth: 1, borderTopColor: colours.line};
+const fifth = {height: `${100 / tickerLength}%`, marginHorizontal: 4};
 
 const styles = StyleSheet.create({
   panel: {paddingHorizontal: 6, paddingBottom: 4},
-  topFifth: shareOf(tickerLength),
-  fifth: {...shareOf(tickerLength), ...ruled},
-  topQuarter: shareOf(tickerLength - 1),
-  quarter: {...shareOf(tickerLength - 1), ...ruled},
+  topFifth: fifth,
+  fifth: {...fifth, borderTopWidth: 1, borderTopColor: colours.line},
+  quarter: {height: `${100 / (tickerLength - 1)}%`, boxShadow: `0 -1px ${colours.line}`},
   newest: {flexDirection: 'row', alignItems: 'center', gap: 4},
 });

@@ -11,6 +11,7 @@ import {shapes, TARGET} from '../../theme/Shapes';
 import {showElapsed} from '../../time/Display';
 import {words} from '../../wording';
 import {detailOf} from '../common/Naming';
+import {TIGHT_LINE} from './Metrics';
 import {nameRow} from './Rows';
 
 function remarksOn({entry, repeat, unsaved}) {
@@ -32,7 +33,7 @@ export const TickerRow = memo(function Row({startedAt, lines, style, ...row}) {
   // A long note flows on from its time, to use the row's whole width.
   const long = name.length > 28;
   const time = (
-    <Hint dense size={long ? 14 : 15}>
+    <Hint dense size={long ? 14 : 15} style={long && styles.long}>
       {showElapsed(startedAt, entry.at)}
     </Hint>
   );
@@ -46,7 +47,7 @@ export const TickerRow = memo(function Row({startedAt, lines, style, ...row}) {
           size={long ? 14 : 16}
           lines={lines - Math.min(remarks.length, 1)}
           colour={entry.deleted ? colours.muted : colours.text}
-          style={entry.deleted && styles.undone}
+          style={[long && styles.long, entry.deleted && styles.undone]}
         >
           {long && time}
           {long && '\u2002'}
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: TARGET},
   content: {flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 8, borderRadius: 8},
   words: {flex: 1},
+  long: {lineHeight: TIGHT_LINE},
   undone: {textDecorationLine: 'line-through'},
   remarks: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   undo: {backgroundColor: colours.selected},
