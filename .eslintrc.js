@@ -25,6 +25,8 @@ const screens = fs.readdirSync(path.join(__dirname, 'js/screens'));
 const zones = [
   ...Object.entries(layers).map(([layer, allowed]) => zone(`js/${layer}`, 'js', [layer, ...allowed])),
   ...screens.map((screen) => zone(`js/screens/${screen}`, 'js/screens', [...new Set([screen, 'common'])])),
+  zone('scripts', 'e2e', []),
+  zone('e2e', 'bench', []),
 ];
 
 module.exports = {
@@ -50,7 +52,7 @@ module.exports = {
       files: ['js/{state,theme,controls,screens,shell}/**'],
       rules: {'no-restricted-imports': ['error', {paths: [{name: 'react-native', importNames: ['Platform']}]}]},
     },
-    {files: ['*.web.js', 'web/**', 'e2e/**', 'bench/**', 'scripts/screenshots.js'], env: {browser: true}},
+    {files: ['*.web.js', 'web/**', 'e2e/**', 'bench/**'], env: {browser: true}},
     {
       files: ['*.config.js', '.*.js', '{bench,bin,e2e,plugins,scripts,web}/**', 'js/__tests__/**'],
       env: {node: true},

@@ -2,13 +2,14 @@
 require('@babel/register');
 const path = require('node:path');
 const {chromium} = require('@playwright/test');
-const {launchOptions} = require('../e2e/support/Browser');
-const {pass} = require('../e2e/support/Clock');
-const {startServer} = require('../e2e/support/Server');
-const {control, tap} = require('../e2e/support/ShortCase');
-const {beginCase, enter, inSettings, launchHeld, logApart, restartTimer, tapShowing} = require('../e2e/support/Steps');
-const {fileOf, importAndOpen, mergeFile, readJson, reference} = require('../e2e/support/Transfers');
-const {rootDir} = require('../web/Paths');
+const {launchOptions} = require('../support/Browser');
+const {pass} = require('../support/Clock');
+const {spaceOutTouches} = require('../support/Fixtures');
+const {startServer} = require('../support/Server');
+const {control, tap} = require('../support/ShortCase');
+const {beginCase, enter, inSettings, launchHeld, logApart, restartTimer, tapShowing} = require('../support/Steps');
+const {fileOf, importAndOpen, mergeFile, readJson, reference} = require('../support/Transfers');
+const {rootDir} = require('../../web/Paths');
 
 const tablet = {width: 1180, height: 820};
 const phone = {width: 390, height: 844};
@@ -16,9 +17,8 @@ const phone = {width: 390, height: 844};
 async function checkRhythmAndShock(page, afterS) {
   await logApart(page, afterS, 'cpr_pause');
   await logApart(page, 2, 'rhythm_check');
-  await pass(page, 3);
-  await tapShowing(page, 'quick-phrase', 'VF confirmed');
-  await logApart(page, 3, 'shock');
+  await tapShowing(page, 'detail', 'VF');
+  await logApart(page, 6, 'shock');
 }
 
 async function resumeCpr(page, joules) {
@@ -34,10 +34,13 @@ async function drill(page) {
   await checkRhythmAndShock(page, 121);
   await resumeCpr(page, 150);
   await logApart(page, 50, 'access');
+  await tapShowing(page, 'detail', /^IV$/);
   await checkRhythmAndShock(page, 62);
   await resumeCpr(page, 200);
   await logApart(page, 4, 'adrenaline');
+  await tapShowing(page, 'detail', '1 mg IV');
   await logApart(page, 40, 'airway');
+  await tapShowing(page, 'detail', 'Supraglottic');
   await pass(page, 6);
   await restartTimer(page);
   await checkRhythmAndShock(page, 98);
@@ -60,10 +63,17 @@ async function previewMerge(page) {
   await control(page, 'conflict-row').first().waitFor();
 }
 
+async function openReport(page) {
+  await openRecord(page, 'vf-midnight.json');
+  await tap(page, 'open-report');
+  await control(page, 'measure-fraction').waitFor();
+}
+
 const pictures = [
   ['live-tablet', tablet, drill],
   ['live-phone', phone, drill],
   ['timeline', tablet, (page) => openRecord(page, 'vf-midnight.json')],
+  ['report', {...tablet, height: 1100}, openReport],
   ['merge-preview', tablet, previewMerge],
 ];
 
@@ -90,6 +100,7 @@ async function main() {
         timezoneId: 'UTC',
         serviceWorkers: 'block',
       });
+      await page.addInitScript(spaceOutTouches);
       await launchHeld(page);
       await arrange(page);
       await page.evaluate(settle);
