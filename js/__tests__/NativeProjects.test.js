@@ -1,5 +1,9 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
 import {PNG} from 'pngjs';
 import {androidProblems} from '../../scripts/native/AndroidRules';
+import {codegenProblems} from '../../scripts/native/Codegen';
 import {driftedFiles} from '../../scripts/native/Drift';
 import {iosProblems} from '../../scripts/native/IosRules';
 import {linkingProblems} from '../../scripts/native/Linking';
@@ -56,6 +60,32 @@ test('a library that is missing, or linked where it should not be, is caught', (
   expect(problems).toContain('react-native-share is not linked on ios');
   expect(problems).toContain('react-native-sound is linked on ios');
   expect(problems).not.toContain('expo is linked on ios');
+});
+
+describe('codegen', () => {
+  const specTaking = (type) => `// @flow
+    import type {TurboModule} from 'react-native';
+    import {TurboModuleRegistry} from 'react-native';
+    export interface Spec extends TurboModule { ring(times: ${type}): void; }
+    export default TurboModuleRegistry.get<Spec>('Bell');`;
+  let project;
+
+  beforeEach(() => (project = fs.mkdtempSync(path.join(os.tmpdir(), 'codegen-test-'))));
+  afterEach(() => fs.rmSync(project, {recursive: true}));
+
+  test.each([
+    ['passes a sound spec', specTaking('number'), []],
+    ['refuses one that it cannot translate', specTaking('symbol'), [expect.stringMatching(/runs for android.*Bell/s)]],
+    ['misses a library that ships none', '', ['Codegen finds the specs of bell on android']],
+  ])('%s', (_, spec, problems) => {
+    const bell = path.join(project, 'node_modules/bell');
+    const codegenConfig = {name: 'BellSpec', type: 'modules', jsSrcsDir: '.'};
+    fs.mkdirSync(bell, {recursive: true});
+    fs.writeFileSync(path.join(project, 'package.json'), JSON.stringify({dependencies: {bell: '1.0.0'}}));
+    fs.writeFileSync(path.join(bell, 'package.json'), JSON.stringify({name: 'bell', codegenConfig}));
+    fs.writeFileSync(path.join(bell, 'NativeBell.js'), spec);
+    expect(codegenProblems('android', {bell}, project)).toEqual(problems);
+  });
 });
 
 test('drift is an added, missing or repainted file, and not a recompressed one', () => {

@@ -1,5 +1,6 @@
-// Checks the manifests, the plist and autolinking, and that ios/ and android/ are what app.json generates.
+// Checks the manifests, the plist, autolinking and codegen, and that ios/ and android/ are what app.json generates.
 const {androidProblems} = require('./AndroidRules');
+const {codegenProblems} = require('./Codegen');
 const {driftedFiles} = require('./Drift');
 const {linkedPackages} = require('./Expo');
 const {iosProblems} = require('./IosRules');
@@ -14,6 +15,8 @@ async function check() {
     ...iosProblems(files),
     ...linkingProblems('ios', Object.keys(ios)),
     ...linkingProblems('android', Object.keys(android)),
+    ...codegenProblems('ios', ios),
+    ...codegenProblems('android', android),
     ...driftedFiles(files, generateProjects()).map((name) => `${name} is as \`npm run prebuild:native\` writes it`),
   ];
   if (problems.length > 0) {
