@@ -63,7 +63,7 @@ test('a library that is missing, or linked where it should not be, is caught', (
 });
 
 describe('codegen', () => {
-  const specTaking = (type) => `// @flow
+  const specTaking = (type) => `
     import type {TurboModule} from 'react-native';
     import {TurboModuleRegistry} from 'react-native';
     export interface Spec extends TurboModule { ring(times: ${type}): void; }
