@@ -25,10 +25,10 @@ export function describeUnsaved(saved, shown) {
 }
 
 /** Applies a `[before, after]` pair to the current value, unless that has been changed in another way since. */
-const settled = (current, pair) => (pair && same(current, pair[0]) ? pair[1] : current);
+const replayed = (current, pair) => (pair && same(current, pair[0]) && !same(current, pair[1]) ? pair[1] : current);
 
-const settledByKey = (current, [before, after]) =>
-  Object.fromEntries(Object.keys(after).map((key) => [key, settled(current[key], [before[key], after[key]])]));
+const replayedByKey = (current, [before, after]) =>
+  Object.fromEntries(Object.keys(after).map((key) => [key, replayed(current[key], [before[key], after[key]])]));
 
 const completes = (entry, held) => ['energyJ', 'text'].some((field) => held[field] === null && entry[field] !== null);
 
@@ -41,12 +41,12 @@ function editsFor(record, {details: [before, after], timer, entries}) {
   const isLater = after.updatedAt > record.details.updatedAt;
   return {
     details: {
-      ...settledByKey(record.details, [before ?? (isLater ? record.details : after), after]),
+      ...replayedByKey(record.details, [before ?? (isLater ? record.details : after), after]),
       ...(newer.length > 0 && {unexported: true}),
     },
-    timer: settled(record.timer, [timer[0] ?? record.timer, timer[1]]),
+    timer: replayed(record.timer, [timer[0] ?? record.timer, timer[1]]),
     entries: newer,
-    cause: newer.some(({id}) => held.has(id)) ? 'edit' : undefined,
+    cause: newer.length > 0 ? 'rescue' : undefined,
     at: after.updatedAt,
   };
 }
@@ -64,6 +64,6 @@ export const takeOverUnsaved =
   ({cases, settings, phrases}) =>
   (data) => ({
     ...cases.reduce(withCase, data),
-    settings: settings ? {...data.settings, ...settledByKey(data.settings, settings)} : data.settings,
-    phrases: settled(data.phrases, phrases),
+    settings: settings ? {...data.settings, ...replayedByKey(data.settings, settings)} : data.settings,
+    phrases: replayed(data.phrases, phrases),
   });
