@@ -1,15 +1,17 @@
 // A seeded run of faults. FAULT_KILLS sets how often the browser is killed, and FAULT_SEED picks another run.
 import {HOUR, MINUTE} from '../js/catalog/Limits';
 import {seededRandom} from '../js/__tests__/support/SeededRandom';
+import release from '../js/__tests__/fixtures/releases/1.0.0/storage.json';
 import {common, events, marks} from '../js/wording/General';
 import {damages, targetsFor} from './faults/Damage';
+import {auditHistory} from './faults/History';
 import {killDuring, planKill} from './faults/Kills';
 import {createLedger, logging} from './faults/Ledger';
 import {mergeRefused, mergeWhole} from './faults/Merging';
 import {readRows} from './support/RawRows';
 import {audit, record, seeAllSaved, seeOnTicker, unsavedNotice} from './faults/Recording';
 import {seed, test} from './faults/Run';
-import {sabotage} from './faults/Sabotage';
+import {nextWrite, sabotage} from './faults/Sabotage';
 import {expect} from './support/Fixtures';
 import {control, tap} from './support/ShortCase';
 import {beginCase, endCase, tapShowing} from './support/Steps';
@@ -37,7 +39,9 @@ async function expectSurvival(run) {
   await run.device.restart();
   await audit(run);
   await record(run);
-  expect(await audit(run)).toMatchObject({inDoubt: 0});
+  const {file, inDoubt} = await audit(run);
+  expect(inDoubt).toBe(0);
+  await auditHistory(run.page, file.case.id);
 }
 
 async function recordUnsaved(run) {
@@ -70,6 +74,7 @@ test(`the browser is killed ${kills} times while recording and merging`, async (
       await run.device.openApp();
       const outcome = await audit(run);
       file = outcome.file;
+      await auditHistory(run.page, file.case.id);
       tally[plan.activity].kills += 1;
       tally[plan.activity].inDoubt += Math.sign(outcome.inDoubt);
       tally[plan.activity].landed += Math.sign(outcome.landed);
@@ -80,6 +85,32 @@ test(`the browser is killed ${kills} times while recording and merging`, async (
   for (const [activity, {kills: count, inDoubt, landed}] of Object.entries(tally)) {
     console.log(`${activity}: ${count} kills, ${inDoubt} with a change not yet shown, which was stored in ${landed}`);
   }
+});
+
+test('the browser is killed while it migrates the cases of release 1.0.0', async ({run}) => {
+  const {device, random} = run;
+  const closedId = Object.keys(release)
+    .find((key) => release[key].includes('Ward 7'))
+    .split(':')[1];
+  const copyAs = (id) => Object.entries(release).map((row) => row.map((text) => text.replaceAll(closedId, id)));
+  const rows = Object.fromEntries(Array.from({length: 300}, () => copyAs(random.id())).flat());
+  const closed = (texts) =>
+    Object.values(texts)
+      .filter((text) => text.includes('Ward 7'))
+      .map((text) => JSON.parse(text));
+  const migrating = nextWrite(run.page, 'begun', 4);
+  await device.openWithRows(rows);
+  await migrating;
+  await device.restart();
+
+  await expect
+    .poll(async () => closed(await readRows(run.page)).map(({ending}) => ending), {timeout: MINUTE})
+    .toEqual(Array(300).fill('rosc'));
+  const migrated = await readRows(run.page);
+  const activeId = JSON.parse(release.active);
+  // The Active case's timer has run out since, which is logged.
+  const keys = Object.keys(rows).filter((key) => !key.includes(activeId));
+  expect(keys.map((key) => JSON.parse(migrated[key]))).toMatchObject(keys.map((key) => JSON.parse(rows[key])));
 });
 
 // Each makes writes go wrong, and resolves with the way to end that.
@@ -167,7 +198,8 @@ for (const [damage, spoil] of Object.entries(damages)) {
     for (const {key, check, rewrite} of targetsFor(file, closed)) {
       await test.step(key, async () => {
         const spoilt = spoil(rows[key], run.random);
-        run.ledger = createLedger(file.entries.filter(({id}) => !rows[key].includes(id)));
+        const isHidden = ({id}) => key.startsWith('entries:') && rows[key].includes(id);
+        run.ledger = createLedger(file.entries.filter((entry) => !isHidden(entry)));
         await run.device.openWithRows({...rows, [key]: spoilt});
         await check?.(run.page);
         await rewrite?.(run.page);
@@ -199,7 +231,7 @@ test.describe('with a second tab', () => {
     await expectSurvival(run);
   });
 
-  test('entries that a tab could not save are saved when it takes over again', async ({run}) => {
+  test('entries that a tab could not save are saved by the other, and not again by itself', async ({run}) => {
     await sabotage(run.page, 'failWrites');
     await recordUnsaved(run);
     await recordElsewhere(run);

@@ -53,5 +53,6 @@ export const targetsFor = ({case: {id}}, closed) => [
   },
   {key: `entries:${id}`, check: reports(storage.parts.entries(100))},
   {key: `entries:${id}:1`, check: reports(storage.parts.entries(100))},
+  {key: `history:${id}`, check: reports(storage.parts.history)},
   {key: `case:${closed.case.id}`, check: opensFromList(closed)},
 ];

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import {launchOptions} from '../support/Browser';
+import {spaceOutTouches} from '../support/Fixtures';
 import {installSabotage, SIGNAL} from './Sabotage';
 import {openWithRows, STORE} from '../support/RawRows';
 
@@ -31,6 +32,7 @@ export async function createDevice({chromium, url, errors}) {
       context = await chromium.launchPersistentContext(path.join(folder, 'profile'), {...launchOptions, env});
       context.on('weberror', (failure) => isAbortedWrite(failure.error()) || errors.push(failure.error().stack));
       await context.addInitScript(installSabotage, {...STORE, signal: SIGNAL});
+      await context.addInitScript(spaceOutTouches);
       processId = await processIdOf(context);
       [device.page] = context.pages();
       quotaSession = null;

@@ -33,9 +33,12 @@ function exchangeRows({database, table, rows}) {
 /** All that the app has stored, as `{key: text}`. */
 export const readRows = (page) => page.evaluate(exchangeRows, STORE);
 
+/** Puts these rows in the place of all that is stored, behind the app's back. */
+export const replaceRows = (page, rows) => page.evaluate(exchangeRows, {...STORE, rows});
+
 /** Opens the app at `url` with exactly these rows in storage. */
 export async function openWithRows(page, url, rows) {
   await leaveApp(page, url);
-  await page.evaluate(exchangeRows, {...STORE, rows});
+  await replaceRows(page, rows);
   await page.goto(url);
 }

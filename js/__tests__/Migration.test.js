@@ -1,4 +1,7 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import {startingSettings} from '../catalog/Defaults';
+import {readRecordFile} from '../record/file/ReadRecordFile';
 import {editCase, editSettings} from '../storage/Changes';
 import release from './fixtures/releases/1.0.0/storage.json';
 import {launch, pass, recording, relaunch} from './support/Launches';
@@ -33,22 +36,35 @@ async function expectWhole(app, original) {
     cases.map((details) => ({
       details,
       entries: valuesOf(`entries:${details.id}`).flat(),
+      history: valuesOf(`history:${details.id}`),
       timer: valuesOf(`timer:${details.id}`)[0],
       faults: {entries: 0, timer: null, history: false},
     })),
   );
 }
 
-describe('the storage of release 1.0.0', () => {
+const releases = path.join(__dirname, 'fixtures/releases');
+
+describe.each(fs.readdirSync(releases))('what release %s left', (version) => {
+  const bytesOf = (name) => fs.readFileSync(path.join(releases, version, name));
+
   it('opens whole with no write, and gives new settings their defaults', async () => {
-    const store = oldStore();
+    const rows = JSON.parse(bytesOf('storage.json'));
+    const store = createMemoryStore(new Map(Object.entries(rows)));
     const app = await launch(store);
     await expectWhole(app, store.rows);
-    expect(app.shown.settings).toEqual({...startingSettings, ...JSON.parse(release.settings)});
-    expect(app.shown.phrases).toEqual(JSON.parse(release.phrases));
+    expect(app.shown.settings).toEqual({...startingSettings, ...JSON.parse(rows.settings)});
+    expect(app.shown.phrases).toEqual(JSON.parse(rows.phrases));
     expect(store.writes).toEqual([]);
   });
 
+  it('has an export that is read as it was written', () => {
+    const {case: details, entries} = JSON.parse(bytesOf('export.json'));
+    expect(readRecordFile(bytesOf('export.json')).record).toMatchObject({case: details, entries});
+  });
+});
+
+describe('the storage of release 1.0.0', () => {
   it('gains how each case ended, once, and only its case rows change', async () => {
     const store = oldStore();
     const listing = await listed(await launch(store));
