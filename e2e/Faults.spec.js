@@ -254,11 +254,15 @@ test.describe('with a second tab', () => {
   });
 });
 
-test('the clock is set back and forward', async ({run}) => {
+test('the clock is set back and forward, which is noted each time and does not end the timer', async ({run}) => {
   const {page, random} = run;
+  const storedNotes = async () =>
+    Object.values(await readRows(page))
+      .join()
+      .match(/"type":"note"/g) ?? [];
   const expectSoundClocks = async (...ids) => {
     for (const id of ids) {
-      await expect(control(page, id), id).toHaveText(/\d:\d\d|Done/);
+      await expect(control(page, id), id).toHaveText(/\d:\d\d/);
       expect(await control(page, id).innerText(), id).not.toMatch(/[-−]\d|NaN|Invalid|Infinity/);
     }
   };
@@ -274,12 +278,11 @@ test('the clock is set back and forward', async ({run}) => {
   await tap(page, 'log-adrenaline');
   await seeOnTicker(run, [events.adrenaline]);
   await audit(run);
-  for (const shiftMs of shifts) {
+  const puttingRight = -shifts.reduce((sum, shiftMs) => sum + shiftMs);
+  for (const [earlier, shiftMs] of [...shifts, puttingRight].entries()) {
+    run.ledger.begin(logging('note'));
     await sabotage(page, 'shiftClock', shiftMs);
-    if (shiftMs > 0) {
-      run.ledger.begin(logging('timer_end'));
-      await seeOnTicker(run, [events.timer_end]);
-    }
+    await expect.poll(storedNotes).toHaveLength(earlier + 1);
     await record(run, 2);
     await audit(run);
     await expectSoundClocks('elapsed', 'countdown', 'since-adrenaline');
