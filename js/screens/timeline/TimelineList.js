@@ -54,6 +54,8 @@ export const TimelineList = memo(function List({record, onEdit, onEditCase, chil
     <>
       {pinned && overview}
       <RowList
+        // End case shows the Timeline before the case's end is stored.
+        key={details.status}
         testID="timeline-list"
         rows={rows}
         // During a case, the entry to look at or correct is nearly always one of the last.
