@@ -47,7 +47,7 @@ const sentences = {
   empty: () => 'The file is empty. Export it again from the device that holds the case.',
   notUtf8: () => 'The file is not UTF-8 text. Export it again, or save it with the encoding UTF-8.',
   notJson: () =>
-    'The file is not JSON, or is incomplete. Export it again or, if it was edited, look for a stray comma or comment.',
+    'The file is not JSON, or is incomplete. Choose a file made with Export JSON or, if it was edited, look for a stray comma or comment.',
   otherApp: () => 'The file is not a record from this app. Choose a file made with Export JSON.',
   version: ({found, supported}) =>
     `The file's version is ${found}, and this app reads version ${supported}.` +

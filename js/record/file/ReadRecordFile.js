@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import {limits} from '../../catalog/Limits';
-import {differencesBetween, laterStamps} from '../merge/Versions';
+import {differencesBetween} from '../EntryFields';
+import {laterStamps} from '../merge/Versions';
 import {fileSchema} from '../Schema';
 import {problemFromIssue} from './SchemaProblems';
 
@@ -14,6 +15,22 @@ function attempt(work) {
   } catch {
     return undefined;
   }
+}
+
+// The encoding is to blame only for what is whole JSON but for it: not for a picture, nor for a file that was cut short.
+function whyUnreadable(bytes, text) {
+  const isOtherEncoding = text === undefined || text.includes('\0');
+  const legible = (text ?? new TextDecoder().decode(bytes)).replace(/[\s\0\ufffd]/g, '');
+  if (isOtherEncoding) {
+    return legible.startsWith('{') && legible.endsWith('}') ? 'notUtf8' : 'notJson';
+  }
+  return legible === '' ? 'empty' : 'notJson';
+}
+
+/** Takes a file's name. Returns `{number, count}` if it is one part of a split export, or else null. */
+export function partNamed(name) {
+  const [, number, count] = /-part-(\d+)-of-(\d+)/.exec(name) ?? [];
+  return number ? {number: Number(number), count: Number(count)} : null;
 }
 
 // An entry listed twice counts once; two different entries under one id cannot both be kept.
@@ -37,12 +54,9 @@ export function readRecordFile(bytes) {
     return {problem: tooLarge};
   }
   const text = attempt(() => new TextDecoder('utf-8', {fatal: true}).decode(bytes));
-  if (text === undefined) {
-    return {problem: {code: 'notUtf8'}};
-  }
   const json = attempt(() => JSON.parse(text));
   if (json === undefined) {
-    return {problem: {code: text.trim() === '' ? 'empty' : 'notJson'}};
+    return {problem: {code: whyUnreadable(bytes, text)}};
   }
   const {success, output, issues} = v.safeParse(fileSchema, json, {abortEarly: true});
   return success ? recordFrom(output) : {problem: problemFromIssue(issues[0])};
