@@ -1,35 +1,47 @@
-import {deleteCopies} from '../record/merge/Duplicates';
+import {present} from '../device/clock';
+import {stopped} from '../record/Countdown';
+import {compareRecords} from '../record/merge/Comparison';
 import {planMerge} from '../record/merge/PlanMerge';
 import {settleMerge} from '../record/merge/SettleMerge';
+import {undoMerge} from '../record/merge/UndoMerge';
 import {newId} from './Ids';
+import {resetPanel} from './Panel';
 import {recordChange, repository} from './Records';
 
-/** Plans merging a file's entries into a stored record, with the user's decisions so far. */
-export function planFor({details, entries}, incoming, decisions) {
-  const stored = {caseId: details.id, createdOn: details.createdOn, clockMoves: details.clockMoves, entries};
-  return planMerge({stored, incoming, decisions});
+/** Whether a case could be Active without closing another. */
+export const mayBeActive = ({activeId}, caseId) => activeId === null || activeId === caseId;
+
+// One write, all or nothing. A case that it closes or reopens has its timer stopped, as when the user does that.
+async function attemptOn(caseId, edit) {
+  const wasActiveId = repository().latest().activeId;
+  const change = (data) =>
+    recordChange(caseId, (record) => {
+      const edits = edit(record, data);
+      const {status = record.details.status} = edits?.details ?? {};
+      return status === record.details.status ? edits : {...edits, timer: stopped(record.timer)};
+    })(data);
+  const result = await repository().attempt(change);
+  if (repository().latest().activeId !== wasActiveId) {
+    resetPanel();
+  }
+  return result;
 }
 
 /**
- * Merges in one write, all or nothing, planned against what is stored when its turn comes.
- * `preview` is `{record, plan}` as the user saw them, and serves if the record is still that one. `describeMove` words
- * the note that records a clock move.
+ * Stores a plan that was made with `decisions`, planning again if the record has changed since. `options` are
+ * `{keepsOne, confirms, describeMove}` (see `settleMerge`). Resolves with what changed.
  */
-export function applyMerge({preview, incoming, decisions, describeMove}) {
-  const {deviceName} = repository().latest().settings;
-  let settled = null;
-  const merge = (record) => {
-    const plan = () => (record === preview.record ? preview.plan : planFor(record, incoming, decisions));
-    settled ??= settleMerge(plan(), {now: Date.now(), newId, deviceName, describeMove});
-    const {entries, clockMoves} = settled;
-    const remembersMore = JSON.stringify(clockMoves) !== JSON.stringify(record.details.clockMoves ?? []);
-    return entries.length > 0 || remembersMore ? {entries, details: {clockMoves}} : null;
-  };
-  return repository().attempt(recordChange(preview.record.details.id, merge));
+export function applyPlan(plan, decisions, options) {
+  const {record: seen, file} = plan.comparison;
+  const now = present();
+  return attemptOn(seen.details.id, (record, {settings: {deviceName}}) => {
+    const current = record === seen ? plan : planMerge(compareRecords(record, file, decisions.versions), decisions);
+    return settleMerge(current, {...options, now, newId, deviceName});
+  });
 }
 
-/** Deletes one copy of each pair of possible duplicates. */
-export function deleteCaseCopies(caseId) {
-  const now = Date.now();
-  return repository().keep(recordChange(caseId, ({entries}) => ({entries: deleteCopies(entries, now)})));
-}
+/** Keeps one of each pair of a record that needs no decision. Resolves with what changed. */
+export const deleteCopies = (record) => applyPlan(planMerge(compareRecords(record, null)), {}, {keepsOne: true});
+
+export const undoLatestMerge = (caseId) =>
+  attemptOn(caseId, (record, data) => undoMerge(record, {mayReopen: mayBeActive(data, caseId)}));

@@ -94,3 +94,16 @@ export function raggedArrest(random) {
   }
   return events.sort((a, b) => a.s - b.s);
 }
+
+/** A `raggedArrest` in which two of five shocks are followed by one or two more, 12 to 25 s apart, before CPR resumes. */
+export function stackedArrest(random) {
+  let delayS = 0;
+  return raggedArrest(random).flatMap((event) => {
+    const stack = [{...event, s: event.s + delayS}];
+    for (let more = event.type === 'shock' && random.chance(0.4) ? random.whole(1, 2) : 0; more > 0; more -= 1) {
+      delayS += random.between(12, 25);
+      stack.push({...event, s: event.s + delayS});
+    }
+    return stack;
+  });
+}

@@ -1,20 +1,93 @@
-import {findDuplicates} from './Duplicates';
+import {MINUTE} from '../../catalog/Limits';
+import {toIso, toMs} from '../Instants';
+import {standingOf} from './Clocks';
+import {groupBy, highest} from './Lists';
+import {memoryOf} from './Memory';
+import {countedTypes, findPairs} from './Pairs';
+import {hasSeveralRecorders, recorderOf} from './Recorders';
 
-const known = new WeakMap();
+/** The entries up to the last that came from elsewhere. What was logged here since is news to every other recorder. */
+export const broughtTogether = (entries) => entries.slice(0, entries.findLastIndex(({here}) => !here) + 1);
 
-/** Takes a stored record. Returns its possible duplicates: `{flaggedIds, count, countByType}`. */
-export function duplicatesOf({entries}) {
-  if (!known.has(entries)) {
-    known.set(entries, findDuplicates(entries));
+// Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be one.
+function unaccountedIn(events, groupOf, considered) {
+  const groupsIn = (entries) => new Set(entries.map((entry) => groupOf(recorderOf(entry)))).size;
+  const standing = events.filter(({entries}) => entries.some((entry) => !entry.deleted && considered.has(entry)));
+  const everyEntry = standing.flatMap(({entries}) => entries);
+  const groupCount = groupsIn(everyEntry);
+  const partlyLogged = standing.filter(({entries}) => groupsIn(entries) < groupCount);
+  return groupsIn(partlyLogged.flatMap(({entries}) => entries)) > 1 ? everyEntry.filter(({deleted}) => !deleted) : [];
+}
+
+// Two notes in different words are flagged, but neither repeats the other.
+const isOpen = ({type, doubt}) => type !== 'note' || doubt !== 'details';
+
+/**
+ * Takes entries in the order of storing, how their recorders stand and the case's memory. Returns the results of
+ * `findPairs`, with `unaccounted`, the shocks and doses that unsettled clocks leave in doubt, and the `caution`.
+ */
+export function assess(entries, standing, {parted, confirmedCount}) {
+  const found = findPairs(entries, standing, parted);
+  const together = new Set(broughtTogether(entries));
+  const unaccounted = found.kinds
+    .filter(([event]) => countedTypes.includes(event.entries[0].type))
+    .flatMap((events) => unaccountedIn(events, standing.groupOf, together));
+  const inQuestion = [...unaccounted, ...found.pairs.filter(isOpen).flatMap((pair) => pair.entries)];
+  const confirmed = new Set(entries.slice(0, confirmedCount));
+  const caution = inQuestion.some((entry) => !confirmed.has(entry))
+    ? {
+        reason: unaccounted.length > 0 ? 'clocks' : 'pairs',
+        types: [...new Set(inQuestion.map(({type}) => type))],
+        entryIds: [...new Set(inQuestion.map(({id}) => id))],
+      }
+    : null;
+  return {...found, unaccounted, caution};
+}
+
+const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], caution: null};
+
+// Leaves out what was logged here too late to pair with anything, so that a tap does not change the question.
+function withinReach(entries) {
+  const together = broughtTogether(entries);
+  const lastAt = highest(together, (entry) => (entry.here ? '' : entry.at))?.at;
+  const reach = lastAt && toIso(toMs(lastAt) + MINUTE);
+  return together.concat(entries.slice(together.length).filter(({at}) => at <= reach));
+}
+
+const isSame = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
+let last = {inputs: []};
+
+/** Takes a stored record. Returns what `assess` makes of it. Asking again costs next to nothing. */
+export function assessRecord({details, entries}) {
+  const question = [entries, details.merging, details.startedAt, details.endedAt];
+  if (!isSame(question, last.question ?? [])) {
+    const considered = hasSeveralRecorders(entries) ? withinReach(entries) : [];
+    const inputs = question.slice(1).concat(considered);
+    const work = () => {
+      const memory = memoryOf(details);
+      return assess(considered, standingOf(broughtTogether(entries), details, memory), memory);
+    };
+    const result = isSame(inputs, last.inputs) ? last.result : considered.length > 0 ? work() : nothingInDoubt;
+    last = {question, inputs, result};
   }
-  return known.get(entries);
+  return last.result;
 }
 
 /**
  * Takes a stored record. Returns null if its counts can be taken as they stand, or else `{reason, types, entryIds}`:
- * why not ('pairs' or 'clocks'), the event types whose counts are in doubt, and the entries in question.
+ * why not ('clocks' or 'pairs'), the event types whose counts are in doubt, and the entries in question.
  */
-export function cautionOf(record) {
-  const {count, countByType, flaggedIds} = duplicatesOf(record);
-  return count > 0 ? {reason: 'pairs', types: Object.keys(countByType), entryIds: [...flaggedIds]} : null;
+export const cautionOf = (record) => assessRecord(record).caution;
+
+/** Takes pairs. Returns how many entries are surplus if each is one event. */
+export const surplusOf = (pairs) => pairs.reduce((count, {entries}) => count + entries.length - 1, 0);
+
+/** Takes a stored record. Returns its possible duplicates: `{flaggedIds, count, countByType}`. */
+export function duplicatesOf(record) {
+  const {pairs, flaggedIds} = assessRecord(record);
+  const byType = Array.from(
+    groupBy(pairs, ({type}) => type),
+    ([type, some]) => [type, surplusOf(some)],
+  );
+  return {flaggedIds, count: surplusOf(pairs), countByType: Object.fromEntries(byType)};
 }

@@ -1,158 +1,99 @@
-import {timings} from '../../catalog/Limits';
-import {compareText} from '../Instants';
-import {FEWEST_PAIRS, findClockOffset, toTrack} from './ClockSearch';
-import {latestCreation, moveEntry, recallMove} from './KnownMoves';
-import {groupBy, highest, sumOf} from './Lists';
-import {countPairs, sharedKinds, timesByKind} from './Pairing';
+import {toMs} from '../Instants';
+import {groupBy} from './Lists';
+import {compareClocks, SAME_OFFSET_MS} from './matching/Offset';
+import {tellingOf} from './matching/Telling';
+import {recorderOf} from './Recorders';
+import {readShifts} from './Shifts';
 
-// Every two of these are compared. Further sources can still be moved by hand.
-const MOST_SOURCES_SEARCHED = 6;
+// Every two of these are compared. Further recorders can still be set by hand.
+const MOST_COMPARED = 6;
 
-const liveEntries = (rows) => rows.map((row) => row.entry).filter((entry) => !entry.deleted);
+// A record this short cannot show that a clock is wrong, so its possible duplicates are taken as they stand.
+const TOO_FEW_TO_DOUBT = 3;
 
-// The case's start and end were read from the clock of the device that created it, so that clock stays. After it,
-// what is already here stays rather than what arrives.
-function clocksOf(rows, {createdOn, clockMoves}, moves) {
-  const fileIds = new Set(rows.filter((row) => row.incoming).map((row) => row.entry.id));
+/** A case's start and end in ms, plus an amount. */
+export const spanOf = ({startedAt, endedAt, status}, plusMs) => ({
+  start: toMs(startedAt) + plusMs,
+  end: status === 'closed' && endedAt ? toMs(endedAt) + plusMs : null,
+});
+
+/**
+ * Takes rows (see `matchVersions`) and the stored case. Returns a clock for each recorder: `{id, name, rows, ownsCase}`
+ * and the results of `readShifts`. The first is the one that stays: the case's own, from which its start was read.
+ */
+export function clocksOf(rows, details, {isOtherCase} = {}) {
   const clocks = Array.from(
-    groupBy(rows, (row) => row.entry.source),
-    ([source, own]) => ({
-      source,
-      rows: own,
-      ...recallMove(source, own, clockMoves, fileIds),
-      isCaseClock: source === createdOn,
-      storedCount: sumOf(own, (row) => Number(row.stored !== null)),
-      inFile: own.some((row) => row.incoming),
-      hasNews: own.some((row) => row.arrives),
-      decidedMs: Number.isFinite(moves[source]) ? Math.round(moves[source]) : null,
-    }),
+    groupBy(rows, ({entry}) => recorderOf(entry)),
+    ([id, own]) => ({id, name: own[0].entry.source, rows: own, ...readShifts(own, details)}),
   );
-  return clocks.sort(
-    (a, b) =>
-      Number(b.isCaseClock) - Number(a.isCaseClock) ||
-      b.storedCount - a.storedCount ||
-      b.rows.length - a.rows.length ||
-      compareText(a.source, b.source),
+  const isOwners = ({entry, stored}) => entry.source === details.createdOn && (stored || !isOtherCase);
+  const owner = clocks.find(({rows: own}) => own.some(isOwners));
+  const rank = ({id, rows: own}) => (id === owner?.id ? Infinity : own.length + (own[0].stored ? rows.length : 0));
+  return clocks.map((clock) => ({...clock, ownsCase: clock === owner})).sort((a, b) => rank(b) - rank(a));
+}
+
+/** Gives each clock its `timed` entries, `{entry, ms}` at its base shift, and the `telling` that they make. */
+export const withTellings = (clocks, details, origins) =>
+  clocks.map((clock) => {
+    const {id, rows, shifts, baseMs, storedMs, ownsCase} = clock;
+    const timed = rows.map(({entry}, index) => ({entry, ms: toMs(entry.at) + baseMs - shifts[index]}));
+    const origin = origins.find((known) => known.id === id);
+    const ownSpan = origin && {start: origin.start && origin.start + baseMs, end: origin.end && origin.end + baseMs};
+    return {...clock, timed, telling: tellingOf(timed, ownsCase ? spanOf(details, baseMs - storedMs) : ownSpan)};
+  });
+
+export const isSameOffset = (ms, otherMs) => Math.abs(ms - otherMs) <= SAME_OFFSET_MS;
+
+/** The link between two recorders, from the first to the second, or undefined. */
+export function linkBetween(links, from, to) {
+  const back = links.find((link) => link.from === to && link.to === from);
+  return back
+    ? {...back, from, to, apartMs: -back.apartMs}
+    : links.find((link) => link.from === from && link.to === to);
+}
+
+/** The links with one in place of any between the same recorders. */
+export const withLink = (links, link) => [...links.filter((old) => !linkBetween([old], link.from, link.to)), link];
+
+/**
+ * Compares the clocks two by two, but for those that `isKnown(from, to)`. Returns a finding for each two:
+ * `{from, to, apartMs, score, clear, doubtful}`, where `doubtful` says that they are probably not in step.
+ */
+export function compareAll(clocks, isKnown = () => false) {
+  const compared = clocks.filter(({telling}) => telling.size > 0).slice(0, MOST_COMPARED);
+  return compared.flatMap((a, index) =>
+    compared
+      .slice(index + 1)
+      .filter((b) => !isKnown(a.id, b.id))
+      .map((b) => {
+        const {moveMs, score, clear, likelyInStep} = compareClocks(a.telling, b.telling);
+        const doubtful = !likelyInStep && Math.min(a.telling.size, b.telling.size) > TOO_FEW_TO_DOUBT;
+        return {from: a.id, to: b.id, apartMs: moveMs + b.baseMs - a.baseMs, score, clear, doubtful};
+      }),
   );
-}
-
-// The search sees a known move as made, unless the user has said otherwise.
-function trackOf({rows, offer, decidedMs}) {
-  const offered = new Set(offer?.rows);
-  return toTrack(rows.map((row) => (offered.has(row) ? moveEntry(row.entry, decidedMs ?? offer.moveMs) : row.entry)));
-}
-
-// Sets each clock against the placed one with which it pairs best, so that a third device follows the second even if
-// it never overlapped the first. Returns a Map, in that order, from each clock to `{track, link}`.
-function linkClocks(clocks) {
-  const searched = clocks.filter((clock) => clock.rows.length >= FEWEST_PAIRS).slice(0, MOST_SOURCES_SEARCHED);
-  const placed = new Map();
-  let waiting = searched.length > 1 ? searched.map((clock) => ({clock, track: trackOf(clock), link: null})) : [];
-  while (waiting.length > 0) {
-    const next = highest(waiting, ({link}) => link?.paired ?? 0);
-    placed.set(next.clock, next);
-    waiting = waiting.filter((other) => other !== next);
-    for (const other of waiting) {
-      const found = findClockOffset(other.track, next.track);
-      if (found && found.paired > (other.link?.paired ?? 0)) {
-        other.link = {...found, to: next.clock};
-      }
-    }
-  }
-  return placed;
-}
-
-function evidenceFor(rows, moveMs, against, track, againstMs) {
-  const entries = liveEntries(rows);
-  const kinds = track ? sharedKinds(timesByKind(entries), track.live) : [];
-  return {
-    against,
-    total: entries.length,
-    pairedIfMoved: countPairs(kinds, moveMs - againstMs),
-    pairedUnmoved: countPairs(kinds, -againstMs),
-  };
-}
-
-function knownMoveOutcome(clock, placed) {
-  const {offer, memory, decidedMs} = clock;
-  const evidence = Array.from(placed.values())
-    .filter((other) => other.clock !== clock)
-    .map((other) => evidenceFor(offer.rows, offer.moveMs, other.clock.source, other.track, 0));
-  const moveMs = decidedMs ?? 0;
-  return {
-    suggestion: {
-      moveMs: offer.moveMs,
-      reason: offer.movesBack ? 'movedBothWays' : 'remembered',
-      ...(highest(evidence, (some) => some.pairedIfMoved) ?? evidenceFor(offer.rows, offer.moveMs, null)),
-    },
-    asks: true,
-    rows: offer.rows,
-    moveMs,
-    totalMs: offer.movesBack ? memory.moveMs + moveMs : moveMs || memory.moveMs,
-    needsNote: moveMs !== 0 && (offer.movesBack || moveMs !== memory.moveMs),
-    leadMs: 0,
-  };
-}
-
-function wholeSourceOutcome(clock, placed, outcomes) {
-  const {rows, memory, decidedMs} = clock;
-  const link = placed.get(clock)?.link;
-  const againstMs = link ? outcomes.get(link.to).leadMs : 0;
-  const foundMs = link ? link.moveMs + againstMs : 0;
-  const suggestion =
-    Math.abs(foundMs) > timings.duplicateMs
-      ? {
-          moveMs: foundMs,
-          reason: 'found',
-          ...evidenceFor(rows, foundMs, link.to.source, placed.get(link.to).track, againstMs),
-        }
-      : null;
-  // A file that brings neither source anything new does not repeat a question that was answered before.
-  const asks = suggestion !== null && (clock.hasNews || link.to.hasNews || againstMs !== 0);
-  const madeAlready = !clock.hasNews && decidedMs === memory?.lastMs && decidedMs !== foundMs;
-  const allowed = asks || (clock.inFile && !clock.isCaseClock);
-  const moveMs = allowed && !madeAlready ? (decidedMs ?? 0) : 0;
-  return {
-    suggestion,
-    asks,
-    rows: allowed ? rows : [],
-    moveMs,
-    totalMs: (memory?.moveMs ?? 0) + moveMs,
-    needsNote: moveMs !== 0,
-    leadMs: asks && decidedMs === null ? foundMs : moveMs,
-  };
-}
-
-function memoryAfter({source, rows, memory, offer}, {moveMs, totalMs}) {
-  const userDecided = offer !== null || (memory !== null && rows.some((row) => row.overridden));
-  if (!userDecided && moveMs === 0) {
-    return memory;
-  }
-  return {
-    source,
-    moveMs: totalMs,
-    lastMs: moveMs || memory.lastMs,
-    noteId: memory?.noteId ?? null,
-    seenUpTo: latestCreation(rows.map((row) => row.entry)),
-  };
 }
 
 /**
- * Takes the rows of `matchVersions`, the stored `{createdOn, clockMoves}` and the user's moves in ms by source.
- * Returns for each source `{source, suggestion, asks, answered, rows, moveMs, needsNote, memory}`: what to ask, the
- * rows that a move applies to, the move decided (0 for none) and what the case is to remember.
+ * How the recorders of some stored entries stand to each other. Returns `{groupOf(recorder), isDoubtful(a, b)}`.
+ * Recorders of one group have settled clocks; between doubtful ones, entries within 3 s may well be there by chance.
  */
-export function planClocks(rows, stored, moves) {
-  const clocks = clocksOf(rows, stored, moves);
-  const placed = linkClocks(clocks);
-  const outcomes = new Map();
-  for (const clock of new Set([...placed.keys(), ...clocks])) {
-    outcomes.set(clock, clock.offer ? knownMoveOutcome(clock, placed) : wholeSourceOutcome(clock, placed, outcomes));
+export function standingOf(entries, details, {origins, links}) {
+  const rows = entries.map((entry) => ({entry, stored: entry}));
+  const clocks = withTellings(clocksOf(rows, details), details, origins);
+  const findings = compareAll(clocks, (from, to) => linkBetween(links, from, to));
+  // A recorder with only some of its entries moved is on no one clock.
+  const isWhole = ({rows: own, shifts, baseMs}) =>
+    own.every(({entry}, index) => entry.deleted || isSameOffset(shifts[index], baseMs));
+  const bases = new Map(clocks.filter(isWhole).map(({id, baseMs}) => [id, baseMs]));
+  const holds = ({from, to, apartMs}) => isSameOffset(bases.get(to) - bases.get(from), apartMs);
+  const known = [...links, ...findings.filter(({clear}) => clear)];
+  const leaders = new Map();
+  const groupOf = (id) => (leaders.has(id) ? groupOf(leaders.get(id)) : id);
+  for (const {from, to} of known.filter(holds)) {
+    if (groupOf(from) !== groupOf(to)) {
+      leaders.set(groupOf(to), groupOf(from));
+    }
   }
-  return Array.from(outcomes, ([clock, outcome]) => ({
-    ...outcome,
-    source: clock.source,
-    answered: clock.decidedMs !== null,
-    memory: memoryAfter(clock, outcome),
-  }));
+  const doubts = [...known.filter((link) => !holds(link)), ...findings.filter(({doubtful}) => doubtful)];
+  return {groupOf, isDoubtful: (a, b) => groupOf(a) !== groupOf(b) && Boolean(linkBetween(doubts, a, b))};
 }

@@ -1,49 +1,53 @@
-import {compareEntries} from '../Entries';
-import {toMs} from '../Instants';
-import {idsWithNeighbour, timedByType} from './Neighbours';
+import {compareEntries, stampOf} from '../Entries';
+import {isDeletedCopy, isOnlyNudged} from './Stamps';
 
-// The entries that are the last one standing, or fallen, of a duplicate pair.
-function lastOfTheirPair(entries) {
-  const lists = timedByType(entries);
-  const withLiveCopy = idsWithNeighbour(lists, (entry) => !entry.deleted);
-  return new Set([...idsWithNeighbour(lists)].filter((id) => !withLiveCopy.has(id)));
+const otherSide = {stored: 'incoming', incoming: 'stored'};
+
+// An event's last entry is kept against the stamps, so that is the version shown as pre-selected.
+function sidesOf(row, event) {
+  const {preselected, chosen, isChoice} = row.conflict;
+  const isKept = event?.last === row && !row[otherSide[preselected]].deleted;
+  return isKept
+    ? {preselected: otherSide[preselected], chosen: isChoice ? chosen : otherSide[preselected]}
+    : {preselected, chosen};
 }
 
-function riskOfIncoming({stored, incoming}, lastIds) {
-  if (stored.deleted === incoming.deleted) {
-    return null;
-  }
-  if (stored.deleted) {
+function warningFor(row, side, event) {
+  if (row.stored.deleted && !row[side].deleted && !(event && isDeletedCopy(row.stored))) {
     return 'bringsBack';
   }
-  return lastIds.has(stored.id) ? 'leavesNeither' : null;
+  return event ? (event.last === row && row[side].deleted ? 'leavesNeither' : 'oneStays') : null;
+}
+
+// What the merge rules did on one side, if that is all that differs.
+function causeOf(row, side) {
+  const [later, {differences}] = [row[side], row.conflict];
+  if (!isOnlyNudged(later) || row[otherSide[side]].deleted) {
+    return null;
+  }
+  return later.deleted ? 'copy' : differences.join() === 'at' ? 'move' : null;
 }
 
 /**
- * Takes the rows of `matchVersions`, the entries as they would stand and a Map of each source's known move in ms.
- * Returns `[{id, stored, incoming, differences, preselected, chosen, warning, clockMoveOnly}]`: those with a warning
- * first, those that differ only by a clock move last. The order follows the pre-selection, so a choice moves no row.
+ * Takes rows (see `matchVersions`) and the results of `findLastOfPairs`. Returns
+ * `[{id, stored, incoming, differences, later, preselected, chosen, warning, cause}]`: those with a warning first, and last
+ * those whose `cause` is only a 'move' or the deletion of a 'copy'. The order follows the pre-selection, so that a
+ * choice moves no row.
  */
-export function listConflicts(rows, entries, knownMs) {
-  const conflicting = rows.filter((row) => row.conflict);
-  const anyDeletion = conflicting.some(({stored, incoming}) => incoming.deleted && !stored.deleted);
-  const lastIds = anyDeletion ? lastOfTheirPair(entries) : new Set();
-  const ranked = conflicting.map((row) => {
-    const {stored, incoming} = row;
-    const {differences, preselected, chosen} = row.conflict;
-    const risk = riskOfIncoming(row, lastIds);
-    const apartMs = toMs(stored.at) - toMs(incoming.at);
-    const clockMoveOnly =
-      differences.length === 1 &&
-      differences[0] === 'at' &&
-      knownMs.get(stored.source) === (preselected === 'stored' ? apartMs : -apartMs);
-    const warning = chosen === 'incoming' ? risk : null;
-    return {
-      rank: risk && preselected === 'incoming' ? -1 : Number(clockMoveOnly),
-      conflict: {id: stored.id, stored, incoming, differences, preselected, chosen, warning, clockMoveOnly},
-    };
-  });
-  return ranked
-    .sort((a, b) => a.rank - b.rank || compareEntries(a.conflict.stored, b.conflict.stored))
-    .map(({conflict}) => conflict);
+export function listConflicts(rows, lastOfPairs) {
+  const events = new Map(lastOfPairs.flatMap((event) => event.rows.map((row) => [row, event])));
+  const listed = rows
+    .filter((row) => row.conflict)
+    .map((row) => {
+      const {stored, incoming} = row;
+      const event = events.get(row);
+      const {preselected, chosen} = sidesOf(row, event);
+      const cause = causeOf(row, row.conflict.preselected);
+      const rank = warningFor(row, preselected, event) ? -1 : Number(cause !== null);
+      const {differences} = row.conflict;
+      const warning = warningFor(row, chosen, event);
+      const later = stampOf(stored) === stampOf(incoming) ? null : row.conflict.preselected;
+      return {id: stored.id, stored, incoming, differences, later, preselected, chosen, warning, cause, rank};
+    });
+  return listed.sort((a, b) => a.rank - b.rank || compareEntries(a.stored, b.stored));
 }

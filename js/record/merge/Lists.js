@@ -19,3 +19,6 @@ export const sumOf = (items, valueOf) => items.reduce((total, item) => total + v
 /** Takes items and a function that ranks each. Returns the first of the highest rank, or undefined if there is none. */
 export const highest = (items, rankOf) =>
   items.reduce((best, item) => (rankOf(item) > rankOf(best) ? item : best), items[0]);
+
+/** Takes numbers. Returns the middle one in order of size, or undefined if there is none. */
+export const middleOf = (numbers) => [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length / 2)];

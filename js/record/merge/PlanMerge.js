@@ -1,57 +1,129 @@
-import {compareEntries} from '../Entries';
-import {planClocks} from './Clocks';
+import {compareEntries, stampOf} from '../Entries';
+import {toMs} from '../Instants';
+import {detailsAfter, listDetailConflicts} from './CaseDetails';
+import {assess, broughtTogether} from './Caution';
+import {standingOf} from './Clocks';
 import {listConflicts} from './Conflicts';
-import {findDuplicates} from './Duplicates';
-import {moveEntry} from './KnownMoves';
-import {sumOf} from './Lists';
-import {matchVersions} from './Versions';
+import {highest, middleOf} from './Lists';
+import {movedRows, planMoves} from './Moves';
+import {keepOne} from './Pairs';
+import {isDeletedCopy, nudged} from './Stamps';
+import {findLastOfPairs} from './Survivors';
+
+function withMoves(rows, clocks) {
+  const moved = new Map(clocks.flatMap(movedRows).map((row) => [row.entry.id, row]));
+  return rows.map(({entry}) => moved.get(entry.id));
+}
+
+// How far the entries of the device that began the case move, whether that is decided here or comes with the file.
+function caseMoveOf(clocks, rows) {
+  const owner = clocks.find(({ownsCase}) => ownsCase);
+  if (!owner || (owner.shiftMs ?? owner.baseMs) === owner.storedMs) {
+    return 0;
+  }
+  const ids = new Set(owner.rows.map(({entry}) => entry.id));
+  const gaps = rows
+    .filter(({stored}) => ids.has(stored?.id))
+    .map(({entry, stored}) => toMs(entry.at) - toMs(stored.at));
+  return middleOf(gaps.filter(Boolean)) ?? 0;
+}
+
+/** A version that stands against the stamps must outrank both, or the next merge reverses it. */
+const outranking = ({entry, stored, incoming}, changes) =>
+  nudged({...entry, editedAt: stampOf(highest([entry, stored, incoming].filter(Boolean), stampOf))}, changes);
+
+function standingEntry(row, lastRows) {
+  if (lastRows.has(row) && row.entry.deleted && !row.conflict?.isChoice) {
+    return outranking(row, {deleted: false});
+  }
+  return row.conflict?.againstStamps ? outranking(row) : row.entry;
+}
+
+// A device that deleted its other copies and left this pair may know that both happened.
+function withDoubtsFrom(file, pairs) {
+  const liveThere = new Set(
+    file?.entries.some(isDeletedCopy) ? file.entries.filter(({deleted}) => !deleted).map(({id}) => id) : [],
+  );
+  return pairs.map((pair) =>
+    !pair.doubt && pair.entries.every(({id}) => liveThere.has(id)) ? {...pair, doubt: 'leftOpen'} : pair,
+  );
+}
+
+// `keptId` is null for a pair that stays as it is.
+function decidePair(pair, choice) {
+  const isParted = choice === 'both';
+  const chosen = pair.entries.find(({id}) => id === choice) ?? (pair.doubt ? null : pair.entries[0]);
+  return {...pair, isParted, keptId: isParted ? null : (chosen?.id ?? null)};
+}
+
+/** Takes entries and later versions of some. Returns the entries with those in their places. */
+export function overlaid(entries, changed) {
+  const byId = new Map(changed.map((entry) => [entry.id, entry]));
+  return entries.map((entry) => byId.get(entry.id) ?? entry);
+}
 
 /**
- * Plans a merge and changes nothing. Takes
- * - `stored`: `{caseId, createdOn, clockMoves, entries}` of the case here;
- * - `incoming`: the file's entries;
- * - `decisions`: `{versions: {[entry id]: 'stored' | 'incoming'}, moves: {[source]: ms}}`; a move of 0 keeps the times.
- *
- * Returns
- * - `added`: the new entries, at their times after the decided moves, in timeline order;
- * - `skippedCount`, `conflicts` (see `listConflicts`) and `duplicates` (see `findDuplicates`) of the merged record;
- * - `clockQuestions`: `[{source, moveMs, reason, against, total, pairedIfMoved, pairedUnmoved, answered}]`;
- * - `movableSources`: `[{source, entryCount, moveMs, suggestedMs}]`, whose move can be set by hand;
- * - `caseClockMoveMs`: how far this merge moves the entries of the device whose clock gave the case its start and end;
- * - `unanswered`: whether the merge must wait for a clock question;
- * - `settlement`: what `settleMerge` needs.
+ * Plans a merge and changes nothing. Takes the result of `compareRecords` and the user's decisions:
+ * `{moves, pairs, details, mayReopen}`. `moves` is as `planMoves` takes it, `pairs` has 'both' or the id to keep by
+ * each pair's key, and `details` the side by field. Returns
+ * - `added`, in timeline order, `skippedCount`, `conflicts` (see `listConflicts`) and `detailConflicts`;
+ * - `clocks` (see `planMoves`), `standing` (see `standingOf`) and `unanswered`, while the file `hasNews` and an
+ *   offered move has no answer;
+ * - `pairs` (see `findPairs`), each with `isParted` and `keptId`, `flaggedIds` and `unaccounted` (see `assess`);
+ * - the case's `details`, its `entries` with both of each pair, and the `copies` that change if one is kept;
+ * - `outcome`: the `entries` and `caution` (see `assess`) once those are written.
  */
-export function planMerge({stored, incoming, decisions = {}}) {
-  const {caseId, createdOn, clockMoves = []} = stored;
-  const rows = matchVersions(stored, incoming, decisions.versions ?? {});
-  const clocks = planClocks(rows, {createdOn, clockMoves}, decisions.moves ?? {});
-  const moved = new Map(
-    clocks
-      .filter(({moveMs}) => moveMs !== 0)
-      .flatMap((clock) => clock.rows.map((row) => [row, moveEntry(row.entry, clock.moveMs)])),
+export function planMerge(comparison, decisions = {}) {
+  const {record, file, isOtherCase, findings, memory: known} = comparison;
+  const {clocks, links} = planMoves(comparison.clocks, known.links, findings, decisions.moves ?? new Map());
+  const rows = withMoves(comparison.rows, clocks);
+  const detailConflicts = file && !isOtherCase ? listDetailConflicts(record, file, known.outdated, decisions) : [];
+  const caseMoveMs = caseMoveOf(clocks, rows);
+  const details = detailsAfter(record.details, detailConflicts, caseMoveMs);
+
+  const standing = standingOf(broughtTogether(rows.map(({entry}) => entry)), details, {...known, links});
+  const lastOfPairs = findLastOfPairs(rows, standing.groupOf, known.parted);
+  const lastRows = new Set(lastOfPairs.map(({last}) => last));
+  const entries = rows.map((row) => standingEntry(row, lastRows));
+  const changesTheCounted = rows.some(
+    ({stored}, index) => stored && (stored.at !== entries[index].at || stored.deleted > entries[index].deleted),
   );
-  const results = rows.map((row) => (moved.has(row) ? {...row, entry: moved.get(row)} : row));
-  const entries = results.map((row) => row.entry);
-  const knownMs = new Map(clocks.map(({source, memory}) => [source, memory?.moveMs]));
-  const clockQuestions = clocks
-    .filter(({asks}) => asks)
-    .map(({source, suggestion, answered}) => ({source, ...suggestion, answered}));
+  const confirmedCount = changesTheCounted ? 0 : known.confirmedCount;
+  const found = assess(entries, standing, {...known, confirmedCount});
+
+  const pairs = withDoubtsFrom(file, found.pairs).map((pair) => decidePair(pair, decisions.pairs?.[pair.key]));
+  const copies = pairs.flatMap((pair) => (pair.keptId ? keepOne(pair, pair.keptId) : []));
+  const turnedDown = detailConflicts.filter(
+    ({preselected, chosen}) => preselected === 'incoming' && chosen === 'stored',
+  );
+  const memory = {
+    ...known,
+    links,
+    confirmedCount,
+    parted: [...known.parted, ...pairs.filter(({isParted}) => isParted).map((pair) => pair.entries.map(({id}) => id))],
+    outdated: [...known.outdated, ...turnedDown.map(({field, incoming}) => ({field, value: incoming}))],
+  };
+  const kept = overlaid(entries, copies);
+  const {caution} = pairs.length > 0 ? assess(kept, standing, memory) : found;
+  const hasNews = rows.some(({arrives}) => arrives);
   return {
-    added: entries.filter((entry, index) => !rows[index].stored).sort(compareEntries),
-    skippedCount: sumOf(rows, (row) => (row.stored && row.incoming && !row.conflict ? 1 : 0)),
-    conflicts: listConflicts(rows, entries, knownMs),
-    duplicates: findDuplicates(entries),
-    clockQuestions,
-    movableSources: clocks
-      .filter((clock) => clock.rows.length > 0)
-      .map(({source, moveMs, suggestion, rows: own}) => ({
-        source,
-        entryCount: own.length,
-        moveMs,
-        suggestedMs: suggestion?.moveMs ?? null,
-      })),
-    caseClockMoveMs: (knownMs.get(createdOn) ?? 0) - (clockMoves.find(({source}) => source === createdOn)?.moveMs ?? 0),
-    unanswered: clockQuestions.some(({answered}) => !answered),
-    settlement: {caseId, clocks, changes: results.filter((row) => row.overridden || row.entry !== row.stored)},
+    comparison,
+    added: entries.slice(record.entries.length).sort(compareEntries),
+    skippedCount: rows.filter(({stored, incoming, conflict}) => stored && incoming && !conflict).length,
+    conflicts: listConflicts(rows, lastOfPairs),
+    detailConflicts,
+    clocks,
+    standing,
+    caseMoveMs,
+    hasNews,
+    unanswered: hasNews && clocks.some(({offer, answer}) => offer && answer === undefined),
+    pairs,
+    flaggedIds: found.flaggedIds,
+    unaccounted: found.unaccounted,
+    details,
+    memory,
+    entries,
+    copies,
+    outcome: {entries: kept, caution},
   };
 }

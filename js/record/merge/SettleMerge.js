@@ -1,35 +1,88 @@
 import {limits} from '../../catalog/Limits';
-import {createEntry, reviseEntry, stampOf} from '../Entries';
-import {compareText} from '../Instants';
-import {moveEntry} from './KnownMoves';
-import {highest} from './Lists';
+import {createEntry, reviseEntry} from '../Entries';
+import {differencesBetween} from '../EntryFields';
+import {changeBetween} from '../History';
+import {memoryOf} from './Memory';
+import {THIS_DEVICE} from './Recorders';
+import {shifted} from './Shifts';
 
-// Going against the pre-selection is a user's change. It must outrank both versions, or the next merge reverses it.
-function restamped({entry, stored, incoming}, now) {
-  const latest = highest([entry, stored, incoming], stampOf);
-  return reviseEntry({...entry, editedAt: stampOf(latest)}, {}, now);
+function movesOf({clocks}) {
+  const moves = clocks.map(({name, rows, shifts, shiftMs, baseMs, offer}) => ({
+    name,
+    isWhole: shiftMs !== baseMs,
+    moveMs: shiftMs === baseMs ? offer?.moveMs : shiftMs - baseMs,
+    count: shiftMs === null ? 0 : rows.filter(({entry}, index) => !entry.deleted && shifts[index] !== shiftMs).length,
+  }));
+  return moves.filter(({count, moveMs}) => count > 0 && moveMs);
+}
+
+function noteOn(move, {clocks, details}, {now, newId, deviceName, describeMove}) {
+  const text = Array.from(describeMove(move)).slice(0, limits.noteLength).join('');
+  const fields = {id: newId(), caseId: details.id, type: 'note', at: now, now, source: deviceName, text};
+  const note = {...createEntry(fields), recorder: THIS_DEVICE};
+  // If this device's own clock is the one corrected, so is the note, or it would later be offered for moving.
+  const own = clocks.find(({id}) => id === THIS_DEVICE);
+  const shiftMs = own?.shiftMs ?? own?.baseMs;
+  return shiftMs ? shifted(note, 0, shiftMs) : note;
+}
+
+// What the user is told: everything that they could see change, and no entry that is hidden before and after.
+function summaryOf(plan, entries, {keepsOne, moves, changedDetails}) {
+  const {rows} = plan.comparison;
+  const arrived = rows.filter(({stored}, index) => !stored && !plan.entries[index].deleted);
+  const wasChanged = ({stored, arrives}, index) =>
+    stored &&
+    (arrives ? !(stored.deleted && plan.entries[index].deleted) : stored.deleted !== plan.entries[index].deleted);
+  const fields = plan.detailConflicts.filter(({chosen}) => chosen === 'incoming').map(({field}) => field);
+  return {
+    addedCount: arrived.length,
+    changedCount: rows.filter(wasChanged).length,
+    moves,
+    copyCount: keepsOne ? plan.copies.filter(({deleted}) => deleted).length : 0,
+    partedCount: plan.pairs.filter(({isParted}) => isParted).length,
+    fields,
+    caseMoveMs: plan.caseMoveMs,
+    changesAnything:
+      entries.some(({stored, entry}) => !stored || differencesBetween(stored, entry).length > 0) ||
+      Boolean(changedDetails),
+  };
 }
 
 /**
- * Takes a plan and `{now, newId, deviceName, describeMove}`, where `describeMove({source, moveMs, count})` words the
- * note that records a move. Returns `{entries, clockMoves}`: the new and changed entries, and the case's whole memory
- * of moves. A clock question that has no answer moves nothing.
+ * Takes a plan and `{keepsOne, confirms, now, newId, deviceName, describeMove}`: whether one of each pair is kept and
+ * the counts confirmed, and `describeMove({name, moveMs, count})` to word the note that records a move.
+ * Returns the edit to store (see storage/Changes.js), whose `result` says what changed.
+ * An offered move that has no answer is not made.
  */
-export function settleMerge({settlement: {caseId, clocks, changes}}, {now, newId, deviceName, describeMove}) {
-  const ownMoveMs = clocks.find(({source}) => source === deviceName)?.memory?.moveMs;
-  const noteOn = ({source, moveMs, rows}) => {
-    const words = describeMove({source, moveMs, count: rows.length});
-    const text = Array.from(words).slice(0, limits.noteLength).join('');
-    const note = createEntry({id: newId(), caseId, type: 'note', at: now, now, source: deviceName, text});
-    // If this device's own clock is the one corrected, so is the note, or it would later be offered for moving.
-    return ownMoveMs ? moveEntry(note, ownMoveMs) : note;
-  };
-  const notes = new Map(clocks.filter(({needsNote}) => needsNote).map((clock) => [clock.source, noteOn(clock)]));
+export function settleMerge(plan, context) {
+  const {record, file, rows} = plan.comparison;
+  const {keepsOne, confirms, now} = context;
+  // Going against the pre-selection is a user's change, and is stamped as one.
+  const overridden = new Set(
+    plan.conflicts.filter(({chosen, preselected}) => chosen !== preselected).map(({id}) => id),
+  );
+  const written = (keepsOne ? plan.outcome.entries : plan.entries)
+    .map((entry, index) => ({
+      stored: rows[index].stored,
+      entry: overridden.has(entry.id) ? reviseEntry(entry, {}, now) : entry,
+    }))
+    .filter(({stored, entry}) => entry !== stored);
+  const moves = movesOf(plan);
+  const notes = moves.filter(({isWhole}) => isWhole).map((move) => noteOn(move, plan, context));
+  const changedDetails = changeBetween(record.details, plan.details)?.after;
+  const result = summaryOf(plan, written, {keepsOne, moves, changedDetails});
+  const memory = confirms ? {...plan.memory, confirmedCount: rows.length} : plan.memory;
+  const remembersMore = JSON.stringify(memory) !== JSON.stringify(memoryOf(record.details));
+  const tookDetails = result.fields.length > 0 && file.case.updatedAt > (record.details.detailsAsOf ?? '');
+  const cause = file ? 'merge' : moves.length > 0 ? 'move' : 'copy deletion';
   return {
-    entries: changes.map((row) => (row.overridden ? restamped(row, now) : row.entry)).concat([...notes.values()]),
-    clockMoves: clocks
-      .filter(({memory}) => memory)
-      .map(({source, memory}) => ({...memory, noteId: notes.get(source)?.id ?? memory.noteId}))
-      .sort((a, b) => compareText(a.source, b.source)),
+    entries: [...written.map(({entry}) => entry), ...notes],
+    details: {
+      ...changedDetails,
+      ...(remembersMore && {merging: memory}),
+      ...(tookDetails && {detailsAsOf: file.case.updatedAt}),
+    },
+    ...(result.changesAnything && {cause, note: {memoryBefore: record.details.merging}}),
+    result,
   };
 }

@@ -1,10 +1,9 @@
 import {stampOf} from '../Entries';
-import {compareText} from '../Instants';
+import {differencesBetween} from '../EntryFields';
+import {compareText, toMs} from '../Instants';
 
-const contentFields = ['at', 'type', 'energyJ', 'text', 'source', 'deleted'];
-
-/** Takes two versions of an entry. Returns the names of the content fields in which they differ. */
-export const differencesBetween = (a, b) => contentFields.filter((field) => a[field] !== b[field]);
+/** How many of energy and text an entry has. */
+export const detailCount = ({energyJ, text}) => Number(energyJ !== null) + Number(text !== null);
 
 /** Takes two versions with the same content. Returns the first with the later stamps; itself, if it has them. */
 export function laterStamps(kept, other) {
@@ -15,47 +14,37 @@ export function laterStamps(kept, other) {
   return order > 0 ? {...kept, createdAt: other.createdAt, editedAt: other.editedAt} : kept;
 }
 
-function preselect(stored, incoming) {
+function laterSide(stored, incoming, allowanceMs) {
   const storedLead =
-    compareText(stampOf(stored), stampOf(incoming)) ||
+    toMs(stampOf(stored)) - toMs(stampOf(incoming)) - allowanceMs ||
     Number(stored.deleted) - Number(incoming.deleted) ||
-    Number(stored.energyJ !== null) - Number(incoming.energyJ !== null);
+    detailCount(stored) - detailCount(incoming);
   return storedLead > 0 ? 'stored' : 'incoming';
 }
 
-function rowFor(stored, incoming, choice) {
-  const row = {entry: stored, stored, incoming, conflict: null, arrives: false, overridden: false};
-  if (!stored) {
-    return {...row, entry: incoming, arrives: true};
+function rowFor(stored, incoming, choice, allowanceFor) {
+  const row = {entry: stored ?? incoming, stored, incoming, conflict: null, arrives: !stored};
+  const differences = stored && incoming && differencesBetween(stored, incoming);
+  if (!differences?.length) {
+    return differences ? {...row, entry: laterStamps(stored, incoming)} : row;
   }
-  if (!incoming) {
-    return row;
-  }
-  const differences = differencesBetween(stored, incoming);
-  if (differences.length === 0) {
-    return {...row, entry: laterStamps(stored, incoming)};
-  }
-  const preselected = preselect(stored, incoming);
+  const preselected = laterSide(stored, incoming, allowanceFor(stored, incoming));
   const chosen = choice ?? preselected;
   const arrives = chosen === 'incoming';
-  return {
-    ...row,
-    entry: arrives ? {...stored, ...incoming} : stored,
-    conflict: {differences, preselected, chosen},
-    arrives,
-    overridden: chosen !== preselected,
-  };
+  const againstStamps = chosen !== laterSide(stored, incoming, 0);
+  const conflict = {differences, preselected, chosen, isChoice: choice !== undefined, againstStamps};
+  return {...row, entry: arrives ? {...stored, ...incoming} : stored, conflict, arrives};
 }
 
 /**
- * Takes the stored `{caseId, entries}`, the file's entries and the user's choices by entry id. Returns a row for each
- * id: `{entry, stored, incoming, conflict, arrives, overridden}`, where `entry` is the version that stands and
- * `arrives` says that it comes from the file.
+ * Takes the stored entries, the file's, the user's choices by entry id and `allowanceFor(stored, incoming)`, the ms to
+ * add to the incoming stamp. Returns a row for each id: `{entry, stored, incoming, conflict, arrives}`, where `entry`
+ * is the version that stands and `arrives` says that it comes from the file.
  */
-export function matchVersions({caseId, entries}, incoming, choices) {
-  const unmatched = new Map(incoming.map((entry) => [entry.id, entry.caseId === caseId ? entry : {...entry, caseId}]));
+export function matchVersions(entries, incoming, choices = {}, allowanceFor) {
+  const unmatched = new Map(incoming.map((entry) => [entry.id, entry]));
   const rows = entries.map((stored) => {
-    const row = rowFor(stored, unmatched.get(stored.id) ?? null, choices[stored.id]);
+    const row = rowFor(stored, unmatched.get(stored.id) ?? null, choices[stored.id], allowanceFor);
     unmatched.delete(stored.id);
     return row;
   });

@@ -2,6 +2,7 @@ import {withProgress} from '../../controls/Progress';
 import {ask} from '../../controls/Questions';
 import {dropMessage, tell, tellUntilDismissed} from '../../controls/Toasts';
 import {pickFile} from '../../device/files';
+import {partNamed} from '../../record/file/ReadRecordFile';
 import {openCase} from '../../state/CaseActions';
 import {exportCase, holdsCase, importCase, readPickedFile} from '../../state/FileActions';
 import {useRecords} from '../../state/Records';
@@ -14,7 +15,7 @@ export const isLarge = (...entryLists) => entryLists.reduce((count, entries) => 
 
 export const refuse = (cause) => tellUntilDismissed(words.files.unchanged(cause));
 
-/** Has the user pick a file. Resolves with its record, or with null after a cancel or a refusal. */
+/** Has the user pick a file. Resolves with its `{case, entries, part}`, or with null after a cancel or a refusal. */
 async function pickRecord() {
   dropMessage();
   try {
@@ -23,20 +24,21 @@ async function pickRecord() {
       return null;
     }
     const read = () => readPickedFile(file);
-    const {record = null, problem} = await withProgress(words.files.reading, file.size > LARGE_FILE_BYTES, read);
+    const {record, name, problem} = await withProgress(words.files.reading, file.size > LARGE_FILE_BYTES, read);
     if (problem) {
       refuse(words.describeFileProblem(problem));
+      return null;
     }
-    return record;
+    return {...record, part: partNamed(name)};
   } catch {
     refuse(words.files.unopenable);
     return null;
   }
 }
 
-function preview(navigation, caseId, {entries: incoming}) {
-  const large = isLarge(incoming, useRecords.getState().records[caseId].entries);
-  return withProgress(words.files.comparing, large, () => navigation.navigate('Merge', {caseId, incoming}));
+function preview(navigation, caseId, file) {
+  const large = isLarge(file.entries, useRecords.getState().records[caseId].entries);
+  return withProgress(words.files.comparing, large, () => navigation.navigate('Merge', {caseId, file}));
 }
 
 async function bringIn(navigation, record) {
@@ -45,8 +47,10 @@ async function bringIn(navigation, record) {
     await ((await openCase(caseId)) ? preview(navigation, caseId, record) : refuse(words.files.unreadableTwin));
     return null;
   }
-  if (await withProgress(words.files.saving, isLarge(record.entries), () => importCase(record))) {
-    tellUntilDismissed(words.files.importedClosed);
+  const wasClosed = await withProgress(words.files.saving, isLarge(record.entries), () => importCase(record));
+  const notices = [wasClosed && words.files.importedClosed, record.part && words.merge.importedPart(record.part)];
+  if (notices.some(Boolean)) {
+    tellUntilDismissed(notices.filter(Boolean).join(' '));
   } else {
     tell(words.files.imported(record.entries.filter((entry) => !entry.deleted).length));
   }
@@ -90,13 +94,15 @@ export async function mergeFile(navigation, details) {
 }
 
 export async function exportFile({details, entries, faults}) {
-  try {
-    const count = await withProgress(words.files.exporting, isLarge(entries), () => exportCase(details.id));
-    if (count > 0 && faults.pages > 0) {
+  function onHandedOver(fileCount) {
+    if (faults.entries > 0) {
       tellUntilDismissed(words.files.exportedDamaged);
-    } else if (count > 1) {
-      tellUntilDismissed(words.files.exportedInParts(count));
+    } else if (fileCount > 1) {
+      tellUntilDismissed(words.files.exportedInParts(fileCount));
     }
+  }
+  try {
+    await withProgress(words.files.exporting, isLarge(entries), () => exportCase(details.id, onHandedOver));
   } catch {
     tellUntilDismissed(words.files.exportFailed);
   }

@@ -1,136 +1,80 @@
 import {Fragment, memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
-import {Hint, Label} from '../../controls/Label';
+import {Label} from '../../controls/Label';
 import {Tag} from '../../controls/Tag';
-import {linesFor, widthOf} from '../../controls/TextSize';
-import {Tile} from '../../controls/Tile';
-import {Icon} from '../../device/icons';
-import {Box} from '../../device/plain';
 import {stampOf} from '../../record/Entries';
+import {contentFields, showField} from '../../record/EntryFields';
 import {colours} from '../../theme/Colours';
-import {shapes} from '../../theme/Shapes';
-import {dayOf, showClock, showDay, showExactClock} from '../../time/Display';
+import {showClockBeside, showExactClock} from '../../time/Display';
 import {words} from '../../wording';
+import {isolated} from '../../wording/Isolation';
+import {Side, SideBySide} from './SideBySide';
 
-const sides = ['stored', 'incoming'];
-const PADDING = 12;
-const TEXT = 17;
-
-/** The time of an instant, with its day if `other` is on another. */
-const showBeside = (instant, other, clock24h) =>
-  `${dayOf(instant) === dayOf(other) ? '' : `${showDay(instant)} `}${showClock(instant, clock24h)}`;
-
-/** A version's time, with as much as it takes to tell it from the other version's. */
-function showVersionTime({at}, other, clock24h) {
-  const withinOneSecond = at !== other.at && at.slice(0, 19) === other.at.slice(0, 19);
-  return withinOneSecond ? showExactClock(at, clock24h) : showBeside(at, other.at, clock24h);
+/** An instant, with as much as it takes to tell it from the other version's. */
+export function showApart(instant, other, clock24h) {
+  const withinOneSecond = instant !== other && instant.slice(0, 19) === other.slice(0, 19);
+  return withinOneSecond ? showExactClock(instant, clock24h) : showClockBeside(other, instant, clock24h);
 }
 
-/** A version's content as `[field, text]` pairs: its time, what it has, and whatever differs. */
-function partsOf(entry, differences, time) {
-  const differs = (field) => differences.includes(field);
-  return Object.entries({
-    at: time,
-    type: differs('type') && words.events[entry.type],
-    energyJ: entry.energyJ ? words.common.joules(entry.energyJ) : differs('energyJ') && words.merge.noEnergy,
-    text: entry.text?.replace(/\s+/g, ' ') ?? (differs('text') && words.merge.noNote),
-    source: differs('source') && entry.source,
-    deleted: entry.deleted ? words.marks.deleted : differs('deleted') && words.merge.kept,
-  }).filter(([, text]) => text);
-}
+// Its time, what it has, and whatever differs.
+const isWorthShowing = (entry, field, differences) =>
+  differences.includes(field) || (field !== 'type' && field !== 'source' && Boolean(entry[field]));
 
-function contentLines(conflict, view) {
-  const room = (view.width - 3 * PADDING) / 2 - 16;
-  const longestTime =
-    conflict.stored.at.slice(0, 10) === conflict.incoming.at.slice(0, 10)
-      ? '00:00:00 pm'
-      : 'Wed 30 September 00:00:00 pm';
-  const textOf = (side) => partsOf(conflict[side], conflict.differences, longestTime).map(([, text]) => text);
-  return Math.max(...sides.map((side) => linesFor(widthOf(textOf(side).join(' · '), TEXT), room)));
-}
-
-// A row keeps room for its warning whichever version is chosen, so that choosing moves nothing.
-const mayWarn = ({differences}) => differences.includes('deleted');
-
-export const conflictHeight = (conflict, view) =>
-  134 + contentLines(conflict, view) * 20 + (mayWarn(conflict) ? 14 : 0);
-
-function Version({conflict, side, view, onChoose}) {
-  const entry = conflict[side];
-  const other = conflict[side === 'stored' ? 'incoming' : 'stored'];
-  const chosen = conflict.chosen === side;
-  const ink = chosen ? colours.teal : colours.text;
+function Version({conflict, side, clock24h, onChoose}) {
+  const {differences, chosen, later} = conflict;
+  const [entry, other] =
+    side === 'stored' ? [conflict.stored, conflict.incoming] : [conflict.incoming, conflict.stored];
+  const say = {words, showTime: (at) => showApart(at, other.at, clock24h)};
   const name = words.merge.sides[side];
-  const stamp = showBeside(stampOf(entry), entry.at, view.clock24h);
+  const stamp = showClockBeside(entry.at, stampOf(entry), clock24h);
+  const ink = chosen === side ? colours.teal : colours.text;
   return (
-    <Tile testID={`choose-${side}`} selected={chosen} onTap={() => onChoose(conflict.id, side)} style={styles.version}>
-      <Box style={styles.side}>
-        {chosen && <Icon name="check" size={18} color={ink} />}
-        <Label strong size={15} colour={ink}>
-          {stampOf(entry) > stampOf(other) ? words.merge.later(name) : name}
-        </Label>
-      </Box>
-      <Label strong centred size={TEXT} colour={ink} lines={contentLines(conflict, view)}>
-        {partsOf(entry, conflict.differences, showVersionTime(entry, other, view.clock24h)).map(
-          ([field, text], index) => (
-            <Fragment key={field}>
-              {index > 0 && ' · '}
-              <Label strong size={TEXT} colour={ink} style={conflict.differences.includes(field) && styles.different}>
-                {text}
-              </Label>
-            </Fragment>
-          ),
-        )}
-      </Label>
-      <Hint centred lines={2}>
-        {(entry.editedAt ? words.merge.editedAt : words.merge.savedAt)(stamp)}
-      </Hint>
-    </Tile>
+    <Side
+      testID={`choose-${side}`}
+      name={later === side ? words.merge.later(name) : name}
+      hint={(entry.editedAt ? words.merge.editedAt : words.merge.savedAt)(stamp)}
+      selected={chosen === side}
+      onTap={() => onChoose('versions', conflict.id, side)}
+    >
+      {contentFields
+        .filter((field) => isWorthShowing(entry, field, differences))
+        .map((field, index) => (
+          <Fragment key={field}>
+            {index > 0 && ' · '}
+            <Label strong size={17} colour={ink} style={differences.includes(field) && styles.different}>
+              {isolated(showField(entry, field, say))}
+            </Label>
+          </Fragment>
+        ))}
+    </Side>
   );
 }
 
 /** Both versions of an entry, with what differs underlined. A tap chooses the one to keep. */
-export const ConflictRow = memo(function Row({conflict, view, onChoose}) {
-  const {stored, differences, warning, clockMoveOnly} = conflict;
-  const name = words.events[stored.type];
+export const ConflictRow = memo(function Row({item: conflict, view: {clock24h}, onChoose}) {
+  const {stored, differences, warning, cause} = conflict;
+  const tone = warning === 'oneStays' ? 'caution' : 'alarm';
   return (
-    <Box testID="conflict-row" style={styles.row}>
-      <Box style={[styles.head, mayWarn(conflict) && styles.headWithWarning]}>
-        <EventIcon type={stored.type} size={24} />
-        <Label strong size={TEXT}>
-          {name}
-        </Label>
-        {warning ? (
-          <Tag testID="conflict-warning" tone="alarm" text={words.merge.warnings[warning]} />
-        ) : (
-          <Hint size={16} lines={1} style={shapes.fill}>
-            {clockMoveOnly ? words.merge.movedClock : words.merge.differs(differences)}
-          </Hint>
-        )}
-      </Box>
-      <Box role="radiogroup" aria-label={name} style={styles.versions}>
-        {sides.map((side) => (
-          <Version key={side} {...{conflict, side, view, onChoose}} />
-        ))}
-      </Box>
-    </Box>
+    <SideBySide
+      testID="conflict-row"
+      icon={<EventIcon type={stored.type} size={24} />}
+      title={words.events[stored.type]}
+      remark={words.merge.causes[cause] ?? words.merge.differs(differences.map((field) => words.fields.names[field]))}
+      mark={
+        warning && (
+          <Tag testID="conflict-warning" tone={tone} text={words.merge.warnings[warning]} style={styles.mark} />
+        )
+      }
+    >
+      {['stored', 'incoming'].map((side) => (
+        <Version key={side} {...{conflict, side, clock24h, onChoose}} />
+      ))}
+    </SideBySide>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {flex: 1, paddingHorizontal: PADDING, paddingBottom: 14, borderTopWidth: 1, borderTopColor: colours.line},
-  head: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: 8,
-    minHeight: 42,
-  },
-  headWithWarning: {minHeight: 56},
-  versions: {flex: 1, flexDirection: 'row', gap: PADDING},
-  version: {flex: 1, gap: 2, paddingHorizontal: 6},
-  side: {flexDirection: 'row', alignItems: 'center', gap: 2},
   different: {textDecorationLine: 'underline'},
+  mark: {flexShrink: 1},
 });

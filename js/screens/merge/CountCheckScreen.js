@@ -1,31 +1,41 @@
-import {ScrollView} from 'react-native';
-import {inTimelineOrder} from '../../record/Entries';
-import {cautionOf} from '../../record/merge/Caution';
-import {useRecords, useSettings} from '../../state/Records';
-import {useLayout} from '../../theme/Layout';
+import {useIsFocused} from '@react-navigation/native';
+import {Pill} from '../../controls/Pill';
+import {ask} from '../../controls/Questions';
 import {words} from '../../wording';
-import {useBackAction} from '../common/BackAction';
-import {CautionCallout} from '../common/CountCaution';
-import {EntryLine} from '../common/EntryLine';
 import {leave} from '../common/InFront';
-import {Screen} from '../common/Screen';
-import {Title} from '../common/Title';
+import {countsAfter} from './Outcome';
+import {usePlanning} from './Planning';
+import {PlanScreen} from './PlanScreen';
 
-/** The entries that put the counts of the case named by `caseId` in doubt. */
+/** The entries that put the counts of the case named by `caseId` in doubt, and the ways to settle them. */
 export function CountCheckScreen({navigation, route}) {
-  const record = useRecords((data) => data.records[route.params.caseId]);
-  const view = {width: useLayout().width, clock24h: useSettings((settings) => settings.clock24h)};
-  const caution = cautionOf(record);
-  const inQuestion = inTimelineOrder(record.entries.filter(({id}) => caution?.entryIds.includes(id)));
+  const {caseId} = route.params;
+  const planning = usePlanning(caseId, null, () => leave(navigation));
+  const {plan, store, isHeldUp} = planning;
+  const confirm = async () =>
+    (await ask(words.caution.confirmQuestion(countsAfter(plan)))) && store({keepsOne: true, confirms: true});
+  const decides =
+    plan.copies.length > 0 ||
+    plan.pairs.some(({isParted}) => isParted) ||
+    plan.clocks.some(({shiftMs}) => shiftMs !== null);
+  const save = {
+    ...(plan.copies.length > 0 ? words.pairs.keepOne : {text: words.common.save}),
+    icon: 'check',
+    testID: 'counts-save',
+    onTap: () => store({keepsOne: true}),
+    main: true,
+    disabled: !decides,
+  };
   return (
-    <Screen details={record.details} lastActions={[useBackAction(() => leave(navigation))]}>
-      <Title text={words.caution.check} />
-      {caution && <CautionCallout caution={caution} />}
-      <ScrollView>
-        {inQuestion.map((entry) => (
-          <EntryLine key={entry.id} entry={entry} marks={[{text: entry.source}]} view={view} />
-        ))}
-      </ScrollView>
-    </Screen>
+    <PlanScreen
+      planning={planning}
+      title={words.caution.check}
+      detail={words.caution.detail}
+      storeActions={[save]}
+      cancelTestID={useIsFocused() ? 'go-back' : undefined}
+      cautionAction={<Pill testID="confirm-counts" text={words.caution.confirm} disabled={isHeldUp} onTap={confirm} />}
+      emptyText={words.caution.nothing}
+      onEdit={(entryId) => navigation.navigate('EntryEditor', {caseId, entryId})}
+    />
   );
 }

@@ -1,77 +1,119 @@
-import {useCallback, useMemo} from 'react';
+import {createElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Message} from '../../controls/Message';
 import {Panel} from '../../controls/Panel';
 import {RowList} from '../../controls/RowList';
+import {Target} from '../../controls/Target';
 import {compareEntries} from '../../record/Entries';
+import {countedTypes} from '../../record/merge/Pairs';
 import {useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
-import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
-import {BAND_HEIGHT, EntryLine, ListBand, measureLine} from '../common/EntryLine';
+import {EntryLine, ListBand} from '../common/EntryLine';
 import {cautionsIn, marks} from '../common/EntryMarks';
-import {conflictHeight, ConflictRow} from './ConflictRow';
+import {clockQuestionsOf} from './ClockQuestions';
+import {ConflictRow} from './ConflictRow';
+import {DetailRow} from './DetailRow';
+import {PairRow} from './PairRow';
+import {recorderName} from './RecorderNames';
 
 const GAP = 12;
 
-/** The plan as the sections that have rows, each `{title, rows}`. */
-function sectionsOf({added, conflicts, duplicates}, incoming, details) {
-  const cautionsFor = cautionsIn(details, duplicates.flaggedIds);
-  const entryRow = (entry) => ({
-    key: entry.id,
-    entry,
-    marks: [entry.deleted && marks.deleted, ...cautionsFor(entry)].filter(Boolean),
-  });
-  const listedIds = new Set([...added, ...conflicts].map(({id}) => id));
-  const skipped = incoming.filter(({id}) => !listedIds.has(id)).sort(compareEntries);
-  return [
-    {title: words.merge.conflicting, rows: conflicts.map((conflict) => ({key: conflict.id, conflict}))},
-    {title: words.merge.added, rows: added.map(entryRow)},
-    {title: words.merge.skipped, rows: skipped.map(entryRow)},
-  ].filter(({rows}) => rows.length > 0);
+const withRows = (sections) => sections.filter(({rows}) => rows.length > 0);
+const rowsOf = (kind, items, keyOf) => items.map((item) => ({key: `${kind} ${keyOf(item)}`, kind, item}));
+const entryRows = (kind, entries) => rowsOf(kind, entries, ({id}) => id);
+
+/** What the user may decide, as `{title, rows}`. A choice moves no row. */
+function sectionsToCheck({detailConflicts, conflicts, pairs, unaccounted}) {
+  const pairRows = (isWanted) => rowsOf('pair', pairs.filter(isWanted), ({key}) => key);
+  const isCounted = ({type}) => countedTypes.includes(type);
+  return withRows([
+    {
+      title: words.merge.conflicting,
+      rows: [...rowsOf('detail', detailConflicts, ({field}) => field), ...entryRows('conflict', conflicts)],
+    },
+    {title: words.pairs.toDecide, rows: pairRows(({doubt}) => doubt)},
+    {title: words.caution.inQuestion, rows: entryRows('inQuestion', [...unaccounted].sort(compareEntries))},
+    {title: words.pairs.counted, rows: pairRows((pair) => !pair.doubt && isCounted(pair))},
+    {title: words.pairs.others, rows: pairRows((pair) => !pair.doubt && !isCounted(pair))},
+  ]);
 }
 
-const banded = (sections) => sections.flatMap(({title, rows}) => [{key: title, band: title}, ...rows]);
+function sectionsOfFile({added, comparison}) {
+  const skipped = comparison.rows.filter(({stored, incoming, conflict}) => stored && incoming && !conflict);
+  return withRows([
+    {title: words.merge.added, rows: entryRows('incoming', added)},
+    {title: words.merge.skipped, rows: entryRows('incoming', skipped.map(({entry}) => entry).sort(compareEntries))},
+  ]);
+}
 
-function Rows({rows, width, onChoose, ...props}) {
-  const clock24h = useSettings((settings) => settings.clock24h);
-  const view = useMemo(() => ({width, clock24h}), [width, clock24h]);
-  const heightOf = useCallback(
-    (row) =>
-      row.band ? BAND_HEIGHT : row.conflict ? conflictHeight(row.conflict, view) : measureLine(row, view).height,
-    [view],
+const banded = (sections) => sections.flatMap(({title, rows}) => [{key: title, kind: 'band', item: title}, ...rows]);
+
+const Band = ({item}) => <ListBand text={item} />;
+
+function InQuestionRow({item: entry, view, onEdit}) {
+  const [Holder, access] = onEdit ? [Target, {onTap: () => onEdit(entry.id)}] : [View, {accessible: true}];
+  return (
+    <Holder testID="in-question-row" {...access}>
+      <EntryLine entry={entry} marks={[{text: recorderName(entry)}]} view={view} />
+    </Holder>
   );
-  function renderRow({band, conflict, ...row}) {
-    if (band) {
-      return <ListBand text={band} />;
-    }
-    return conflict ? (
-      <ConflictRow {...{conflict, view, onChoose}} />
-    ) : (
-      <View accessible testID="incoming-row" style={shapes.fill}>
-        <EntryLine entry={row.entry} marks={row.marks} view={view} />
-      </View>
-    );
-  }
-  return <RowList {...{rows, heightOf, renderRow}} {...props} focusable />;
 }
 
-/** What the file brings, under `overview`: in two panels where there is room, else in one scrolling list. */
-export function PreviewLists({plan, incoming, details, overview, roomy, onChoose}) {
+const IncomingRow = ({item: entry, view, cautionsFor}) => (
+  <View accessible testID="incoming-row">
+    <EntryLine
+      entry={entry}
+      marks={[entry.deleted && marks.deleted, ...cautionsFor(entry)].filter(Boolean)}
+      view={view}
+    />
+  </View>
+);
+
+const rowTypes = {
+  band: Band,
+  detail: DetailRow,
+  conflict: ConflictRow,
+  pair: PairRow,
+  inQuestion: InQuestionRow,
+  incoming: IncomingRow,
+};
+
+function Rows({plan, width, onChoose, onEdit, ...props}) {
+  const clock24h = useSettings((settings) => settings.clock24h);
+  const renderRow = useMemo(() => {
+    const shared = {view: {width, clock24h}, cautionsFor: cautionsIn(plan.details, plan.flaggedIds), onChoose, onEdit};
+    return ({kind, item}) => createElement(rowTypes[kind], {item, ...shared});
+  }, [plan, width, clock24h, onChoose, onEdit]);
+  return <RowList {...props} renderRow={renderRow} focusable />;
+}
+
+/**
+ * A plan's rows under `overview`: what to check beside what the file holds where there is room, else in one scrolling
+ * list. With `onEdit`, an entry in question can be tapped.
+ */
+export function PreviewLists({plan, overview, emptyText, ...handlers}) {
   const {width, height} = useLayout();
-  const wide = roomy && width >= 780 && height >= 720 && plan.clockQuestions.length < 2;
+  const wide = width >= 900 && height >= 720 && clockQuestionsOf(plan).length < 2;
   const columns = useMemo(() => {
-    const sections = sectionsOf(plan, incoming, details);
-    if (!wide || sections.length === 0) {
-      return [{rows: banded(sections)}];
-    }
-    const panels = sections.length > 1 ? [sections.slice(0, 1), sections.slice(1)] : [sections];
-    return panels.map(([first, ...rest]) => ({title: first.title, rows: [...first.rows, ...banded(rest)]}));
-  }, [plan, incoming, details, wide]);
+    const sides = [sectionsToCheck(plan), sectionsOfFile(plan)];
+    return wide && plan.comparison.file && sides.flat().length > 0
+      ? sides
+          .filter((side) => side.length > 0)
+          .map(([first, ...rest]) => ({title: first.title, rows: [...first.rows, ...banded(rest)]}))
+      : [{rows: banded(sides.flat())}];
+  }, [plan, wide]);
 
   if (!columns[0].title) {
-    const empty = <Message body={words.merge.nothing} />;
-    return <Rows rows={columns[0].rows} width={width} onChoose={onChoose} header={overview} empty={empty} />;
+    return (
+      <Rows
+        {...handlers}
+        {...{plan, width}}
+        rows={columns[0].rows}
+        header={overview}
+        empty={<Message body={emptyText} />}
+      />
+    );
   }
   return (
     <>
@@ -79,7 +121,7 @@ export function PreviewLists({plan, incoming, details, overview, roomy, onChoose
       <View style={styles.panels}>
         {columns.map(({title, rows}) => (
           <Panel key={title} title={title} style={styles.panel}>
-            <Rows rows={rows} width={(width - GAP) / columns.length - GAP - 2} onChoose={onChoose} />
+            <Rows {...handlers} {...{plan, rows}} width={(width - GAP) / columns.length - GAP - 2} />
           </Panel>
         ))}
       </View>

@@ -1,22 +1,60 @@
+import {StyleSheet, View} from 'react-native';
+import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
+import {withProgress} from '../../controls/Progress';
 import {ask} from '../../controls/Questions';
-import {duplicatesOf} from '../../record/merge/Caution';
-import {deleteCaseCopies} from '../../state/MergeActions';
+import {tell} from '../../controls/Toasts';
+import {assessRecord, surplusOf} from '../../record/merge/Caution';
+import {undoableMerge} from '../../record/merge/UndoMerge';
+import {deleteCopies, undoLatestMerge} from '../../state/MergeActions';
+import {useSettings} from '../../state/Records';
+import {shapes} from '../../theme/Shapes';
+import {showDateAndTime} from '../../time/Display';
 import {words} from '../../wording';
 import {CountCaution} from '../common/CountCaution';
+import {isLarge, refuse} from '../common/FileFlows';
 
-/** What merging has left to say about a stored record: the caution on its counts, and the ways to resolve it. */
-export function MergeNotices({record}) {
-  const {copies} = duplicatesOf(record);
-  async function deleteCopies() {
-    const title = words.pairs.deleteCopiesTitle(copies.length);
-    if (await ask({title, body: words.pairs.deleteCopiesBody, confirm: words.pairs.deleteCopies, danger: true})) {
-      deleteCaseCopies(record.details.id);
-    }
+/** Asks, then does `work`, which resolves with what to tell the user. */
+async function afterAsking(question, record, work) {
+  if (await ask({...question, danger: true})) {
+    await withProgress(words.files.saving, isLarge(record.entries), work).then(tell, () =>
+      refuse(words.files.notStored),
+    );
   }
+}
+
+function DeleteCopies({record}) {
+  const count = surplusOf(assessRecord(record).pairs.filter(({doubt}) => !doubt));
+  const onTap = () =>
+    afterAsking(words.pairs.deleteQuestion(count), record, async () => words.merge.changed(await deleteCopies(record)));
+  return count > 0 && <Pill testID="delete-copies" text={words.pairs.deleteCopies} onTap={onTap} />;
+}
+
+/** What merging has left to say about a stored record: the caution on its counts, and the way to undo the merge. */
+export function MergeNotices({record}) {
+  const clock24h = useSettings((settings) => settings.clock24h);
+  const merge = undoableMerge(record);
+  const {caution, pairs} = assessRecord(record);
+  const copies = <DeleteCopies record={record} />;
+  const undo = () =>
+    afterAsking(words.merge.undoQuestion, record, () =>
+      undoLatestMerge(record.details.id).then(() => words.merge.undone),
+    );
+  const offersCopies = !caution && pairs.some(({doubt}) => !doubt);
   return (
-    <CountCaution record={record}>
-      {copies.length > 0 && <Pill testID="delete-copies" text={words.pairs.deleteCopies} onTap={deleteCopies} />}
-    </CountCaution>
+    <>
+      <CountCaution record={record}>{copies}</CountCaution>
+      {(merge || offersCopies) && (
+        <View style={styles.line}>
+          <Hint style={shapes.shrink}>{merge && words.merge.mergedAt(showDateAndTime(merge.at, clock24h))}</Hint>
+          {offersCopies && copies}
+          {merge && <Pill testID="undo-merge" icon="undo" text={words.merge.undo} onTap={undo} />}
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {...shapes.wrap, justifyContent: 'flex-end', marginHorizontal: 12, marginBottom: 10},
+});

@@ -1,0 +1,72 @@
+import {closingAt, closingAtLastEntry} from '../Cases';
+import {toIso, toMs} from '../Instants';
+import {standingSteps} from './UndoMerge';
+
+// A case's status is told by its end, which is null while it is Active.
+const fields = ['label', 'training', 'startedAt', 'endedAt'];
+
+function valuesOf(theCase, entries) {
+  const end = theCase.status === 'closed' ? (theCase.endedAt ?? closingAtLastEntry(theCase, entries).endedAt) : null;
+  return {...theCase, endedAt: end};
+}
+
+// Reasons to keep this device's end, whichever was set last.
+function mustKeepEnd({details, entries}, file, [ours, theirs]) {
+  const events = entries.filter(({deleted, type}) => !deleted && type !== 'note');
+  if (ours !== null) {
+    return (
+      theirs === null || events.some(({at, createdAt}) => at > theirs && at <= ours && createdAt > file.case.updatedAt)
+    );
+  }
+  const fileIds = new Set(file.entries.map(({id}) => id));
+  const hasLoggedSince = entries.some(
+    ({here, deleted, id, at}) => here && !deleted && (!fileIds.has(id) || at > theirs),
+  );
+  return hasLoggedSince || details.reopened?.endedAt === theirs;
+}
+
+// The side that corrected a field. A file's own time is all that says when it did.
+function correctedSide(record, file, {field, incoming}, outdated) {
+  const changes = standingSteps(record).filter(({details}) => details && field in details.after);
+  const wasHeldHere =
+    changes.some(({details}) => details.before[field] === incoming) ||
+    outdated.some((old) => old.field === field && old.value === incoming);
+  const correctedAt = changes.findLast(({cause}) => cause !== 'merge')?.at ?? '';
+  const isOlder = [correctedAt, record.details.detailsAsOf ?? ''].some((at) => at > file.case.updatedAt);
+  return wasHeldHere || isOlder ? 'stored' : 'incoming';
+}
+
+/**
+ * Takes a stored record, a file of the same case, the details that the user has turned down and the choices by field.
+ * Returns `[{field, stored, incoming, preselected, chosen}]`. Only a case that `mayReopen` can be made Active.
+ */
+export function listDetailConflicts(record, file, outdated, {details: choices = {}, mayReopen}) {
+  const [ours, theirs] = [valuesOf(record.details, record.entries), valuesOf(file.case, file.entries)];
+  return fields
+    .map((field) => ({field, stored: ours[field], incoming: theirs[field]}))
+    .filter(({field, stored, incoming}) => stored !== incoming && (field !== 'endedAt' || incoming || mayReopen))
+    .map((conflict) => {
+      const keepsEnd = conflict.field === 'endedAt' && mustKeepEnd(record, file, [conflict.stored, conflict.incoming]);
+      const preselected = keepsEnd ? 'stored' : correctedSide(record, file, conflict, outdated);
+      return {...conflict, preselected, chosen: choices[conflict.field] ?? preselected};
+    });
+}
+
+/**
+ * Takes the stored case, its conflicts and how far, in ms, the entries of the device that began it move. Returns the
+ * case afterwards: its own start and end move with those entries, and it never ends before it starts.
+ */
+export function detailsAfter(details, conflicts, moveMs) {
+  const moved = (instant) => instant && toIso(toMs(instant) + moveMs);
+  const taken = conflicts.filter(({chosen}) => chosen === 'incoming').map(({field, incoming}) => [field, incoming]);
+  if (taken.length === 0 && moveMs === 0) {
+    return details;
+  }
+  const next = {
+    ...details,
+    startedAt: moved(details.startedAt),
+    endedAt: moved(details.endedAt),
+    ...Object.fromEntries(taken),
+  };
+  return {...next, ...(next.endedAt ? closingAt(next, next.endedAt) : {status: 'active'})};
+}

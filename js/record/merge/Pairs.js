@@ -1,0 +1,106 @@
+import {compareText, toMs} from '../Instants';
+import {closeEvents, eventsByKind} from './Events';
+import {groupBy} from './Lists';
+import {toleranceOf} from './matching/Match';
+import {SAME_OFFSET_MS} from './matching/Offset';
+import {idsWithNeighbour} from './Neighbours';
+import {recorderOf} from './Recorders';
+import {isDeletedCopy, nudged} from './Stamps';
+import {detailCount} from './Versions';
+
+/** The types whose counts a merge must get right. */
+export const countedTypes = ['shock', 'adrenaline', 'amiodarone'];
+
+/** Nothing here depends on the device or on `at`, so every device keeps the same entry, even after a clock move. */
+export const survivorFirst = (a, b) =>
+  detailCount(b) - detailCount(a) || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+
+/** Takes the lists of ids that the user parted. Returns whether two entries may still be one event. */
+export function unlessParted(parted) {
+  const lists = groupBy(
+    parted.flatMap((ids) => ids.map((id) => ({id, ids}))),
+    ({id}) => id,
+  );
+  return (a, b) => !lists.get(a.id)?.some(({ids}) => ids.includes(b.id));
+}
+
+const isLive = (entry) => !entry.deleted;
+const valuesOf = (entries, read) => new Set(entries.map(read).filter((value) => value !== null)).size;
+const disagree = (entries) =>
+  valuesOf(entries, ({energyJ}) => energyJ) > 1 ||
+  valuesOf(entries, ({text}) => text?.trim().toLowerCase() ?? null) > 1;
+
+function pairOf(live, doubtOf) {
+  const entries = live.sort(survivorFirst);
+  const times = entries.map(({at}) => toMs(at));
+  const gapMs = Math.max(...times) - Math.min(...times);
+  const key = entries
+    .map(({id}) => id)
+    .sort()
+    .join();
+  return {key, type: entries[0].type, entries, gapMs, doubt: disagree(entries) ? 'details' : doubtOf(gapMs)};
+}
+
+// Among stacked shocks, a wide pair is as likely to be two shocks of which each recorder missed one.
+function isCrowded(events, index, gapMs) {
+  const {entries, ms} = events[index];
+  const isNear = (other) => other && Math.abs(other.ms - ms) <= 2 * toleranceOf(entries[0].type);
+  return (
+    gapMs > SAME_OFFSET_MS && countedTypes.includes(entries[0].type) && [-1, 1].some((by) => isNear(events[index + by]))
+  );
+}
+
+/**
+ * Takes entries, how their recorders stand (see `standingOf`) and the parted lists of ids. Returns
+ * - `pairs`: `{key, type, entries, gapMs, doubt}` for each event that still counts more than once, in time order, with
+ *   the entry to keep first. `doubt` is why it is put to the user ('details', 'clocks' or 'crowded'), or null;
+ * - `flaggedIds`: the Set of possible duplicates;
+ * - `kinds`: the events of each kind (see Events.js), with the deleted copies.
+ */
+export function findPairs(entries, {groupOf, isDoubtful}, parted) {
+  const mayJoin = unlessParted(parted);
+  const pairs = [];
+  const matchedIds = new Set();
+  const onDoubtfulClocks = (live) => live.some((a) => live.some((b) => isDoubtful(recorderOf(a), recorderOf(b))));
+  // A deleted copy keeps its place, or its survivor would pair again with the next entry of that recorder.
+  const telling = entries.filter((entry) => isLive(entry) || isDeletedCopy(entry));
+  const kinds = eventsByKind(telling, groupOf, mayJoin);
+  for (const events of kinds) {
+    events.forEach((event, index) => {
+      const live = event.entries.filter(isLive);
+      const doubtOf = (gapMs) =>
+        onDoubtfulClocks(live) ? 'clocks' : isCrowded(events, index, gapMs) ? 'crowded' : null;
+      if (live.length > 1) {
+        pairs.push(pairOf(live, doubtOf));
+      }
+      if (event.entries.length > 1) {
+        live.forEach(({id}) => matchedIds.add(id));
+      }
+    });
+  }
+  // What is left within 3 s is notes in other words, and second taps beside an entry that has had its copy.
+  const live = entries.filter(isLive);
+  const close = idsWithNeighbour(live);
+  const pairedIds = () => new Set(pairs.flatMap((pair) => pair.entries.map(({id}) => id)));
+  const taken = pairedIds();
+  const left = live.filter(({id}) => close.has(id) && !taken.has(id));
+  const isUnexplained = (a, b) => mayJoin(a, b) && !(matchedIds.has(a.id) && matchedIds.has(b.id));
+  const more = closeEvents(left, isUnexplained).filter((event) => event.entries.length > 1);
+  pairs.push(...more.map((event) => pairOf(event.entries, () => 'crowded')));
+  const explained = new Set([...matchedIds, ...parted.flat()]);
+  return {
+    pairs: pairs.sort((a, b) => compareText(a.entries[0].at, b.entries[0].at) || compareText(a.key, b.key)),
+    flaggedIds: new Set([...pairedIds(), ...Array.from(close).filter((id) => !explained.has(id))]),
+    kinds,
+  };
+}
+
+/** Takes a pair and the id of the entry to keep. Returns the entries to write: the copies deleted, and it completed. */
+export function keepOne({entries}, keptId = entries[0].id) {
+  const kept = entries.find(({id}) => id === keptId);
+  const copies = entries.filter((entry) => entry !== kept);
+  const completing = (field) => kept[field] ?? copies.find((copy) => copy[field] !== null)?.[field] ?? null;
+  const details = {energyJ: completing('energyJ'), text: completing('text')};
+  const completed = detailCount(details) > detailCount(kept) ? [nudged(kept, details)] : [];
+  return [...completed, ...copies.map((copy) => nudged(copy, {deleted: true}))];
+}

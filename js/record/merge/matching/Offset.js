@@ -1,0 +1,90 @@
+import {SECOND, timings} from '../../../catalog/Limits';
+import {highest, sumOf} from '../Lists';
+import {matchTimes, pairsOf, toleranceOf} from './Match';
+import {roleOf, scoreOf, signsOfHandover, signsOfOneStory, weights} from './Score';
+
+/** Two offsets this close are the same one, since taps scatter as much. */
+export const SAME_OFFSET_MS = 10 * SECOND;
+
+const BIN_MS = 5 * SECOND;
+const MOST_CANDIDATES = 10;
+const MOST_VOTES_A_KIND = 20000;
+const FEWEST_PAIRS = 3;
+const SURE = 0.98;
+const MOST_ENTRIES = 0.6;
+
+const sharedKinds = (first, second) =>
+  Array.from(first.kinds)
+    .filter(([kind]) => second.kinds.has(kind))
+    .map(([kind, {type, times}]) => ({type, ours: times, theirs: second.kinds.get(kind).times}));
+
+// Every two entries of a kind vote for the move that would bring them together.
+function mostVotedMoves(kinds) {
+  const votes = new Map();
+  for (const {type, ours, theirs} of kinds) {
+    const stride = Math.ceil((ours.length * theirs.length) / MOST_VOTES_A_KIND);
+    const weight = stride * weights[`${roleOf(type, Math.max(ours.length, theirs.length))}Pairs`];
+    for (let a = 0; a < ours.length; a += stride) {
+      for (const ms of theirs) {
+        if (Math.abs(ours[a] - ms) <= timings.clockOffsetMaxMs + SAME_OFFSET_MS) {
+          const bin = Math.round((ours[a] - ms) / BIN_MS);
+          votes.set(bin, (votes.get(bin) ?? 0) + weight);
+        }
+      }
+    }
+  }
+  const around = (bin) => 2 * votes.get(bin) + (votes.get(bin - 1) ?? 0) + (votes.get(bin + 1) ?? 0);
+  return Array.from(votes.keys(), (bin) => [bin * BIN_MS, around(bin)])
+    .sort((a, b) => b[1] - a[1])
+    .map(([moveMs]) => moveMs);
+}
+
+function closePairs(kinds, moveMs) {
+  const pairs = kinds.flatMap(({type, ours, theirs}) => pairsOf(matchTimes(ours, theirs, toleranceOf(type), moveMs)));
+  return pairs.filter(({gapMs}) => Math.abs(gapMs) <= SAME_OFFSET_MS);
+}
+
+// The move that leaves the pairs' gaps even about zero, in whole seconds.
+function centred(kinds, moveMs) {
+  const pairs = closePairs(kinds, moveMs);
+  return SECOND * Math.round((moveMs + sumOf(pairs, ({gapMs}) => gapMs) / (pairs.length || 1)) / SECOND);
+}
+
+/** The moves of the second telling that are worth scoring. The first is no move, or one too small to tell from none. */
+export function candidateMoves(first, second) {
+  const kinds = sharedKinds(first, second);
+  const moves = [];
+  const isNew = (moveMs) => moves.every((other) => Math.abs(other - moveMs) > SAME_OFFSET_MS);
+  for (const rough of [0, ...mostVotedMoves(kinds)]) {
+    if (moves.length <= MOST_CANDIDATES && isNew(rough)) {
+      moves.push(centred(kinds, centred(kinds, rough)));
+    }
+  }
+  return moves.filter(
+    (moveMs, index) => moves.findIndex((other) => Math.abs(other - moveMs) <= SAME_OFFSET_MS) === index,
+  );
+}
+
+/** How many entries of two tellings pair closely once `moveMs` is added to the second. */
+export const countPairs = (first, second, moveMs) => closePairs(sharedKinds(first, second), moveMs).length;
+
+/**
+ * Compares two tellings. Returns `{moveMs, score, clear, likelyInStep}`: the likeliest move of the second onto the
+ * first's clock, whether it stands clear of every other move and of a handover, and whether most entries pair
+ * best with no move.
+ */
+export function compareClocks(first, second) {
+  const moves = candidateMoves(first, second).map((moveMs) => ({
+    moveMs,
+    score: scoreOf(signsOfOneStory(first, second, moveMs)),
+  }));
+  const readings = [...moves, {score: scoreOf(signsOfHandover(first, second))}];
+  const best = highest(moves, ({score}) => score);
+  const chance = 1 / sumOf(readings, ({score}) => Math.exp(score - best.score));
+  const paired = countPairs(first, second, best.moveMs);
+  return {
+    ...best,
+    clear: chance >= SURE && paired >= FEWEST_PAIRS,
+    likelyInStep: best === moves[0] && paired >= MOST_ENTRIES * Math.max(first.size, second.size),
+  };
+}

@@ -1,0 +1,83 @@
+import {StyleSheet, View} from 'react-native';
+import {Hint, Label} from '../../controls/Label';
+import {StatusCard} from '../../controls/StatusCard';
+import {surplusOf} from '../../record/merge/Caution';
+import {countedTypes} from '../../record/merge/Pairs';
+import {colours} from '../../theme/Colours';
+import {useLayout} from '../../theme/Layout';
+import {shapes} from '../../theme/Shapes';
+import {words} from '../../wording';
+
+const countOf = (entries, type) => entries.filter((entry) => entry.type === type && !entry.deleted).length;
+
+/** The counts that a plan ends with, as `{type, count}` for shocks and each drug. Amiodarone is left out if unused. */
+export const countsAfter = ({outcome}) =>
+  countedTypes
+    .map((type) => ({type, count: countOf(outcome.entries, type)}))
+    .filter(({type, count}) => count > 0 || type !== 'amiodarone');
+
+function CountCard({type, count, plan: {comparison, outcome}, narrow}) {
+  const {record, file} = comparison;
+  const isInDoubt = outcome.caution?.types.includes(type);
+  const here = countOf(record.entries, type);
+  return (
+    <View accessible testID={`outcome-${type}`} style={[shapes.card, styles.outcome, isInDoubt && styles.inDoubt]}>
+      <Label strong centred dense size={14}>
+        {words.merge.counted[type]}
+      </Label>
+      <Label strong dense size={narrow ? 30 : 38}>
+        {count}
+        {isInDoubt && <Label strong dense size={14}>{`\u2002${words.caution.notFinal}`}</Label>}
+      </Label>
+      <Hint centred dense colour={isInDoubt ? colours.text : colours.muted}>
+        {file ? words.merge.inEach(here, countOf(file.entries, type), narrow) : words.merge.countedNow(here)}
+      </Hint>
+    </View>
+  );
+}
+
+/** The shocks and doses after the main button, beside those in each record, and then what the file holds. */
+export function Outcome({plan}) {
+  const {width} = useLayout();
+  const narrow = width < 600;
+  const tallies = [
+    ['merge-new', words.merge.added, plan.added.length],
+    ['merge-skipped', words.merge.skipped, plan.skippedCount],
+    ['merge-conflicts', words.merge.conflicting, plan.conflicts.length + plan.detailConflicts.length],
+    ['merge-flagged', words.merge.flagged, surplusOf(plan.pairs.filter(({isParted}) => !isParted))],
+  ];
+  return (
+    <View style={[styles.whole, width >= 900 && styles.beside]}>
+      <View role="group" aria-label={words.merge.outcome} style={[styles.row, width >= 900 && styles.wider]}>
+        {countsAfter(plan).map((counted) => (
+          <CountCard key={counted.type} {...counted} plan={plan} narrow={narrow} />
+        ))}
+      </View>
+      {plan.comparison.file && (
+        <View style={[styles.row, styles.tallies, width >= 900 && styles.narrower]}>
+          {tallies.map(([valueTestID, title, value]) => (
+            <StatusCard
+              key={title}
+              {...{valueTestID, title, value}}
+              size={20}
+              style={[styles.tally, (narrow || width >= 900) && styles.half]}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: {gap: 10, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 12},
+  beside: {flexDirection: 'row'},
+  row: {flexDirection: 'row', gap: 10},
+  wider: {flex: 5},
+  narrower: {flex: 3},
+  outcome: {flex: 1, alignItems: 'center', justifyContent: 'center', padding: 6},
+  inDoubt: {backgroundColor: colours.sand},
+  tallies: {flexWrap: 'wrap', gap: 6},
+  tally: {flex: 1, boxShadow: 'none', backgroundColor: colours.section},
+  half: {minWidth: '40%'},
+});
