@@ -206,10 +206,10 @@ describe('writing', () => {
     expect(JSON.parse(writeRecordFiles(record, Date.parse(file.exportedAt))[0].text)).toEqual(clean());
   });
 
-  test('the name has the start, a short id and the Training mark, and not the label', () => {
+  test('the name has the start, a short id, the time of export and the Training mark, and not the label', () => {
     const nameOf = (training) => writeRecordFiles({case: {...theCase, training}, entries: []}, START)[0].name;
-    expect(nameOf(true)).toBe('resus-log-training-2026-03-14-0800Z-f3aed0b6.json');
-    expect(nameOf(false)).toBe('resus-log-2026-03-14-0800Z-f3aed0b6.json');
+    expect(nameOf(true)).toBe('resus-log-training-2026-03-14-0800Z-f3aed0b6-exported-2026-03-12-140000Z.json');
+    expect(nameOf(false)).toBe('resus-log-2026-03-14-0800Z-f3aed0b6-exported-2026-03-12-140000Z.json');
   });
 
   test.each([
@@ -220,7 +220,7 @@ describe('writing', () => {
     const files = writeRecordFiles({case: theCase, entries}, START);
     expect(new Set(files.map(({name}) => name)).size).toBe(count);
     const device = new MergingDevice('Phone', {case: theCase, entries: []});
-    files.reverse().forEach(({text}) => device.merge(readText(text).record.entries));
+    files.reverse().forEach(({text}) => device.merge(readText(text).record));
     expect(JSON.stringify(inOrder(device).entries)).toBe(JSON.stringify(entries));
   });
 });

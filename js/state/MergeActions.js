@@ -5,27 +5,20 @@ import {planMerge} from '../record/merge/PlanMerge';
 import {settleMerge} from '../record/merge/SettleMerge';
 import {undoMerge} from '../record/merge/UndoMerge';
 import {newId} from './Ids';
-import {resetPanel} from './Panel';
 import {recordChange, repository} from './Records';
 
 /** Whether a case could be Active without closing another. */
 export const mayBeActive = ({activeId}, caseId) => activeId === null || activeId === caseId;
 
 // One write, all or nothing. A case that it closes or reopens has its timer stopped, as when the user does that.
-async function attemptOn(caseId, edit) {
-  const wasActiveId = repository().latest().activeId;
-  const change = (data) =>
+const attemptOn = (caseId, edit) =>
+  repository().attempt((data) =>
     recordChange(caseId, (record) => {
       const edits = edit(record, data);
       const {status = record.details.status} = edits?.details ?? {};
       return status === record.details.status ? edits : {...edits, timer: stopped(record.timer)};
-    })(data);
-  const result = await repository().attempt(change);
-  if (repository().latest().activeId !== wasActiveId) {
-    resetPanel();
-  }
-  return result;
-}
+    })(data),
+  );
 
 /**
  * Stores a plan that was made with `decisions`, planning again if the record has changed since. `options` are
