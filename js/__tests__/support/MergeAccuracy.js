@@ -1,6 +1,9 @@
+import {cycledArrest, raggedArrest, stackedArrest} from './GeneratedArrests';
 import {MergingDevice} from './MergingDevice';
 import {recordOf, teams} from './Recorders';
 import {seededRandom} from './SeededRandom';
+
+export const shapes = {cycled: cycledArrest, ragged: raggedArrest, stacked: stackedArrest};
 
 // An event that every recorder missed is in no record, so the true count is of those that someone logged.
 function mergeOne(random, arrest, team) {
@@ -18,9 +21,9 @@ function mergeOne(random, arrest, team) {
 }
 
 /** Merges seeded arrests by the main buttons. Returns the percentage that end `right`, `silentlyWrong`, and so on. */
-export function measureAccuracy({arrest, team, runs, seed = 'table'}) {
+export function measureAccuracy({shape, team, runs, seed}) {
   const outcomes = Array.from({length: runs}, (_, run) =>
-    mergeOne(seededRandom(`${seed} ${team} ${run}`), arrest, teams[team]),
+    mergeOne(seededRandom(`${seed} ${team} ${run}`), shapes[shape], teams[team]),
   );
   const share = (name) => (100 * outcomes.filter((outcome) => outcome[name]).length) / runs;
   return Object.fromEntries(Object.keys(outcomes[0]).map((name) => [name, share(name)]));
