@@ -12,7 +12,7 @@ export const storage = {
     details: 'this case’s details (check them in its Timeline)',
     timer: 'the timer',
     history: 'some earlier versions of this case’s entries',
-    entries: (count) => `up to ${entries(count)} of this case`,
+    entries: (count) => `${count > 1 ? 'up to ' : ''}${entries(count)} of this case`,
   },
   erased: (lostCases) =>
     `The browser erased the stored records. ${

@@ -7,6 +7,18 @@ const FLUSH_DELAY_MS = 80;
 /** Reaches into async-storage, which has no public way to ask for a sync or to hear of a closed connection. */
 const connectionOf = (store) => store.db.db();
 
+/** Resolves once the requests that `makeRequests(table)` returns have been committed. */
+async function commit(store, durability, makeRequests) {
+  const transaction = (await connectionOf(store)).transaction(TABLE, 'readwrite', {durability});
+  await Promise.all([...makeRequests(transaction.store), transaction.done]);
+}
+
+/** An ordinary transaction ends in the system's cache. A strict one syncs the database's log, and so all before it. */
+const flush = (store) => commit(store, 'strict', (table) => [table.put('', ''), table.delete('')]);
+
+/** async-storage's own `removeMany` does not wait for the commit, so it reports a removal that fails as done. */
+const remove = (store, keys) => commit(store, 'default', (table) => keys.map((key) => table.delete(key)));
+
 /**
  * Returns the app's store. What it has written is synced to disk a moment later. If the browser drops its connection,
  * as Safari can in the background, the next call has a new one.
@@ -50,25 +62,11 @@ export function openStore({onPossibleErasure}) {
     });
   }
 
-  /** An ordinary transaction ends in the system's cache. A strict one syncs the database's log, and so all before it. */
-  async function flush(used) {
-    const transaction = (await connectionOf(used)).transaction(TABLE, 'readwrite', {durability: 'strict'});
-    await Promise.all([transaction.store.put('', ''), transaction.store.delete(''), transaction.done]);
-  }
-
   function flushSoon() {
     flushing ??= setTimeout(() => {
       flushing = null;
       using(flush).then(onPossibleErasure, () => {});
     }, FLUSH_DELAY_MS);
-  }
-
-  /** async-storage does not wait for a removal to commit, so it reports one that fails as done. */
-  async function remove(used, keys) {
-    await used.removeMany(keys);
-    if ((await used.getAllKeys()).some((key) => keys.includes(key))) {
-      throw new Error('The removal was rolled back');
-    }
   }
 
   return {
