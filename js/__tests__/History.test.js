@@ -21,8 +21,8 @@ describe('the history', () => {
   it('is written in the same batch as a correction, and gives what was first logged after a restart', async () => {
     const {store, app, id, entries} = await recording(3);
     store.writes.length = 0;
-    await app.keep(revising(id, 1, {text: 'second'}));
-    await app.keep(revising(id, 1, {text: 'third', at: entries[0].at}));
+    await app.saveWithRetry(revising(id, 1, {text: 'second'}));
+    await app.saveWithRetry(revising(id, 1, {text: 'third', at: entries[0].at}));
     expect(store.writes).toEqual(Array(2).fill([`case:${id}`, `entries:${id}`, `history:${id}`]));
 
     const record = await stored(store, id);
@@ -35,19 +35,19 @@ describe('the history', () => {
 
   it('costs nothing for a tap, or for completing its entry', async () => {
     const {store, app, id, log} = await recording(3);
-    await app.keep(revising(id, 0, {deleted: true}, 'undo'));
+    await app.saveWithRetry(revising(id, 0, {deleted: true}, 'undo'));
     store.writes.length = 0;
     const entry = log();
     await pass();
-    await app.keep(recordChange(id, () => ({entries: [{...entry, text: 'VF'}]})));
+    await app.saveWithRetry(recordChange(id, () => ({entries: [{...entry, text: 'VF'}]})));
     expect(store.writes).toEqual(Array(2).fill([`case:${id}`, `entries:${id}`]));
   });
 
   it('has no earlier version to show for an undo, or for a correction that was taken back', async () => {
     const {store, app, id} = await recording(2);
-    await app.keep(revising(id, 0, {deleted: true}, 'undo'));
-    await app.keep(revising(id, 1, {text: 'wrong'}));
-    await app.keep(revising(id, 1, {text: 'note 1'}));
+    await app.saveWithRetry(revising(id, 0, {deleted: true}, 'undo'));
+    await app.saveWithRetry(revising(id, 1, {text: 'wrong'}));
+    await app.saveWithRetry(revising(id, 1, {text: 'note 1'}));
     const record = await stored(store, id);
     expect(stepsOf(record).map(({cause}) => cause)).toEqual(['undo', 'edit', 'edit']);
     expect(record.entries.map((entry) => firstLogged(record, entry))).toEqual([null, null]);
@@ -56,7 +56,7 @@ describe('the history', () => {
   it('keeps whole an entry that is taken out, with the details before and a note', async () => {
     const {store, app, id, entries} = await recording(2);
     const edits = {removed: ids(entries), details: {label: 'Bay 2'}, cause: 'undo merge', note: {undoes: 7}};
-    await app.attempt(recordChange(id, () => edits));
+    await app.saveOnce(recordChange(id, () => edits));
     const record = await stored(store, id);
     expect(record).toMatchObject({entries: [], details: {eventCount: 0}, faults: {entries: 0}});
     expect(stepsOf(record)).toMatchObject([
@@ -68,27 +68,27 @@ describe('the history', () => {
   it('keeps each row small when 5,000 long notes are all changed at once', async () => {
     const {store, app, id} = await recording(5000, {text: '心'.repeat(200)});
     const rewrite = ({entries}) => ({entries: entries.map((e) => ({...e, text: '臓'.repeat(200)})), cause: 'merge'});
-    await app.attempt(recordChange(id, rewrite));
+    await app.saveOnce(recordChange(id, rewrite));
     expect(Math.max(...Array.from(store.rows.values(), (text) => Buffer.byteLength(text)))).toBeLessThan(200_000);
     expect(stepsOf(await stored(store, id))[0].changes).toHaveLength(5000);
   });
 
   it('is not exported, and goes with its case', async () => {
     const {store, app, id} = await recording(1);
-    await app.keep(revising(id, 0, {text: 'corrected'}));
+    await app.saveWithRetry(revising(id, 0, {text: 'corrected'}));
     const {details, entries} = app.shown.records[id];
     expect(writeRecordFiles({case: details, entries}, START)[0].text).not.toContain('note 0');
-    await app.attempt(removeCase(id));
+    await app.saveOnce(removeCase(id));
     expect([...store.rows.keys()].filter((key) => key.includes(id))).toEqual([]);
   });
 
   it('offers no part of a step whose page is damaged, and goes on beside it', async () => {
     const {store, app, id, make} = await recording(1);
     const merged = Array.from({length: 150}, (_, index) => make(index));
-    await app.attempt(recordChange(id, () => ({entries: merged, cause: 'merge'})));
+    await app.saveOnce(recordChange(id, () => ({entries: merged, cause: 'merge'})));
     store.rows.set(`history:${id}:1`, '[{"step":');
     const next = await relaunch(store);
-    await next.keep(revising(id, 0, {text: 'corrected'}));
+    await next.saveWithRetry(revising(id, 0, {text: 'corrected'}));
     const record = next.shown.records[id];
     expect(record.faults).toMatchObject({history: true, entries: 0});
     expect(stepsOf(record).map(({cause}) => cause)).toEqual(['edit']);
@@ -110,7 +110,7 @@ describe('the history', () => {
               remove: {removed: [entry.id]},
             }[cause];
           };
-          await app.keep(editCase(id, (record) => ({...edit(record), cause})));
+          await app.saveWithRetry(editCase(id, (record) => ({...edit(record), cause})));
         }
         const record = await stored(store, id);
         const byId = new Map(record.entries.map((entry) => [entry.id, entry]));
@@ -132,14 +132,14 @@ describe('a change by the user', () => {
     const {store, app, id} = await recording(1);
     const {label, training, startedAt} = app.shown.records[id].details;
     store.writes.length = 0;
-    await app.keep(recordChange(id, () => ({details: {label, training, startedAt}, cause: 'edit'})));
+    await app.saveWithRetry(recordChange(id, () => ({details: {label, training, startedAt}, cause: 'edit'})));
     expect(store.writes).toEqual([]);
   });
 
   it('marks the case as changed only if an export would show it', async () => {
     const {app, id} = await recording(1);
     const detailsAfter = (details) =>
-      app.keep(recordChange(id, () => ({details}))).then(() => app.shown.records[id].details);
+      app.saveWithRetry(recordChange(id, () => ({details}))).then(() => app.shown.records[id].details);
     expect(await detailsAfter({seen: true, unexported: false})).toMatchObject({
       unexported: false,
       updatedAt: '2026-03-11T10:00:00.000Z',

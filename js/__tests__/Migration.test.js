@@ -102,7 +102,7 @@ describe('the storage of release 1.0.0', () => {
     const app = await launch(store);
     await app.listCases();
     await app.openCase(WARD);
-    await app.keep(editCase(WARD, () => ({details: {label: 'Ward 8'}})));
+    await app.saveWithRetry(editCase(WARD, () => ({details: {label: 'Ward 8'}})));
     await pass(1000);
     expect(JSON.parse(store.rows.get(`case:${WARD}`))).toMatchObject({label: 'Ward 8', ending: 'rosc'});
   });
@@ -121,8 +121,8 @@ it('keeps keys that it does not know through a change to every row', async () =>
   keys.forEach((key) => store.rows.set(key, store.rows.get(key).replace('{', '{"later":[1],')));
   const app = await launch(store);
   store.writes.length = 0;
-  await app.keep(editSettings({soundOn: false}));
-  await app.keep(
+  await app.saveWithRetry(editSettings({soundOn: false}));
+  await app.saveWithRetry(
     editCase(id, ({timer}) => ({entries: [{...entries[0], text: 'new'}], timer: {...timer, remainingS: 1.5}})),
   );
   expect(store.writes.flat()).toEqual(keys);

@@ -24,7 +24,7 @@ describe('a first launch', () => {
 
   it('does not fill a phrase list that the user has emptied', async () => {
     const store = createMemoryStore();
-    await (await launch(store)).keep(editPhrases(() => []));
+    await (await launch(store)).saveWithRetry(editPhrases(() => []));
     expect((await relaunch(store)).shown.phrases).toEqual([]);
   });
 });
@@ -126,7 +126,7 @@ describe('a change that is all or nothing', () => {
     const before = new Map(store.rows);
     store.failWrites = true;
     const merged = Array.from({length: 500}, (_, index) => make(1000 + index));
-    await expect(app.attempt(editCase(id, () => ({entries: merged})))).rejects.toThrow('full');
+    await expect(app.saveOnce(editCase(id, () => ({entries: merged})))).rejects.toThrow('full');
     expect(store.rows).toEqual(before);
     store.failWrites = false;
     log();
@@ -140,7 +140,7 @@ describe('a change that is all or nothing', () => {
     const first = log();
     const merged = make(50);
     const edit = jest.fn(() => ({entries: [merged]}));
-    app.attempt(editCase(id, edit));
+    app.saveOnce(editCase(id, edit));
     await pass(150);
     const last = log();
     await pass(500);
@@ -150,7 +150,7 @@ describe('a change that is all or nothing', () => {
 
   it('removes every key of a deleted case', async () => {
     const {store, app, id} = await recording(250);
-    await app.attempt(removeCase(id));
+    await app.saveOnce(removeCase(id));
     expect([...store.rows.keys()].sort()).toEqual(['active', 'phrases', 'settings']);
     expect((await relaunch(store)).shown.activeId).toBeNull();
   });
@@ -164,7 +164,7 @@ describe('Android’s limits', () => {
 
   it('lists 1,200 cases, and launches without reading them', async () => {
     const {store, app, id} = await recording();
-    await Promise.all(Array.from({length: 1199}, () => app.keep(addCase(sampleCase({status: 'closed'})))));
+    await Promise.all(Array.from({length: 1199}, () => app.saveWithRetry(addCase(sampleCase({status: 'closed'})))));
     const getMany = jest.spyOn(store, 'getMany');
     const next = await launch(store);
     expect(getMany.mock.calls.flat(2).sort()).toEqual(['active', `case:${id}`, 'phrases', 'settings', `timer:${id}`]);
@@ -192,7 +192,7 @@ describe.each(['{"cut', '', 'null', '{}', '[1]', '[{"id":1}]'])('a value damaged
     const app = await launch(store);
     expect(app.shown.records[id].faults.timer).toBe(kind === 'timer' ? 'damaged' : null);
     log(app);
-    await app.keep(editCase(id, ({timer}) => ({timer: restarted(timer, START)})));
+    await app.saveWithRetry(editCase(id, ({timer}) => ({timer: restarted(timer, START)})));
     expect(store.rows.get(`${kind}:${id}`)).toBe(damage);
     const record = (await relaunch(store)).shown.records[id];
     expect(record).toMatchObject({entries, timer: {status: 'running'}});
@@ -205,7 +205,7 @@ describe.each(['{"cut', '', 'null', '{}', '[1]', '[{"id":1}]'])('a value damaged
     const app = await launch(store);
     expect(app.shown.faults.settings).toBe('damaged');
     expect(app.shown.settings.deviceName).toBe('Tablet');
-    await app.keep(editSettings({soundOn: false}));
+    await app.saveWithRetry(editSettings({soundOn: false}));
     expect(store.rows.get('settings')).toBe(damage);
     expect((await relaunch(store)).shown.settings.soundOn).toBe(false);
   });
@@ -216,8 +216,8 @@ it('closes the stored Active case when another was started before storage answer
   const starting = {settings: {...startingSettings, deviceName: 'Tablet'}, phrases: []};
   const app = createRepository({driver: store, starting, onChange: () => {}});
   const next = sampleCase();
-  await Promise.all([app.open(), app.keep(addCase(next))]);
-  await app.keep(editCase(id, () => ({details: {label: 'Earlier'}})));
+  await Promise.all([app.open(), app.saveWithRetry(addCase(next))]);
+  await app.saveWithRetry(editCase(id, () => ({details: {label: 'Earlier'}})));
   expect(app.latest().records[id].details.status).toBe('closed');
   expect((await relaunch(store)).shown.activeId).toBe(next.id);
 });
@@ -236,8 +236,8 @@ describe('a read that fails', () => {
     const app = await launch(store);
     expect(app.shown.faults.cases).toBe(true);
     const next = sampleCase();
-    await app.keep(addCase(next, [sampleEntry('shock', 1, {caseId: next.id})]));
-    await app.keep(editSettings({soundOn: false}));
+    await app.saveWithRetry(addCase(next, [sampleEntry('shock', 1, {caseId: next.id})]));
+    await app.saveWithRetry(editSettings({soundOn: false}));
     before.delete('active');
     before.forEach((value, key) => expect(store.rows.get(key)).toBe(value));
 
@@ -253,7 +253,7 @@ describe('a read that fails', () => {
     store.unreadableKeys.add(`entries:${id}`);
     const app = await launch(store);
     expect(app.shown.records[id].entries).toEqual(entries.slice(100));
-    await app.attempt(editCase(id, () => ({entries})));
+    await app.saveOnce(editCase(id, () => ({entries})));
     expect(ids((await relaunch(store)).shown.records[id].entries)).toEqual(ids(entries));
   });
 });
@@ -269,7 +269,7 @@ it('holds whatever it showed as saved, and never half a merge, under any run of 
         merge() {
           const merged = Array.from({length: 110}, (_, index) => make(index));
           merges.push(merged);
-          app.attempt(editCase(id, () => ({entries: merged}))).catch(() => {});
+          app.saveOnce(editCase(id, () => ({entries: merged}))).catch(() => {});
         },
         wait: () => pass(700),
         fail: () => (store.failWrites = true),

@@ -31,7 +31,7 @@ describe('a damaged entry', () => {
     expect(app.shown.records[id]).toMatchObject({entries: [entries[0], entries[2]], faults: {entries: 1}});
 
     log(app);
-    await app.attempt(merging(id, file));
+    await app.saveOnce(merging(id, file));
     expect(store.rows.get(`entries:${id}`)).toContain(JSON.stringify(spoilt));
     for (const {shown} of [app, await relaunch(store)]) {
       expect(ids(shown.records[id].entries).sort()).toEqual(ids(entries).sort());
@@ -56,16 +56,16 @@ describe('a lost page', () => {
     spoil(store.rows, `entries:${id}:1`);
     const app = await launch(store);
     const lacking = async () => (await relaunch(store)).shown.records[id].faults.entries;
-    await app.attempt(
+    await app.saveOnce(
       merging(
         id,
         Array.from({length: 50}, (__, index) => make(index)),
       ),
     );
     expect(await lacking()).toBe(100);
-    await app.attempt(merging(id, entries));
+    await app.saveOnce(merging(id, entries));
     expect([app.shown.records[id].faults.entries, await lacking()]).toEqual([0, 0]);
-    await app.attempt(editCase(id, () => ({removed: ids(entries.slice(100)), cause: 'undo merge'})));
+    await app.saveOnce(editCase(id, () => ({removed: ids(entries.slice(100)), cause: 'undo merge'})));
     expect(await lacking()).toBe(100);
   });
 });
@@ -76,20 +76,20 @@ it('stops reporting a damaged timer or settings once they have been set anew', a
   const app = await launch(store);
   const faults = () => [app.shown.faults.settings, app.shown.records[id].faults.timer];
   expect(faults()).toEqual(['damaged', 'damaged']);
-  await app.keep(editSettings({soundOn: false}));
-  await app.keep(editCase(id, ({timer}) => ({timer: restarted(timer, START)})));
+  await app.saveWithRetry(editSettings({soundOn: false}));
+  await app.saveWithRetry(editCase(id, ({timer}) => ({timer: restarted(timer, START)})));
   expect(faults()).toEqual([null, null]);
 });
 
 describe('the queue', () => {
-  it('gives an attempt its result, and runs it once though a case is opened during its write', async () => {
+  it('resolves saveOnce with its result, and runs that once though a case is opened during its write', async () => {
     const {store, app: first, id, make} = await recording();
     const other = sampleCase({status: 'closed'});
-    await first.keep(addCase(other));
+    await first.saveWithRetry(addCase(other));
     const app = await launch(store);
     store.delayMs = 100;
     const edit = jest.fn(() => ({entries: [make(1)], result: 'merged'}));
-    const result = app.attempt(editCase(id, edit));
+    const result = app.saveOnce(editCase(id, edit));
     await app.openCase(other.id);
     await pass(100);
     expect(await result).toBe('merged');
@@ -102,7 +102,7 @@ describe('the queue', () => {
     const {store, app, id, entries, log} = await recording(1);
     const reloaded = app.open();
     const fickle = jest.fn(() => JSON.parse('{')).mockImplementationOnce((data) => data);
-    const outcome = app.keep(fickle).catch((error) => error.name);
+    const outcome = app.saveWithRetry(fickle).catch((error) => error.name);
     log();
     await reloaded;
     log();
@@ -112,7 +112,7 @@ describe('the queue', () => {
     expect((await relaunch(store)).shown.records[id].entries).toEqual(entries);
   });
 
-  it.each(['keep', 'attempt'])('goes on after a change given to %s throws', async (method) => {
+  it.each(['saveWithRetry', 'saveOnce'])('goes on after a change given to %s throws', async (method) => {
     const {store, app, id, entries, log} = await recording(1);
     await expect(app[method](() => JSON.parse('{'))).rejects.toThrow(SyntaxError);
     log();
@@ -136,7 +136,7 @@ describe('deleting the Active case', () => {
   it('leaves it whole and Active if the removal fails', async () => {
     const {store, app, id, entries} = await recording(3);
     store.removeMany = () => Promise.reject(new Error('disk I/O error'));
-    await expect(app.attempt(removeCase(id))).rejects.toThrow('I/O');
+    await expect(app.saveOnce(removeCase(id))).rejects.toThrow('I/O');
     for (const {shown} of [app, await relaunch(store)]) {
       expect(shown).toMatchObject({activeId: id, records: {[id]: {entries}}});
     }
@@ -145,7 +145,7 @@ describe('deleting the Active case', () => {
   it('works on a disk too full for any write', async () => {
     const {store, app, id} = await recording(3);
     store.setMany = () => Promise.reject(new Error('database or disk is full'));
-    await app.attempt(removeCase(id));
+    await app.saveOnce(removeCase(id));
     for (const {shown} of [app, await relaunch(store)]) {
       expect(shown).toMatchObject({activeId: null, faults: {cases: false}});
     }
@@ -155,9 +155,9 @@ describe('deleting the Active case', () => {
 describe('storage that is erased under the app', () => {
   it('gets the open case again, history and all, and the rest is counted as lost', async () => {
     const {store, app: first, id, entries, log} = await recording(150);
-    await first.keep(addCase(sampleCase({status: 'closed'})));
+    await first.saveWithRetry(addCase(sampleCase({status: 'closed'})));
     const app = await launch(store);
-    await app.keep(editCase(id, () => ({details: {label: 'Bay 2'}, cause: 'edit'})));
+    await app.saveWithRetry(editCase(id, () => ({details: {label: 'Bay 2'}, cause: 'edit'})));
     await app.listCases();
     await app.checkForErasure();
     expect(app.shown.faults.erased).toBeUndefined();
@@ -193,7 +193,7 @@ describe('unsaved changes that another launch takes over', () => {
   /** Makes changes while writes fail. Returns them as they are passed on, and a launch on a copy of the store. */
   async function strand({store, app}, ...changes) {
     store.failWrites = true;
-    changes.forEach(app.keep);
+    changes.forEach(app.saveWithRetry);
     await pass();
     const takeOver = takeOverUnsaved(JSON.parse(JSON.stringify(describeUnsaved(app.saved, app.shown))));
     return {takeOver, next: await launch(createMemoryStore(new Map(store.rows)))};
@@ -208,8 +208,8 @@ describe('unsaved changes that another launch takes over', () => {
       editCase(id, () => ({entries: [reviseEntry(entries[0], {deleted: true}, after(9))], details: {label: 'Bay 2'}})),
       editSettings({soundOn: false}),
     );
-    await next.keep(takeOver);
-    await next.keep(takeOver);
+    await next.saveWithRetry(takeOver);
+    await next.saveWithRetry(takeOver);
     const {details, timer, entries: shown} = app.shown.records[id];
     expect(next.shown).toMatchObject({settings: app.shown.settings, records: {[id]: {details, timer, entries: shown}}});
   });
@@ -223,7 +223,7 @@ describe('unsaved changes that another launch takes over', () => {
       editCase(first.id, ({details, entries}) => ({details: closingAtLastEntry(details, entries)})),
       addCase(started, [shock]),
     );
-    await next.keep(takeOver);
+    await next.saveWithRetry(takeOver);
     expect(next.shown).toMatchObject({
       activeId: started.id,
       records: {[first.id]: {details: {status: 'closed'}}, [started.id]: {entries: [shock]}},
@@ -239,9 +239,11 @@ describe('unsaved changes that another launch takes over', () => {
       editCase(id, ({timer}) => ({added: [shock, dose], timer: restarted(timer, START), details: {label: 'Old'}})),
     );
     const entries = [{...shock, energyJ: 200}, reviseEntry(dose, {deleted: true}, after(9))];
-    await next.keep(editCase(id, ({timer}) => ({entries, timer: restarted(timer, after(9)), details: {label: 'New'}})));
+    await next.saveWithRetry(
+      editCase(id, ({timer}) => ({entries, timer: restarted(timer, after(9)), details: {label: 'New'}})),
+    );
     const {timer} = next.shown.records[id];
-    await next.keep(takeOver);
+    await next.saveWithRetry(takeOver);
     expect(next.shown.records[id]).toMatchObject({entries, timer, details: {label: 'New'}});
   });
 
@@ -250,8 +252,8 @@ describe('unsaved changes that another launch takes over', () => {
     const stranded = sampleCase({updatedAt: toIso(after(60))});
     const {takeOver, next} = await strand(first, addCase(stranded));
     const later = sampleCase({updatedAt: toIso(after(120))});
-    await next.keep(addCase(later));
-    await next.keep(takeOver);
+    await next.saveWithRetry(addCase(later));
+    await next.saveWithRetry(takeOver);
     expect(next.shown).toMatchObject({activeId: later.id, records: {[stranded.id]: {details: {status: 'closed'}}}});
   });
 });
@@ -259,7 +261,7 @@ describe('unsaved changes that another launch takes over', () => {
 it('reads many cases with their unsaved entries, and keeps none open', async () => {
   const {store, app: first, id, entries, log} = await recording(1);
   const others = Array.from({length: 120}, () => sampleCase({status: 'closed'}));
-  await Promise.all(others.map((details) => first.keep(addCase(details))));
+  await Promise.all(others.map((details) => first.saveWithRetry(addCase(details))));
   store.unreadableKeys.add(`case:${others[0].id}`);
   const app = await launch(store);
   store.failWrites = true;

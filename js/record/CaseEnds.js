@@ -1,5 +1,6 @@
 import {HOUR, MINUTE} from '../catalog/Limits';
 import {spanBetween} from '../time/Display';
+import {isLoggedHere} from './Entries';
 import {toMs} from './Instants';
 
 // Where a case starts and ends, against its entries. Instants are in ms.
@@ -21,7 +22,7 @@ export const eventTimesOf = ({details, entries}) => [toMs(details.startedAt), ..
  */
 export function endsFor({details: {startedAt, reopened}, entries}, now) {
   const isSinceReopening = (entry) => Boolean(reopened) && entry.createdAt >= reopened.at;
-  const extendsCase = (entry) => entry.here && isSinceReopening(entry) && entry.at > reopened.endedAt;
+  const extendsCase = (entry) => isLoggedHere(entry) && isSinceReopening(entry) && entry.at > reopened.endedAt;
   const telling = entries.filter((entry) => (isSinceReopening(entry) ? isEvent(entry) : !entry.deleted));
   const end = (reason, at) => ({reason, at: Math.max(at, toMs(startedAt))});
   if (reopened?.endedAt && !telling.some(extendsCase)) {

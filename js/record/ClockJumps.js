@@ -1,4 +1,4 @@
-import {reviseEntry} from './Entries';
+import {isLoggedHere, reviseEntry} from './Entries';
 import {toIso, toMs} from './Instants';
 
 // An Active case's `clockJumps` are the changes of this device's clock that it has not followed, each
@@ -10,7 +10,7 @@ export const totalJump = (jumps) => (jumps ?? []).reduce((sum, {byMs}) => sum + 
 /** The last instant (ms) at which this device is known to have been recording a case, or -Infinity. */
 export function lastRecordedAt({details, entries, timer}, deviceName) {
   const own = [
-    entries.findLast(({here}) => here)?.createdAt,
+    entries.findLast(isLoggedHere)?.createdAt,
     timer.startedAt,
     details.createdOn === deviceName && details.startedAt,
   ];
@@ -30,7 +30,7 @@ export function followingDeviceClock({details: {clockJumps}, entries, timer}, de
     if (noted) {
       return reviseEntry(entry, {at: moved(entry.at), text: describe(noted.byMs)}, now);
     }
-    const byMs = entry.here && !entry.addedLater ? jumpBefore(entry.createdAt) : 0;
+    const byMs = isLoggedHere(entry) && !entry.addedLater ? jumpBefore(entry.createdAt) : 0;
     return byMs === 0 ? [] : reviseEntry(entry, {at: toIso(toMs(entry.at) + byMs)}, now);
   }
 

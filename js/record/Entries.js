@@ -16,6 +16,10 @@ export function createEntry({id, caseId, type, at, now, source, energyJ = null, 
   };
 }
 
+// The mark is stored as `here`, and is not exported.
+export const asLoggedHere = (entry) => ({...entry, here: true});
+export const isLoggedHere = (entry) => entry.here === true;
+
 /** The instant (ISO) that says which of two versions of an entry is the later. */
 export const stampOf = (entry) => entry.editedAt ?? entry.createdAt;
 

@@ -1,5 +1,5 @@
 import {tickerLength} from '../catalog/Defaults';
-import {compareEntries, inTimelineOrder} from './Entries';
+import {compareEntries, inTimelineOrder, isLoggedHere} from './Entries';
 import {findRepeats} from './Marks';
 
 /** The place of a shock among a case's shocks, from 1. */
@@ -22,7 +22,7 @@ export function lastLogged(entries, {undoUntil, held}) {
   const latest = [];
   for (let index = entries.length - 1; index >= 0 && latest.length <= tickerLength; index--) {
     const entry = entries[index];
-    if (entry.here && (!entry.deleted || undoUntil[entry.id]) && !held.includes(entry.id)) {
+    if (isLoggedHere(entry) && (!entry.deleted || undoUntil[entry.id]) && !held.includes(entry.id)) {
       latest.push(entry);
     }
   }

@@ -2,7 +2,7 @@ import {AppState} from 'react-native';
 import {tickerLength} from '../catalog/Defaults';
 import {SECOND} from '../catalog/Limits';
 import {present, steadyClock, takeJumps} from '../device/clock';
-import {stampOf} from '../record/Entries';
+import {isLoggedHere, stampOf} from '../record/Entries';
 import {toMs} from '../record/Instants';
 import {nextDeadline} from '../record/Offers';
 import {noteJump, resumeCaseClock} from './ClockActions';
@@ -15,7 +15,7 @@ const LONGEST_WAIT_MS = SECOND / 2;
 
 /** After a launch, gives the newest entries what is left of their time for Undo. */
 function resumeUndo() {
-  const own = activeRecord(repository().latest()).entries.filter(({here}) => here);
+  const own = activeRecord(repository().latest()).entries.filter(isLoggedHere);
   for (const entry of own.slice(-4 * tickerLength)) {
     tellOffers({type: 'madeUndoable', entry, from: Math.min(toMs(stampOf(entry)), present())});
   }

@@ -12,7 +12,7 @@ import {endTimerIfDue} from './TimerActions';
 export function endActiveCase(endedAt) {
   endTimerIfDue(endedAt);
   const end = ({details, timer}) => ({details: closingAt(details, toIso(endedAt)), timer: stopped(timer)});
-  repository().keep(recordChange(repository().latest().activeId, end));
+  repository().saveWithRetry(recordChange(repository().latest().activeId, end));
 }
 
 /** Closes the Active case, if there is one, at the end that was named when the user was asked (ms). */
@@ -28,7 +28,7 @@ export function startCase(fields, askedAt) {
   makeWay(askedAt);
   const {deviceName} = repository().latest().settings;
   const details = createCase({...fields, id: newId(), now: onDeviceClock(present()), deviceName});
-  return repository().keep(addCase({...details, unexported: true}));
+  return repository().saveWithRetry(addCase({...details, unexported: true}));
 }
 
 /** Makes a Closed case Active, in place of the Active one (see `makeWay`). */
@@ -36,15 +36,15 @@ export function reopenCase(caseId, askedAt) {
   makeWay(askedAt);
   const now = onDeviceClock(present());
   const reopen = ({details, timer}) => ({details: reopening(details, now), timer: stopped(timer)});
-  return repository().keep(recordChange(caseId, reopen));
+  return repository().saveWithRetry(recordChange(caseId, reopen));
 }
 
 /** Corrects a case's label, Training flag, start or end. That also confirms details that had to be rebuilt. */
 export const correctCase = (caseId, details) =>
-  repository().keep(recordChange(caseId, () => ({details: {...details, rebuilt: undefined}, cause: 'edit'})));
+  repository().saveWithRetry(recordChange(caseId, () => ({details: {...details, rebuilt: undefined}, cause: 'edit'})));
 
 /** Removes a case whole. Rejects if storage refuses. */
-export const deleteCase = (caseId) => repository().attempt(removeCase(caseId));
+export const deleteCase = (caseId) => repository().saveOnce(removeCase(caseId));
 
 /** Reads a case so that a screen can show it. Resolves with whether it could be read. */
 export async function openCase(caseId) {

@@ -14,7 +14,7 @@ export function noteJump(jump, describe) {
   const jumps = [...(earlier ?? []), {...jump, noteId: entry.id}];
   // A clock that has been put right again leaves nothing to allow for.
   const clockJumps = Math.abs(totalJump(jumps)) > SLIGHT_CHANGE_MS ? jumps : null;
-  const written = repository().keep(recordChange(caseId, () => ({added: [entry], details: {clockJumps}})));
+  const written = repository().saveWithRetry(recordChange(caseId, () => ({added: [entry], details: {clockJumps}})));
   correctClock(-totalJump(clockJumps));
   tellOffersWith(written, {type: 'appLogged', entry});
 }
@@ -35,7 +35,7 @@ export function keepCaseClock() {
   const acknowledge = ({details}) => ({
     details: {clockJumps: details.clockJumps?.map((jump) => ({...jump, acknowledged: true}))},
   });
-  return repository().keep(editCase(repository().latest().activeId, acknowledge));
+  return repository().saveWithRetry(editCase(repository().latest().activeId, acknowledge));
 }
 
 /** Puts the Active case on the device's clock, with what has been logged since that jumped. */
@@ -45,5 +45,5 @@ export function takeDeviceClock(describe) {
     record.details.clockJumps && {cause: 'edit', ...followingDeviceClock(record, describe, now)};
   correctClock(0);
   withdrawOffers();
-  return repository().keep(recordChange(repository().latest().activeId, follow));
+  return repository().saveWithRetry(recordChange(repository().latest().activeId, follow));
 }

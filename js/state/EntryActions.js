@@ -11,7 +11,7 @@ import {endTimerIfDue} from './TimerActions';
 /** Stores a past entry (see `entryMadeHere`). */
 export function addEntry(fields) {
   const entry = entryMadeHere(fields);
-  const written = repository().keep(recordChange(entry.caseId, () => ({added: [entry]})));
+  const written = repository().saveWithRetry(recordChange(entry.caseId, () => ({added: [entry]})));
   return tellOffersWith(written, {type: 'madeUndoable', entry});
 }
 
@@ -24,7 +24,7 @@ function logTap(fields, details) {
   endTimerIfDue(fields.at);
   const entry = entryMadeHere({caseId: activeId, ...fields});
   const add = (record) => ({added: [entry], details, timer: afterEntry(record, entry, settings)});
-  return tellOffersWith(repository().keep(recordChange(activeId, add)), {type: 'tapLogged', entry});
+  return tellOffersWith(repository().saveWithRetry(recordChange(activeId, add)), {type: 'tapLogged', entry});
 }
 
 // These log in the Active case. `at` is the touch-down, in ms.
@@ -34,14 +34,14 @@ export const logTypedNote = (text, at) => logTap({type: 'note', at, text, addedL
 
 /** Stores the Active case's half-typed note, `{at, text}` or null. It is no part of the record. */
 export const keepDraftNote = (draftNote) =>
-  repository().keep(editCase(repository().latest().activeId, () => ({details: {draftNote}})));
+  repository().saveWithRetry(editCase(repository().latest().activeId, () => ({details: {draftNote}})));
 
 function changeEntry(caseId, entryId, edit) {
   const change = ({entries}) => {
     const entry = entries.findLast(({id}) => id === entryId);
     return entry && edit(entry, entries);
   };
-  return repository().keep(recordChange(caseId, change));
+  return repository().saveWithRetry(recordChange(caseId, change));
 }
 
 function correct({caseId, id}, cause, changesTo) {

@@ -22,7 +22,7 @@ export const holdsCase = async (caseId) => Boolean(repository().latest().records
 
 /** Stores a file's case as a new one, all or nothing. Resolves with whether it had to be closed to come in. */
 export const importCase = (record) =>
-  repository().attempt((data) => {
+  repository().saveOnce((data) => {
     const {entries} = record;
     const mustClose = record.case.status === 'active' && data.activeId !== null;
     const needsEnd = mustClose || (record.case.status === 'closed' && record.case.endedAt === null);
@@ -43,7 +43,7 @@ function noteHandOver(exported) {
     record.entries === exported.entries &&
     record.details.updatedAt === exported.details.updatedAt;
   const note = (record) => ({details: {handedOverAt, unexported: !holdsAll(record)}});
-  repository().keep(editCase(exported.details.id, note));
+  repository().saveWithRetry(editCase(exported.details.id, note));
 }
 
 /**

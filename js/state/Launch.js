@@ -33,7 +33,7 @@ export async function readAgain() {
   await takeOverLeftChanges();
 }
 
-export const dismissErasure = () => repository().keep(forgetErasure);
+export const dismissErasure = () => repository().saveWithRetry(forgetErasure);
 
 /** Makes this tab the one that records. */
 export async function recordHere() {

@@ -11,8 +11,8 @@ import {recordChange, repository} from './Records';
 export const mayBeActive = ({activeId}, caseId) => activeId === null || activeId === caseId;
 
 // One write, all or nothing. A case that it closes or reopens has its timer stopped, as when the user does that.
-const attemptOn = (caseId, edit) =>
-  repository().attempt((data) =>
+const saveOnceIn = (caseId, edit) =>
+  repository().saveOnce((data) =>
     recordChange(caseId, (record) => {
       const edits = edit(record, data);
       const {status = record.details.status} = edits?.details ?? {};
@@ -27,7 +27,7 @@ const attemptOn = (caseId, edit) =>
 export function applyPlan(plan, decisions, options) {
   const {record: seen, file} = plan.comparison;
   const now = present();
-  return attemptOn(seen.details.id, (record, {settings: {deviceName}}) => {
+  return saveOnceIn(seen.details.id, (record, {settings: {deviceName}}) => {
     const current = record === seen ? plan : planMerge(compareRecords(record, file, decisions.versions), decisions);
     return settleMerge(current, {...options, now, newId, deviceName});
   });
@@ -37,4 +37,4 @@ export function applyPlan(plan, decisions, options) {
 export const deleteCopies = (record) => applyPlan(planMerge(compareRecords(record, null)), {}, {keepsOne: true});
 
 export const undoLatestMerge = (caseId) =>
-  attemptOn(caseId, (record, data) => undoMerge(record, {mayReopen: mayBeActive(data, caseId)}));
+  saveOnceIn(caseId, (record, data) => undoMerge(record, {mayReopen: mayBeActive(data, caseId)}));

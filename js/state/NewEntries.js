@@ -1,6 +1,6 @@
 import {SECOND} from '../catalog/Limits';
 import {present} from '../device/clock';
-import {createEntry} from '../record/Entries';
+import {asLoggedHere, createEntry, isLoggedHere} from '../record/Entries';
 import {newId} from './Ids';
 import {repository} from './Records';
 
@@ -19,7 +19,7 @@ function creationTime() {
  */
 export function entryMadeHere({id = newId(), addedLater, ...fields}) {
   const {records, settings} = repository().latest();
-  const source = records[fields.caseId].entries.find(({here}) => here)?.source ?? settings.deviceName;
+  const source = records[fields.caseId].entries.find(isLoggedHere)?.source ?? settings.deviceName;
   const entry = createEntry({id, source, now: creationTime(), ...fields});
-  return {...entry, here: true, ...(addedLater !== undefined && {addedLater})};
+  return {...asLoggedHere(entry), ...(addedLater !== undefined && {addedLater})};
 }

@@ -6,7 +6,7 @@ import {repository} from './Records';
 const storing =
   (rule) =>
   (...values) =>
-    repository().keep(editPhrases((phrases) => rule(phrases, ...values)));
+    repository().saveWithRetry(editPhrases((phrases) => rule(phrases, ...values)));
 
 export const savePhrase = storing(putPhrase);
 export const deletePhrase = storing(removePhrase);

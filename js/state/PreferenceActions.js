@@ -1,4 +1,4 @@
 import {editSettings} from '../storage/Changes';
 import {repository} from './Records';
 
-export const changeSettings = (changes) => repository().keep(editSettings(changes));
+export const changeSettings = (changes) => repository().saveWithRetry(editSettings(changes));

@@ -14,7 +14,7 @@ async function canTakeOver({id}) {
 
 async function takeOver({value, forget}) {
   if ((await Promise.all(value.cases.map(canTakeOver))).every(Boolean)) {
-    await repository().keep(takeOverUnsaved(value));
+    await repository().saveWithRetry(takeOverUnsaved(value));
     repository()
       .idle()
       .then(() => isWriter() && forget());

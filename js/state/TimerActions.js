@@ -28,12 +28,12 @@ function storeEnd(timer) {
   const {caseId} = timer;
   const done = {timer: finished(timer)};
   if (!repository().latest().settings.logTimerEnd) {
-    repository().keep(editCase(caseId, () => done));
+    repository().saveWithRetry(editCase(caseId, () => done));
     return;
   }
   const entry = entryMadeHere({id: timerEndId(timer), caseId, type: 'timer_end', at: zeroOf(timer)});
   const add = ({entries}) => (entries.some(({id}) => id === entry.id) ? done : {...done, added: [entry]});
-  tellOffersWith(repository().keep(recordChange(caseId, add)), {type: 'appLogged', entry});
+  tellOffersWith(repository().saveWithRetry(recordChange(caseId, add)), {type: 'appLogged', entry});
 }
 
 /** If the timer had run out by `at` (ms): marks it done, logs that at the computed time, and sounds if it is recent. */
@@ -64,7 +64,7 @@ export function holdTimerEnd(at) {
 const timerAction = (change) => (at, durationS) => {
   endTimerIfDue(at);
   const edit = ({timer}) => ({timer: change(timer, at, durationS)});
-  return untilShownOrSlow(repository().keep(editCase(repository().latest().activeId, edit)));
+  return untilShownOrSlow(repository().saveWithRetry(editCase(repository().latest().activeId, edit)));
 };
 
 // These act on the Active case's timer. Each takes the touch-down in ms, and the first also a duration in seconds.

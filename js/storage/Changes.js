@@ -69,7 +69,7 @@ function amended(record, edits) {
  * - `entries`, new or changed ones, and `added`, ones whose ids are known to be new, which need no search;
  * - `removed`, the ids of entries to take out with no tombstone;
  * - `cause`, which puts the change in the history with its time `at` and any `note` (see record/History.js);
- * - `result`, which `attempt` resolves with.
+ * - `result`, which `saveOnce` resolves with.
  */
 export const editCase = (caseId, edit) => (data) => {
   const record = data.records[caseId];

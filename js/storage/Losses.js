@@ -29,5 +29,5 @@ const countLostEntries = ({damaged, entries}) => damaged.filter((stored) => !ent
 /** Returns the record with its `faults`: how many `entries` it lacks at most, and whether it lacks any `history`. */
 export function withFaults(record) {
   const entries = countLostPages(record) * PAGE_SIZE + countLostEntries(record);
-  return {...record, faults: {...record.faults, entries, pages: entries, history: record.history.includes(null)}};
+  return {...record, faults: {...record.faults, entries, history: record.history.includes(null)}};
 }

@@ -1,4 +1,5 @@
 import {inChunksOf} from '../record/Chunks';
+import {isLoggedHere} from '../record/Entries';
 import {changedCaseIds, rowsToWrite, sharedRows} from './Differences';
 import {ACTIVE, PHRASES, SETTINGS, timerKey} from './Keys';
 import {loadListing, loadRecords, loadShared} from './Loading';
@@ -12,8 +13,8 @@ const only = (records, isWanted) => Object.fromEntries(Object.entries(records).f
 
 /**
  * Everything that the app stores, over an async-storage `driver`. `starting` has the settings and phrases of a first
- * launch. Nothing is written while `mayWrite()` is false. Changes.js has the data's shape and the changes that `keep`
- * and `attempt` take; WriteQueue.js says what those two, `discardWaiting` and `onChange` do.
+ * launch. Nothing is written while `mayWrite()` is false. Changes.js has the data's shape and the changes that can be
+ * saved; WriteQueue.js describes the calls that save them, and `onChange`.
  */
 export function createRepository({driver, starting, onChange, mayWrite = () => true}) {
   const rows = createRows(driver);
@@ -93,7 +94,7 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       const records = {...kept, ...fresh};
       const current = records[activeId ?? (absent.has(saved.activeId) ? saved.activeId : null)];
       // Without its settings, the device goes on under the name that it has been recording with.
-      const deviceName = current?.entries.findLast(({here}) => here)?.source ?? saved.settings.deviceName;
+      const deviceName = current?.entries.findLast(isLoggedHere)?.source ?? saved.settings.deviceName;
       return {
         settings: settings.value ? {...starting.settings, ...settings.value} : {...saved.settings, deviceName},
         phrases: phrases.value ?? saved.phrases,
@@ -116,14 +117,14 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
   async function open() {
     await queue.reload(readAllOrReportFault);
     if (absent.size > 0) {
-      queue.keep((data) => data);
+      queue.saveWithRetry((data) => data);
     }
   }
 
   return {
     latest: queue.latest,
-    keep: queue.keep,
-    attempt: queue.attempt,
+    saveWithRetry: queue.saveWithRetry,
+    saveOnce: queue.saveOnce,
     discardWaiting: queue.discardWaiting,
     idle: queue.idle,
 

@@ -6,7 +6,7 @@ class Outcome {
   }
 }
 
-/** What a change returns in place of the next value, to give `attempt` a result to resolve with. */
+/** What a change returns in place of the next value, to give `saveOnce` a result to resolve with. */
 export const withResult = (value, result) => (result === undefined ? value : new Outcome(value, result));
 
 function apply(change, value) {
@@ -91,7 +91,7 @@ export function createWriteQueue({initial, persist, onChange}) {
 
   function recover(batch, error) {
     const [{once}] = batch;
-    // No attempt waits behind a write that is failing.
+    // A change that is tried only once does not wait behind a write that is failing.
     drop(once ? batch : waiting.filter((job) => job.once), error);
     retry = setTimeout(drain, once ? 0 : timings.retryWriteMs);
     if (!once) {
@@ -146,7 +146,7 @@ export function createWriteQueue({initial, persist, onChange}) {
     latest,
 
     /** Queues a change and retries it until it is stored. Resolves once it is shown, saved or not. */
-    keep: (change) =>
+    saveWithRetry: (change) =>
       enqueue(() => ({
         change,
         value: apply(change, latest()).value,
@@ -157,7 +157,7 @@ export function createWriteQueue({initial, persist, onChange}) {
      * Applies a change once, to what is stored at its turn, in a write of its own. Resolves with the change's result
      * (see `withResult`). If the write fails it rejects, and is dropped.
      */
-    attempt: (change) => enqueue(() => ({change, value: latest(), once: true})),
+    saveOnce: (change) => enqueue(() => ({change, value: latest(), once: true})),
 
     /** Gives up the waiting changes, which someone else has taken over. */
     discardWaiting() {

@@ -29,11 +29,11 @@ export async function recording(entryCount = 0, fields = {}) {
   const {id} = details;
   const make = (index) => sampleEntry('note', index, {caseId: id, text: `note ${index}`, ...fields});
   const entries = Array.from({length: entryCount}, (_, index) => make(index));
-  await app.keep(addCase(details, entries));
+  await app.saveWithRetry(addCase(details, entries));
   const log = (on = app) => {
     const entry = make(entries.length);
     entries.push(entry);
-    on.keep(editCase(id, () => ({added: [entry]})));
+    on.saveWithRetry(editCase(id, () => ({added: [entry]})));
     return entry;
   };
   return {store, app, id, entries, make, log};

@@ -1,3 +1,4 @@
+import {isLoggedHere} from '../Entries';
 import {stepsOf} from '../History';
 import {groupBy} from './Lists';
 import {recorderOf} from './Recorders';
@@ -11,7 +12,7 @@ const corrections = ['edit', 'undo'];
 function otherBehindMs({details, entries}) {
   const recorders = [...groupBy(entries, recorderOf).values()];
   const own =
-    recorders.find(([entry]) => entry.here) ?? recorders.find(([entry]) => entry.source === details.createdOn);
+    recorders.find(([entry]) => isLoggedHere(entry)) ?? recorders.find(([entry]) => entry.source === details.createdOn);
   const others = recorders.filter((some) => some !== own);
   return others.length === 1 ? storedShiftOf(others[0], details) - storedShiftOf(own ?? [], details) : 0;
 }

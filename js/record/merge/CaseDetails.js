@@ -1,4 +1,5 @@
 import {closingAt, closingAtLastEntry} from '../Cases';
+import {isLoggedHere} from '../Entries';
 import {toIso, toMs} from '../Instants';
 import {standingSteps} from './UndoMerge';
 
@@ -20,7 +21,7 @@ function mustKeepEnd({details, entries}, file, [ours, theirs]) {
   }
   const fileIds = new Set(file.entries.map(({id}) => id));
   const hasLoggedSince = entries.some(
-    ({here, deleted, id, at}) => here && !deleted && (!fileIds.has(id) || at > theirs),
+    (entry) => isLoggedHere(entry) && !entry.deleted && (!fileIds.has(entry.id) || entry.at > theirs),
   );
   return hasLoggedSince || details.reopened?.endedAt === theirs;
 }

@@ -1,4 +1,5 @@
 import {MINUTE} from '../../catalog/Limits';
+import {isLoggedHere} from '../Entries';
 import {toIso, toMs} from '../Instants';
 import {standingOf} from './Clocks';
 import {groupBy, highest} from './Lists';
@@ -7,7 +8,8 @@ import {countedTypes, findPairs} from './Pairs';
 import {hasSeveralRecorders, recorderOf} from './Recorders';
 
 /** The entries up to the last that came from elsewhere. What was logged here since is news to every other recorder. */
-export const broughtTogether = (entries) => entries.slice(0, entries.findLastIndex(({here}) => !here) + 1);
+export const broughtTogether = (entries) =>
+  entries.slice(0, entries.findLastIndex((entry) => !isLoggedHere(entry)) + 1);
 
 // Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be one.
 function unaccountedIn(events, groupOf, considered) {
@@ -49,7 +51,7 @@ const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], cauti
 // Leaves out what was logged here too late to pair with anything, so that a tap does not change the question.
 function withinReach(entries) {
   const together = broughtTogether(entries);
-  const lastAt = highest(together, (entry) => (entry.here ? '' : entry.at))?.at;
+  const lastAt = highest(together, (entry) => (isLoggedHere(entry) ? '' : entry.at))?.at;
   const reach = lastAt && toIso(toMs(lastAt) + MINUTE);
   return together.concat(entries.slice(together.length).filter(({at}) => at <= reach));
 }

@@ -1,10 +1,11 @@
 // A recorder is a device, not a name. Its id is THIS_DEVICE, or else its name, or else a number if that name was taken
 // by another device. Only the number is stored, as the entry's local `recorder`.
+import {isLoggedHere} from '../Entries';
 import {groupBy} from './Lists';
 
 export const THIS_DEVICE = true;
 
-export const recorderOf = (entry) => (entry.here ? THIS_DEVICE : (entry.recorder ?? entry.source));
+export const recorderOf = (entry) => (isLoggedHere(entry) ? THIS_DEVICE : (entry.recorder ?? entry.source));
 
 /** Whether a case's entries come from more than one recorder. Quick enough to ask after every tap. */
 export function hasSeveralRecorders(entries) {

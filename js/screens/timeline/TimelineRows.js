@@ -1,3 +1,4 @@
+import {isLoggedHere} from '../../record/Entries';
 import {toIso} from '../../record/Instants';
 import {dayOf, nextDayAfter, showDay} from '../../time/Display';
 import {marks, marksIn} from '../common/EntryMarks';
@@ -27,7 +28,7 @@ export function describeEntries({record, ordered, unsavedIds, deviceName}) {
     marks: [
       unsavedIds.has(entry.id) && marks.notSaved,
       ...marksOf(entry),
-      !entry.here && entry.source !== deviceName && {text: entry.source},
+      !isLoggedHere(entry) && entry.source !== deviceName && {text: entry.source},
     ].filter(Boolean),
   });
 }
