@@ -79,7 +79,7 @@ describe.each([
     await first.lift();
     await (await app.touch('log-shock')).scroll();
     await (await app.touch('log-shock')).lift(-11);
-    await app.act(async () => app.fireEvent(app.screen.getByTestId('log-airway'), 'accessibilityTap'));
+    await app.activate('log-airway');
     expect((await endAndExport()).entries.map(({type, at}) => [type, Date.parse(at) - START])).toEqual([
       ['cpr_pause', 0],
       ['rhythm_check', 100],

@@ -17,6 +17,8 @@ export async function launchNativeApp(os, store, size = TABLET) {
   require('react-native-gesture-handler/jestSetup');
   // Ending a gesture is a call into native code.
   jest.doMock('react-native-reanimated/lib/module/platformFunctions/setGestureState', () => ({setGestureState() {}}));
+  // Nothing is laid out, so every view is at the window's corner.
+  jest.doMock('react-native-reanimated/lib/module/platformFunctions/measure', () => ({measure: () => ({pageX: 0})}));
   const {DeviceEventEmitter, Dimensions} = require('react-native');
   const {State} = require('react-native-gesture-handler');
   const {TouchEventType} = require('react-native-gesture-handler/src/TouchEventType');
@@ -42,6 +44,22 @@ export async function launchNativeApp(os, store, size = TABLET) {
   await pass();
   await reframe(size);
 
+  /** The nearest detector, from a control outwards, of a kind of gesture. */
+  function detectorOf(testID, index, kind) {
+    let detector = screen.getAllByTestId(testID)[index];
+    while (detector.props.gesture?.handlerName !== `${kind}GestureHandler`) {
+      detector = detector.parent;
+    }
+    return detector;
+  }
+
+  const layOut = (view, {width, height}) => fireEvent(view, 'layout', {nativeEvent: {layout: {width, height}}});
+
+  async function emit(name, event) {
+    await act(async () => DeviceEventEmitter.emit(name, event));
+    await pass();
+  }
+
   const fingersDown = new Map();
   let touchCount = 0;
 
@@ -50,22 +68,18 @@ export async function launchNativeApp(os, store, size = TABLET) {
    * Each touch is in a new part of the window unless `at` names one, so that it is not taken for half of a double tap.
    */
   async function touch(testID, index = 0, at = {x: 1e6 - 1000 * ++touchCount, y: 500}) {
-    let detector = screen.getAllByTestId(testID)[index];
-    while (!detector.props.gesture) {
-      detector = detector.parent;
-    }
-    const {handlerTag} = detector.props.gesture;
+    const {handlerTag} = detectorOf(testID, index, 'Manual').props.gesture;
     const id = fingersDown.get(handlerTag) ?? 0;
-    const report = async (eventType, fingersAfter, dx = 0, dy = 0) => {
+    const report = (eventType, fingersAfter, dx = 0, dy = 0) => {
       fingersDown.set(handlerTag, fingersAfter);
       const changedTouches = [{id, x: 10 + dx, y: 10 + dy, absoluteX: at.x + dx, absoluteY: at.y + dy}];
       const event = {handlerTag, state: State.BEGAN, eventType, changedTouches, numberOfTouches: fingersAfter};
-      await act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
-      await pass();
+      return emit('onGestureHandlerEvent', event);
     };
     await report(TouchEventType.TOUCHES_DOWN, id + 1);
     return {
       at,
+      move: (dx, dy) => report(TouchEventType.TOUCHES_MOVE, fingersDown.get(handlerTag), dx, dy),
       lift: (dx, dy) => report(TouchEventType.TOUCHES_UP, fingersDown.get(handlerTag) - 1, dx, dy),
       scroll: () => report(TouchEventType.TOUCHES_CANCELLED, 0),
     };
@@ -75,6 +89,37 @@ export async function launchNativeApp(os, store, size = TABLET) {
     for (const testID of testIDs) {
       await (await touch(testID)).lift();
     }
+  }
+
+  /** Drags whatever pans around a control slowly by `{x, y}`, and lets go. */
+  async function pan(testID, index, {x = 0, y = 0}) {
+    const detector = detectorOf(testID, index, 'Pan');
+    layOut(
+      detector.find(({type}) => type === 'View'),
+      size,
+    );
+    const {handlerTag} = detector.props.gesture;
+    const event = {handlerTag, translationX: x, translationY: y, velocityX: 0, velocityY: 0};
+    const states = [State.UNDETERMINED, State.BEGAN, State.ACTIVE, State.END];
+    for (const [step, state] of states.slice(1).entries()) {
+      await emit('onGestureHandlerStateChange', {...event, oldState: states[step], state});
+    }
+    await pass(1000);
+  }
+
+  /** Activates a control as VoiceOver or TalkBack does. Android sends a click that has no pointer. */
+  async function activate(testID) {
+    const event = os === 'ios' ? 'accessibilityTap' : 'click';
+    fireEvent(screen.getByTestId(testID), event, {nativeEvent: {}});
+    await pass();
+  }
+
+  function kill() {
+    const killedAt = Date.now();
+    screen.unmount();
+    // Clearing the timers resets the fake clock too.
+    jest.clearAllTimers();
+    jest.setSystemTime(killedAt);
   }
 
   const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(' '));
@@ -93,9 +138,13 @@ export async function launchNativeApp(os, store, size = TABLET) {
     act,
     pass,
     reframe,
+    layOut,
     touch,
     tap,
+    pan,
+    activate,
+    pressBack: () => emit('hardwareBackPress'),
     texts,
-    kill: () => [screen.unmount(), jest.clearAllTimers()],
+    kill,
   };
 }

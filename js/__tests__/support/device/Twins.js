@@ -6,11 +6,15 @@ const folders = [
   join(dirname(require.resolve('@react-native-community/datetimepicker/package.json')), 'src'),
 ];
 
-const androidTwins = folders.flatMap((folder) =>
+const twinsIn = (folder) =>
   readdirSync(folder, {recursive: true})
     .filter((name) => name.endsWith('.android.js'))
-    .map((name) => join(folder, name)),
-);
+    .map((name) => join(folder, name));
+
+const androidTwins = [
+  ...folders.flatMap(twinsIn),
+  require.resolve('react-native/Libraries/Utilities/BackHandler.android'),
+];
 
 /** Has imports find the `.android.js` twins, or stop doing so. Jest by itself resolves as iOS. */
 export function resolveTwinsAs(os) {

@@ -51,6 +51,7 @@ export function installDevice(os, {version = os === 'ios' ? '18.0' : 35, modules
     calendar: {open: jest.fn(async () => ({action: 'dismissedAction'}))},
     clipboard: createClipboard(),
     disk,
+    host: {invokeDefaultBackPressHandler: jest.fn()},
     info: {...emitterCalls, model: models[os], isTablet: true, getDeviceName: async () => models[os]},
     notifications: createNotifications(os, version),
     picker: createPicker(os, disk),
@@ -73,6 +74,7 @@ export function installDevice(os, {version = os === 'ios' ? '18.0' : 35, modules
     os === 'ios'
       ? {ActionSheetManager: device.sheet.iosNative}
       : {
+          DeviceEventManager: device.host,
           RNCDatePicker: device.calendar,
           RNCMaterialDatePicker: {},
           RNCMaterialTimePicker: {},
