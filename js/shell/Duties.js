@@ -25,12 +25,8 @@ function useActiveCase() {
 
 function useWakefulness() {
   const recording = useRecords((data) => data.activeId !== null);
-  useEffect(() => {
-    if (recording) {
-      prepareTone();
-      return keepAwake();
-    }
-  }, [recording]);
+  useEffect(() => (recording ? keepAwake() : undefined), [recording]);
+  useEffect(() => (recording ? prepareTone() : undefined), [recording]);
 }
 
 function useTimerAlert() {
