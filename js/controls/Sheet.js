@@ -49,7 +49,7 @@ export function Sheet({title, status, above, maxWidth = 680, changed, focused = 
         <View style={[styles.layer, styles.place, clear]}>
           <View {...modalProps} style={[styles.sheet, {maxWidth}]}>
             <View style={[styles.head, phone && styles.narrowHead]}>
-              <Label strong role="heading" aria-level={2} size={20} lines={1} style={shapes.shrink}>
+              <Label strong dense role="heading" aria-level={2} size={20} lines={1} style={shapes.shrink}>
                 {title}
               </Label>
               {status}
