@@ -1,5 +1,3 @@
-import {isolated} from './Isolation';
-
 const warnings = {near: 'Near interval', past: 'Past interval'};
 const states = {cpr_start: 'CPR', cpr_pause: 'CPR paused', rosc: 'ROSC', rearrest: 'Re-arrest', shock: 'Shock'};
 
@@ -33,7 +31,7 @@ export const live = {
   noEarlierEntries: 'No earlier entries',
   showLastEntries: 'Last 5',
   showTiles: 'Tiles',
-  correct: (name) => `Correct ${isolated(name)}`,
+  correct: (name) => `Correct ${name}`,
   noEntries: 'Tap an event to log it',
   undo: (name) => `Undo ${name}`,
   restore: (name) => `Restore ${name}`,

@@ -4,6 +4,7 @@ import {lastLogged, tickerRows} from '../../record/Ticker';
 import {useOffers} from '../../state/Offers';
 import {useActive, useRecords} from '../../state/Records';
 import {words} from '../../wording';
+import {isolated} from '../../wording/Isolation';
 
 /** The ticker's rows, newest first: `{entry, number, repeat, startedAt, unsaved}`. */
 export function useRows() {
@@ -27,5 +28,5 @@ export function nameRow({entry, number}) {
   if (number) {
     return words.live.shock(number);
   }
-  return (entry.type === 'note' && entry.text) || words.events[entry.type];
+  return (entry.type === 'note' && entry.text && isolated(entry.text)) || words.events[entry.type];
 }
