@@ -72,3 +72,37 @@ body {
   line-height: 1;
   pointer-events: none;
 }
+/* Forced colours drop every fill and shadow, so what those alone showed is drawn in the system's colours. */
+@media (forced-colors: active) {
+  [role='radio'][aria-checked='true'] {
+    forced-color-adjust: none;
+    background: Highlight !important;
+  }
+  [role='radio'][aria-checked='true'] * {
+    color: HighlightText !important;
+  }
+  [data-testid='scrim'] {
+    forced-color-adjust: none;
+    background: rgb(128 128 128 / 70%) !important;
+  }
+  [data-testid='message'] {
+    outline: 1px solid;
+  }
+  [role='switch'] > :last-child {
+    outline: 2px solid ButtonText;
+  }
+  [role='switch'] > :last-child > * {
+    background: ButtonText !important;
+  }
+  [role='switch'][aria-checked='true'] > :last-child {
+    background: Highlight !important;
+  }
+  [role='switch'][aria-checked='true'] > :last-child > * {
+    background: HighlightText !important;
+  }
+  /* A chart keeps its own colours, as a picture does. */
+  [role='img']:not([data-icon]) {
+    forced-color-adjust: none;
+    background: #fff;
+  }
+}
