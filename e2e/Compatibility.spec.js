@@ -1,5 +1,5 @@
 // Every release leaves a dump of its storage and an export, which all later ones must open. They are never edited.
-// To add this version's: NEW_RELEASE=1 npx playwright test e2e/Compatibility.spec.js
+// To add this version's: npm run fixtures
 import fs from 'node:fs';
 import path from 'node:path';
 import {version} from '../package.json';
@@ -11,15 +11,18 @@ import {expect, test} from './support/Fixtures';
 import {makeEntry} from './support/MadeRecords';
 import {control, tap} from './support/ShortCase';
 import {expectCounts, expectLivePanel, expectRows, launch, log, restart, showing} from './support/Steps';
-import {exportFile, fileOf, importAndOpen, mergeFile, readJson} from './support/Transfers';
+import {exportFile, fileOf, importAndOpen, mergeFile} from './support/Transfers';
 
 const releases = path.join(rootDir, 'js/__tests__/fixtures/releases');
 
-const without = (object, fields) => Object.fromEntries(Object.entries(object).filter(([key]) => !fields.includes(key)));
+const withKeysOf = (model, object) => Object.fromEntries(Object.keys(model).map((key) => [key, object[key]]));
 const byId = (entries) => entries.toSorted((a, b) => a.id.localeCompare(b.id));
 
-/** What a dump holds, read without the app's own storage code. Cases are newest first, as in the case list. */
-function contentOf(rows) {
+/**
+ * What a dump holds, read without the app's own storage code. Cases are newest first, as in the case list. They and
+ * their entries have only the keys that they have in `exported`, a file of the same release.
+ */
+function contentOf(rows, exported) {
   const under = (prefix) =>
     Object.keys(rows)
       .filter((key) => key.startsWith(prefix))
@@ -27,10 +30,10 @@ function contentOf(rows) {
   const cases = under('case:')
     .sort((a, b) => b.startedAt.localeCompare(a.startedAt))
     .map((details) => ({
-      details,
+      details: withKeysOf(exported.case, details),
       entries: under(`entries:${details.id}`)
         .flat()
-        .map((entry) => without(entry, ['here'])),
+        .map((entry) => withKeysOf(exported.entries[0], entry)),
       timer: under(`timer:${details.id}`)[0],
     }));
   const active = cases.find(({details}) => details.id === JSON.parse(rows.active));
@@ -39,14 +42,16 @@ function contentOf(rows) {
 
 async function expectExport(page, {details, entries}) {
   const {record} = await exportFile(page);
-  expect(record.case).toMatchObject(without(details, ['eventCount', 'unexported', 'clockMoves', 'reopened']));
+  expect(record.case).toMatchObject(details);
   expect(byId(record.entries)).toMatchObject(byId(entries));
 }
 
 function describeRelease(folder) {
   const exportPath = path.join(folder, 'export.json');
-  const rows = JSON.parse(fs.readFileSync(path.join(folder, 'storage.json'), 'utf8'));
-  const {cases, active, settings, phrases} = contentOf(rows);
+  const [rows, exported] = [path.join(folder, 'storage.json'), exportPath].map((file) =>
+    JSON.parse(fs.readFileSync(file, 'utf8')),
+  );
+  const {cases, active, settings, phrases} = contentOf(rows, exported);
 
   /** Opens the dump at the moment of its last change, when its timer still runs. */
   async function openDump(page, baseURL) {
@@ -120,21 +125,20 @@ function describeRelease(folder) {
 
   test('a merged case remembers its clock move', async ({page, baseURL}) => {
     await openDump(page, baseURL);
-    const {details} = cases.find((each) => each.details.clockMoves?.length > 0);
-    const late = makeEntry(details.id, {type: 'airway', at: details.endedAt, source: details.clockMoves[0].source});
+    const {case: details, entries} = exported;
+    const {source} = entries.find((entry) => ![details.createdOn, settings.deviceName].includes(entry.source));
+    const late = makeEntry(details.id, {type: 'airway', at: details.endedAt, source});
     await tap(page, 'open-cases');
     await showing(page, 'case-row', details.label).tap();
-    const file = await readJson(exportPath);
-    await mergeFile(page, fileOf({...file, entries: [...file.entries, late]}));
-    await expectCounts(page, {'merge-new': 1, 'merge-skipped': file.entries.length, 'merge-conflicts': 0});
+    await mergeFile(page, fileOf({...exported, entries: [...entries, late]}));
+    await expectCounts(page, {'merge-new': 1, 'merge-skipped': entries.length, 'merge-conflicts': 0});
     await expect(control(page, 'clock-move')).toBeVisible();
   });
 
   test('the export imports, and comes out the same', async ({page}) => {
     await launch(page);
     await importAndOpen(page, exportPath);
-    const {case: details, entries} = await readJson(exportPath);
-    await expectExport(page, {details, entries});
+    await expectExport(page, {details: exported.case, entries: exported.entries});
   });
 }
 

@@ -13,6 +13,7 @@ import {
   logApart,
   showing,
   startTimer,
+  tapShowing,
 } from '../support/Steps';
 import {applyMerge, exportFile, importAndOpen, mergeFile, reference} from '../support/Transfers';
 
@@ -55,7 +56,7 @@ async function mergeTwoDevices(page) {
   return exported;
 }
 
-/** A Closed case that was reopened for one more entry. */
+/** A Closed case that was reopened for one more entry, and then corrected. */
 async function recordAndReopen(page) {
   await beginCase(page, {label: 'Ward 7'});
   await logApart(page, 15, 'cpr_start', 'adrenaline', 'rosc');
@@ -63,6 +64,10 @@ async function recordAndReopen(page) {
   await reopen(page);
   await log(page, 'airway');
   await endCase(page);
+  await tapShowing(page, 'timeline-row', 'Adrenaline');
+  await enter(page, 'note-input', '1 mg IO');
+  await tap(page, 'entry-save');
+  await expect(showing(page, 'timeline-row', 'Edited')).toBeVisible();
   await tap(page, 'go-back');
 }
 
