@@ -54,7 +54,7 @@ export async function exportCase(caseId, onHandedOver) {
   const record = repository().latest().records[caseId];
   const files = writeRecordFiles({case: record.details, entries: record.entries}, present());
   const delivery = await deliverFiles(files);
-  (delivery.handedOver ?? Promise.resolve(delivery)).then((wasTaken) => {
+  delivery.handedOver.then((wasTaken) => {
     if (wasTaken) {
       noteHandOver(record);
       onHandedOver?.(files.length);
