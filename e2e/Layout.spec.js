@@ -154,6 +154,28 @@ for (const viewport of [size(960, 600), size(600, 960), size(360, 640), size(844
   });
 }
 
+test.describe('with the browser’s text size doubled', () => {
+  test.beforeEach(async ({page, context}) => {
+    const session = await context.newCDPSession(page);
+    await session.send('Page.setFontSizes', {fontSizes: {standard: 32}});
+  });
+
+  for (const viewport of [...tablets.slice(2, 6), size(430, 932), size(390, 844), size(844, 390)]) {
+    test(`a crowded Live panel is whole at ${nameOf(viewport)}`, async ({page}) => {
+      await page.setViewportSize(viewport);
+      await crowdThePanel(page);
+      await expect(control(page, 'recall-shock')).not.toHaveCSS('font-size', '14px');
+      expect(await layoutFaults(page)).toEqual([]);
+      await expectEachSlotToFit(page);
+    });
+  }
+
+  for (const [name, tour] of Object.entries(tours)) {
+    test(`nothing is cut or overlapping in ${name} @phone`, ({page}) =>
+      tour(page, async (place) => expect.soft(await layoutFaults(page), place).toEqual([])));
+  }
+});
+
 test('rotating and resizing mid-case loses no entry, timer, open strip or typed text', async ({page}) => {
   async function turnThroughSizes(check) {
     for (const viewport of [size(820, 1180), size(390, 844), size(844, 390), size(1180, 820)]) {

@@ -74,7 +74,9 @@ export const layoutFaults = (page) =>
       }
     }
 
-    const placed = [...targets, ...texts].map((element) => {
+    // The box of a run of text inside another covers all the lines that it touches.
+    const blocks = texts.filter((text) => getComputedStyle(text).display !== 'inline');
+    const placed = [...targets, ...blocks].map((element) => {
       let seen = boxOf(element);
       let scrolled = false;
       for (let outer = element.parentElement; outer; outer = outer.parentElement) {

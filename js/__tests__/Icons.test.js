@@ -17,7 +17,9 @@ test('the list holds exactly the icons that the app draws', () => {
     .filter((file) => file.endsWith('.js'))
     .map((file) => fs.readFileSync(file, 'utf8'))
     .join('');
-  const named = [...source.matchAll(/(?:\bicon[=:] ?|<Icon name=)("[a-z-]+"|'[a-z-]+'|\{[^}]*'\})/g)]
+  const named = [
+    ...source.matchAll(/(?:\bicon[=:] ?|<Icon name=)("[a-z-]+"|'[a-z-]+'|\w+ \? '[a-z-]+' : '[a-z-]+'|\{[^}]*'\})/g),
+  ]
     .flatMap(([, value]) => value.match(/["'][a-z-]+["']/g))
     .map((quoted) => quoted.slice(1, -1));
   expect(new Set(iconNames)).toEqual(new Set([...named, ...Object.values(eventTypes).map(({icon}) => icon)]));

@@ -16,7 +16,6 @@ export const iconNames = [
   'cog-outline',
   'content-copy',
   'content-duplicate',
-  'database-alert-outline',
   'delete-outline',
   'drag',
   'export-variant',

@@ -4,6 +4,7 @@ import {useRevealed} from '../device/reveal';
 import {useSpokenAlert} from '../device/speech';
 import {colours} from '../theme/Colours';
 import {fonts, shapes, TARGET} from '../theme/Shapes';
+import {enlarged, useTextScale} from '../theme/TextScale';
 import {words} from '../wording';
 import {Hint, Label} from './Label';
 
@@ -55,6 +56,7 @@ export function Labelled({label, style, children}) {
 
 /** A labelled text box, with its hint or problem beneath and the children beside it. */
 export function Field({label, hint, problem, invalid = Boolean(problem), style, children, ...input}) {
+  const fontSize = enlarged(boxStyle.fontSize, useTextScale(), 'free');
   return (
     <Labelled label={label} style={style}>
       <View style={shapes.row}>
@@ -63,10 +65,10 @@ export function Field({label, hint, problem, invalid = Boolean(problem), style, 
           aria-invalid={invalid}
           autoComplete="off"
           autoCorrect={false}
-          maxFontSizeMultiplier={2}
+          allowFontScaling={false}
           disableFullscreenUI
           {...input}
-          style={[styles.box, input.multiline && styles.tall, invalid && styles.refused]}
+          style={[styles.box, {fontSize}, input.multiline && styles.tall, invalid && styles.refused]}
         />
         {children}
       </View>

@@ -2,17 +2,21 @@ import {StyleSheet} from 'react-native';
 import {PlainText} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {fonts} from '../theme/Shapes';
+import {enlarged, useTextScale} from '../theme/TextScale';
+
+/** The height of a line, for its text's size. */
+export const leadings = {tight: 8 / 7, usual: 1.2, loose: 1.375};
 
 const looks = new Map();
 
 /** One style for each look in use, so that a browser gets a class and not a style to parse for every element. */
-function lookOf(fontSize, color, strong) {
-  const key = `${fontSize}${color}${strong}`;
+function lookOf(fontSize, leading, color, strong) {
+  const key = `${fontSize}/${leading}${color}${strong}`;
   if (!looks.has(key)) {
     const look = {
       fontSize,
       color,
-      lineHeight: Math.round(fontSize * 1.2),
+      lineHeight: Math.round(fontSize * leading),
       fontFamily: strong ? fonts.medium : fonts.regular,
     };
     looks.set(key, StyleSheet.create({look}).look);
@@ -21,13 +25,24 @@ function lookOf(fontSize, color, strong) {
 }
 
 /** Text in the app's type. `dense` is for places whose size is fixed: it follows large system text only so far. */
-export function Label({size = 16, strong, colour = colours.text, centred, lines, dense, style, ...props}) {
+export function Label({
+  size = 16,
+  leading = 'usual',
+  strong,
+  colour = colours.text,
+  centred,
+  lines,
+  dense,
+  style,
+  ...props
+}) {
+  const fontSize = enlarged(size, useTextScale(), dense ? 'dense' : 'free');
   return (
     <PlainText
       numberOfLines={lines}
-      maxFontSizeMultiplier={dense ? 1.2 : 2}
+      allowFontScaling={false}
       {...props}
-      style={[lookOf(size, colour, strong), centred && styles.centred, style]}
+      style={[lookOf(fontSize, leadings[leading], colour, strong), centred && styles.centred, style]}
     />
   );
 }

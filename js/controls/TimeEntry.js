@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {SECOND} from '../catalog/Limits';
 import {DatePicker} from '../device/datePicker';
 import {shapes} from '../theme/Shapes';
+import {useRoomForText} from '../theme/TextScale';
 import {dayOf, showClock, showDate, showDay} from '../time/Display';
 import {brokenLimit} from '../time/Limiting';
 import {readTime} from '../time/Reading';
@@ -61,9 +62,9 @@ export function TimeEntry({label = words.timeEntry.time, draft, onNow = draft.mo
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           selectTextOnFocus
-          style={styles.time}
+          style={useRoomForText(125)}
         />
-        <Labelled label={words.timeEntry.dateOf(showDay(draft.instant))} style={styles.date}>
+        <Labelled label={words.timeEntry.dateOf(showDay(draft.instant))} style={useRoomForText(165)}>
           <DatePicker
             label={words.timeEntry.date}
             testID={`${testIDPrefix}date-input`}
@@ -91,8 +92,6 @@ const stepText = {size: 15, dense: true};
 const styles = StyleSheet.create({
   entry: {gap: 8},
   boxes: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  time: {flexGrow: 1, flexBasis: 125},
-  date: {flexGrow: 1, flexBasis: 165},
   steps: {flexGrow: 1, flexBasis: 256},
   step: {flex: 1, paddingHorizontal: 0},
 });

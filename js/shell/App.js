@@ -6,6 +6,7 @@ import {TouchRoot} from '../device/touch/Root';
 import {launch, useLaunchStage} from '../state/Launch';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
+import {TextScaleProvider} from '../theme/TextScale';
 import {AppGuard} from './CrashGuard';
 import {OpenElsewhere, Opening} from './Waiting';
 import {Workspace} from './Workspace';
@@ -22,9 +23,11 @@ export function App() {
     <TouchRoot style={styles.app}>
       <StatusBar barStyle="dark-content" />
       <SafeAreaProvider>
-        <AppGuard>
-          <Stage />
-        </AppGuard>
+        <TextScaleProvider>
+          <AppGuard>
+            <Stage />
+          </AppGuard>
+        </TextScaleProvider>
       </SafeAreaProvider>
     </TouchRoot>
   );

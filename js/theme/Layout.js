@@ -1,17 +1,18 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useWindowSize} from '../device/window';
-
-const TABLET_SIDE = 600;
+import {isPhone, widths} from './Breakpoints';
+import {SMALL_TEXT} from './Shapes';
+import {enlarged, useTextScale} from './TextScale';
 
 /**
  * Describes the window as it is now. `menu` is 'rail', 'narrowRail' or 'bar'; `width` and `height` are what is left
- * for a screen beside the rail and inside the safe area.
+ * for a screen beside the rail and inside the safe area; `smallText` is the size at which the smallest dense text is drawn.
  */
 export function useLayout() {
   const window = useWindowSize();
   const insets = useSafeAreaInsets();
-  const phone = Math.min(window.width, window.height) < TABLET_SIDE;
-  const menu = phone ? 'bar' : window.width < 740 ? 'narrowRail' : 'rail';
+  const phone = isPhone(window);
+  const menu = phone ? 'bar' : window.width < widths.labelledRail ? 'narrowRail' : 'rail';
   const railWidth = {bar: 0, narrowRail: 88, rail: 156}[menu];
   return {
     phone,
@@ -19,6 +20,7 @@ export function useLayout() {
     menu,
     railWidth,
     insets,
+    smallText: enlarged(SMALL_TEXT, useTextScale(), 'dense'),
     width: window.width - railWidth - insets.left - insets.right,
     height: window.height - insets.top - insets.bottom,
   };

@@ -6,6 +6,9 @@ export const fonts = {regular: 'Roboto-Regular', medium: 'Roboto-Medium'};
 /** The least width and height of anything that can be tapped. */
 export const TARGET = 48;
 
+/** The size of the smallest text. */
+export const SMALL_TEXT = 14;
+
 /** A size in whole points, kept within limits. */
 export const clamp = (size, least, most) => Math.round(Math.min(most, Math.max(least, size)));
 

@@ -19,3 +19,9 @@ window.addEventListener('resize', () => {
     useWindowSize.setState(now);
   }
 });
+
+const USUAL_FONT_SIZE = 16;
+const fontScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_SIZE;
+
+/** Returns the text size that the browser was set to at launch, where 1 is the usual one. */
+export const useFontScale = () => fontScale;

@@ -13,7 +13,7 @@ export function AlertOffer() {
   }
   return (
     <View style={[shapes.row, shapes.ruled, styles.offer]}>
-      <Hint size={15} style={shapes.shrink}>
+      <Hint dense size={15} style={shapes.shrink}>
         {words.alerts.offer}
       </Hint>
       <Pill testID="allow-alerts" icon="bell-outline" text={words.alerts.allow} onTap={request} />

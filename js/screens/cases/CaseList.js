@@ -3,6 +3,7 @@ import {RowList} from '../../controls/RowList';
 import {tellUntilDismissed} from '../../controls/Toasts';
 import {openCase} from '../../state/CaseActions';
 import {useSettings} from '../../state/Records';
+import {widths} from '../../theme/Breakpoints';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
 import {showLive} from '../common/Routes';
@@ -14,7 +15,7 @@ const footerRow = {key: 'footer', kind: 'footer'};
 /** The cases' rows, between a `header` and a `footer` that scroll with them. `arrivedId` is scrolled into view. */
 export function CaseList({cases, arrivedId, navigation, header, footer}) {
   const clock24h = useSettings((settings) => settings.clock24h);
-  const narrow = useLayout().width < 560;
+  const narrow = useLayout().width < widths.rowOnOneLine;
   const rows = useMemo(() => [...cases.map((details) => ({key: details.id, details})), footerRow], [cases]);
 
   const list = useRef(null);

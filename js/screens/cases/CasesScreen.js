@@ -6,6 +6,7 @@ import {Pill} from '../../controls/Pill';
 import {filterCases, monthsOf} from '../../record/CaseFilter';
 import {allCases, listCases} from '../../state/CaseActions';
 import {useRecords} from '../../state/Records';
+import {heights} from '../../theme/Breakpoints';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
@@ -42,7 +43,7 @@ export function CasesScreen({navigation, route}) {
   const {kind, month} = {...unfiltered, ...route.params};
   const listed = useMemo(() => filterCases(cases ?? [], {kind, month}), [cases, kind, month]);
   const [arrivedId, setArrivedId] = useState(null);
-  const short = useLayout().height < 500;
+  const short = useLayout().height < heights.notices;
   const empty = cases?.length === 0;
 
   const showAll = () => navigation.setParams(unfiltered);

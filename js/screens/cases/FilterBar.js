@@ -3,6 +3,7 @@ import {Hint} from '../../controls/Label';
 import {Tile} from '../../controls/Tile';
 import {Icon} from '../../device/icons';
 import {caseKinds} from '../../record/CaseFilter';
+import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
@@ -13,7 +14,7 @@ const tileText = {dense: true};
 
 /** Narrows the case list by kind and month. `count` is how many cases that leaves. */
 export function FilterBar({filter: {kind, month}, count, onKind, onMonths}) {
-  const wide = useLayout().width >= 640;
+  const wide = useLayout().width >= widths.fourColumns;
   const monthName = month === null ? words.caseFilter.anyMonth : showMonth(month);
   return (
     <View style={[shapes.wrap, styles.bar]}>

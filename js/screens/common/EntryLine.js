@@ -3,6 +3,7 @@ import {EventIcon} from '../../controls/EventIcon';
 import {Hint, Label} from '../../controls/Label';
 import {Tag} from '../../controls/Tag';
 import {Box} from '../../device/plain';
+import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {showClock, showElapsed} from '../../time/Display';
@@ -38,7 +39,7 @@ function Wording({entry, name}) {
 
 /** One entry in a list: its times, icon, name, detail and marks. It is as high as those need. */
 export function EntryLine({entry, name = words.events[entry.type], marks, view}) {
-  const stacked = view.width < 560;
+  const stacked = view.width < widths.rowOnOneLine;
   const recedes = entry.type === 'timer_end';
   return (
     <Box style={[styles.line, !recedes && styles.full]}>
@@ -52,7 +53,7 @@ export function EntryLine({entry, name = words.events[entry.type], marks, view})
           </Hint>
         )}
       </Box>
-      <Box style={styles.icon}>
+      <Box style={styles.iconColumn}>
         <EventIcon type={entry.type} size={recedes || entry.type === 'note' ? 20 : ICON} />
       </Box>
       <Box style={styles.content}>
@@ -94,7 +95,7 @@ const styles = StyleSheet.create({
   clock24: {minWidth: 68},
   clock12: {minWidth: 94},
   elapsed: {minWidth: 66},
-  icon: {width: ICON, alignItems: 'center'},
+  iconColumn: {width: ICON, alignItems: 'center'},
   content: {
     flex: 1,
     flexDirection: 'row',

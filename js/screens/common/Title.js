@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
+import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
@@ -7,7 +8,7 @@ import {TimerChip} from './TimerChip';
 
 /** A screen's title, with the children after it. */
 export function Title({text, detail, children}) {
-  const narrow = useLayout().width < 900;
+  const narrow = useLayout().width < widths.sideBySide;
   return (
     <View style={styles.title}>
       <View style={shapes.shrink}>

@@ -8,6 +8,7 @@ import {groupPhrases} from '../../record/Phrases';
 import {useRecords, useSettings} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
+import {useRoomForText} from '../../theme/TextScale';
 import {words} from '../../wording';
 import {isolated} from '../../wording/Isolation';
 
@@ -15,6 +16,7 @@ const addable = [...tileRows.flat(), 'note'];
 const plainText = {size: 15, colour: colours.text};
 
 export function EventChoice({value, problem, onChange}) {
+  const room = useRoomForText(145);
   return (
     <Labelled label={words.entryEditor.event}>
       <Problem problem={problem} />
@@ -27,7 +29,7 @@ export function EventChoice({value, problem, onChange}) {
             textProps={plainText}
             selected={type === value}
             onTap={() => onChange(type)}
-            style={styles.event}
+            style={[styles.event, room]}
           >
             <EventIcon type={type} size={22} />
           </Tile>
@@ -103,7 +105,7 @@ export function PhraseChoice(props) {
 }
 
 const styles = StyleSheet.create({
-  event: {flexGrow: 1, flexBasis: 145, flexDirection: 'row', justifyContent: 'flex-start', gap: 6},
+  event: {flexDirection: 'row', justifyContent: 'flex-start', gap: 6},
   energy: {flexGrow: 1},
   texts: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   text: {flexGrow: 1, flexShrink: 1, paddingVertical: 4},

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {tickerLength} from '../../catalog/Defaults';
 import {tileRows} from '../../catalog/EventTypes';
 import {BANNER_HEIGHT} from '../../controls/Banner';
+import {leadings} from '../../controls/Label';
 import {useLayout} from '../../theme/Layout';
 import {clamp, TARGET} from '../../theme/Shapes';
 import {headerMetrics} from '../common/header/HeaderMetrics';
@@ -9,18 +10,17 @@ import {headerMetrics} from '../common/header/HeaderMetrics';
 const TICKER_TITLE = 38;
 const TICKER_EDGES = 6;
 
-/** The height of a line of a long note or phrase. */
-export const TIGHT_LINE = 16;
+/** The lines of a long note or phrase that fit a height. */
+const linesIn = (height, {smallText}) => Math.floor(height / Math.round(smallText * leadings.tight));
 
-const linesIn = (height) => Math.floor(height / TIGHT_LINE);
-
-function phoneMetrics({width, landscape, gap}) {
+function phoneMetrics(room) {
+  const {width, landscape, gap, smallText} = room;
   const dockWidth = landscape ? clamp(width * 0.45, 336, 400) : width;
   const tileWidth = ((landscape ? width - dockWidth : width) - 3 * gap) / 2;
   const tickerRowHeight = landscape ? TARGET : 56;
   return {
     tileWidth,
-    tileHeight: 74,
+    tileHeight: 40 + 2 * Math.round(smallText * leadings.usual),
     tileIcon: tileWidth < 138 ? 0 : 24,
     tileText: tileWidth < 160 ? 16 : 18,
     recallText: 14,
@@ -29,11 +29,12 @@ function phoneMetrics({width, landscape, gap}) {
     phraseHeight: 56,
     tickerRowHeight,
     tickerHeight: (tickerLength - 1) * tickerRowHeight,
-    noteLines: linesIn(tickerRowHeight),
+    noteLines: linesIn(tickerRowHeight, room),
   };
 }
 
-function tabletMetrics({width, height, landscape, roomy, gap, headerHeight}) {
+function tabletMetrics(room) {
+  const {width, height, landscape, roomy, gap, headerHeight} = room;
   const inner = width - 2 * gap;
   const bodyHeight = height - BANNER_HEIGHT - headerHeight - gap;
 
@@ -60,20 +61,20 @@ function tabletMetrics({width, height, landscape, roomy, gap, headerHeight}) {
     stripWidth: gridWidth,
     stripHeight,
     phraseHeight,
-    phraseLines: linesIn(phraseHeight - 4),
+    phraseLines: linesIn(phraseHeight - 4, room),
     tickerWidth,
     tickerHeight,
-    noteLines: linesIn((tickerHeight - TICKER_EDGES - (tickerTitled ? TICKER_TITLE : 0)) / tickerLength - 1),
+    noteLines: linesIn((tickerHeight - TICKER_EDGES - (tickerTitled ? TICKER_TITLE : 0)) / tickerLength - 1, room),
     tickerTitled,
   };
 }
 
 /** The sizes of the Live panel's parts for the window as it is now. The object changes only when the window does. */
 export function useMetrics() {
-  const {phone, landscape, width, height} = useLayout();
+  const {phone, landscape, width, height, smallText} = useLayout();
   return useMemo(() => {
-    const layout = {phone, landscape, width, height};
+    const layout = {phone, landscape, width, height, smallText};
     const room = {...layout, ...headerMetrics(layout)};
     return {...room, ...(phone ? phoneMetrics(room) : tabletMetrics(room))};
-  }, [phone, landscape, width, height]);
+  }, [phone, landscape, width, height, smallText]);
 }

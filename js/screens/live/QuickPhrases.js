@@ -4,7 +4,7 @@ import {Tile} from '../../controls/Tile';
 import {inChunksOf} from '../../record/Chunks';
 import {logNote} from '../../state/EntryActions';
 import {useRecords} from '../../state/Records';
-import {TIGHT_LINE} from './Metrics';
+import {widths} from '../../theme/Breakpoints';
 
 // A phrase of up to this many characters takes one share of its row, and a longer one takes more.
 const SHARE = 32;
@@ -22,10 +22,10 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
               testID="quick-phrase"
               text={text}
               textProps={{
-                size: text.length > SHARE || width < 1000 ? 14 : 15,
+                size: text.length > SHARE || width < widths.largerPhrases ? 14 : 15,
                 lines: phraseLines,
                 dense: true,
-                style: text.length > SHARE && styles.long,
+                leading: text.length > SHARE ? 'tight' : 'usual',
               }}
               waits
               onTap={(at) => logNote(text, at)}
@@ -40,6 +40,5 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  long: {lineHeight: TIGHT_LINE},
   phrase: {minWidth: 94, paddingHorizontal: 0},
 });

@@ -1,17 +1,17 @@
-import {PixelRatio, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {tileRows} from '../../catalog/EventTypes';
-import {Hint} from '../../controls/Label';
+import {Hint, leadings} from '../../controls/Label';
 import {Box, selfContained} from '../../device/plain';
 import {stateEntry} from '../../record/Counters';
 import {hasChoices} from '../../record/Offers';
 import {rhythmOf} from '../../record/Rhythms';
 import {useActive} from '../../state/Records';
+import {enlarged, useTextScale} from '../../theme/TextScale';
 import {words} from '../../wording';
 import {detailOf} from '../common/Naming';
 import {useAge} from './Age';
 
 const LINES = 2;
-const MOST_SCALE = 1.2;
 // The mean width of a character, for the font's size.
 const CHARACTER_WIDTH = 0.5;
 
@@ -49,13 +49,13 @@ function Recalled({type, size, characters}) {
 
 /** The reserved lines of a tile, which say how many of its entries there are, the last one's detail, and its age. */
 export function Recall({type, metrics: {recallText: size, tileWidth, phone}}) {
-  const scaled = size * Math.min(PixelRatio.getFontScale(), MOST_SCALE);
+  const scaled = enlarged(size, useTextScale(), 'dense');
   const characters = (tileWidth - 8) / (scaled * CHARACTER_WIDTH);
   if (!(phone ? recalls(type) : tabletPlaces.includes(type))) {
     return null;
   }
   return (
-    <Box style={[styles.place, selfContained, {height: LINES * Math.round(scaled * 1.2)}]}>
+    <Box style={[styles.place, selfContained, {height: LINES * Math.round(scaled * leadings.usual)}]}>
       {recalls(type) && <Recalled {...{type, size, characters}} />}
     </Box>
   );

@@ -6,6 +6,7 @@ import {Box, selfContained} from '../../device/plain';
 import {hasChoices} from '../../record/Offers';
 import {useOffers} from '../../state/Offers';
 import {useRecords, useSettings} from '../../state/Records';
+import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {shapes, TARGET} from '../../theme/Shapes';
 import {showElapsed} from '../../time/Display';
@@ -79,7 +80,7 @@ export function TabletStrip({metrics: {stripWidth, stripHeight}}) {
       {Question && (
         <Box style={[styles.content, styles.spaced]}>
           <ArrestState size={18} />
-          <Question narrow={stripWidth < 600} />
+          <Question narrow={stripWidth < widths.textBesideControls} />
         </Box>
       )}
       {!open && !Question && (

@@ -11,7 +11,6 @@ import {shapes, TARGET} from '../../theme/Shapes';
 import {showElapsed} from '../../time/Display';
 import {words} from '../../wording';
 import {detailOf} from '../common/Naming';
-import {TIGHT_LINE} from './Metrics';
 import {nameRow} from './Rows';
 
 function remarksOn({entry, repeat, unsaved}) {
@@ -32,8 +31,9 @@ export const TickerRow = memo(function Row({startedAt, lines, style, ...row}) {
   const action = entry.deleted ? 'restore' : 'undo';
   // A long note flows on from its time, to use the row's whole width.
   const long = name.length > 28;
+  const leading = long ? 'tight' : 'usual';
   const time = (
-    <Hint dense size={long ? 14 : 15} style={long && styles.long}>
+    <Hint dense size={long ? 14 : 15} leading={leading}>
       {showElapsed(startedAt, entry.at)}
     </Hint>
   );
@@ -47,7 +47,8 @@ export const TickerRow = memo(function Row({startedAt, lines, style, ...row}) {
           size={long ? 14 : 16}
           lines={lines - Math.min(remarks.length, 1)}
           colour={entry.deleted ? colours.muted : colours.text}
-          style={[long && styles.long, entry.deleted && styles.undone]}
+          leading={leading}
+          style={entry.deleted && styles.undone}
         >
           {long && time}
           {long && '\u2002'}
@@ -95,7 +96,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: TARGET},
   content: {flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 8, borderRadius: 8},
   words: {flex: 1},
-  long: {lineHeight: TIGHT_LINE},
   undone: {textDecorationLine: 'line-through'},
   remarks: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   undo: {backgroundColor: colours.selected},

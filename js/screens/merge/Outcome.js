@@ -3,6 +3,7 @@ import {Hint, Label} from '../../controls/Label';
 import {StatusCard} from '../../controls/StatusCard';
 import {surplusOf} from '../../record/merge/Caution';
 import {countedTypes} from '../../record/merge/Pairs';
+import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
@@ -39,7 +40,7 @@ function CountCard({type, count, plan: {comparison, outcome}, narrow}) {
 /** The shocks and doses after the main button, beside those in each record, and then what the file holds. */
 export function Outcome({plan}) {
   const {width} = useLayout();
-  const narrow = width < 600;
+  const narrow = width < widths.textBesideControls;
   const tallies = [
     ['merge-new', words.merge.added, plan.added.length],
     ['merge-skipped', words.merge.skipped, plan.skippedCount],
@@ -47,20 +48,24 @@ export function Outcome({plan}) {
     ['merge-flagged', words.merge.flagged, surplusOf(plan.pairs.filter(({isParted}) => !isParted))],
   ];
   return (
-    <View style={[styles.whole, width >= 900 && styles.beside]}>
-      <View role="group" aria-label={words.merge.outcome} style={[styles.row, width >= 900 && styles.wider]}>
+    <View style={[styles.whole, width >= widths.sideBySide && styles.beside]}>
+      <View
+        role="group"
+        aria-label={words.merge.outcome}
+        style={[styles.row, width >= widths.sideBySide && styles.wider]}
+      >
         {countsAfter(plan).map((counted) => (
           <CountCard key={counted.type} {...counted} plan={plan} narrow={narrow} />
         ))}
       </View>
       {plan.comparison.file && (
-        <View style={[styles.row, styles.tallies, width >= 900 && styles.narrower]}>
+        <View style={[styles.row, styles.tallies, width >= widths.sideBySide && styles.narrower]}>
           {tallies.map(([valueTestID, title, value]) => (
             <StatusCard
               key={title}
               {...{valueTestID, title, value}}
               size={20}
-              style={[styles.tally, (narrow || width >= 900) && styles.half]}
+              style={[styles.tally, (narrow || width >= widths.sideBySide) && styles.half]}
             />
           ))}
         </View>

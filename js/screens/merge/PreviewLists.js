@@ -7,6 +7,7 @@ import {Target} from '../../controls/Target';
 import {compareEntries} from '../../record/Entries';
 import {countedTypes} from '../../record/merge/Pairs';
 import {useSettings} from '../../state/Records';
+import {heights, widths} from '../../theme/Breakpoints';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
 import {EntryLine, ListBand} from '../common/EntryLine';
@@ -94,7 +95,7 @@ function Rows({plan, width, onChoose, onEdit, ...props}) {
  */
 export function PreviewLists({plan, overview, emptyText, ...handlers}) {
   const {width, height} = useLayout();
-  const wide = width >= 900 && height >= 720 && clockQuestionsOf(plan).length < 2;
+  const wide = width >= widths.sideBySide && height >= heights.pinnedParts && clockQuestionsOf(plan).length < 2;
   const columns = useMemo(() => {
     const sides = [sectionsToCheck(plan), sectionsOfFile(plan)];
     return wide && plan.comparison.file && sides.flat().length > 0

@@ -4,12 +4,13 @@ import {Tile} from '../../controls/Tile';
 import {Icon} from '../../device/icons';
 import {Box} from '../../device/plain';
 import {colours} from '../../theme/Colours';
+import {useRoomForText} from '../../theme/TextScale';
 
 /** One of the things that a SideBySide row chooses between. The children are its text, and `hint` is beneath that. */
 export function Side({name, hint, selected, children, ...props}) {
   const ink = selected ? colours.teal : colours.text;
   return (
-    <Tile {...props} selected={selected} style={styles.side}>
+    <Tile {...props} selected={selected} style={[styles.side, useRoomForText(96)]}>
       <Box style={styles.name}>
         {selected && <Icon name="check" size={18} color={ink} />}
         <Label strong centred size={15} colour={ink} style={styles.shrink}>
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
   head: {flexDirection: 'row', alignItems: 'center', columnGap: 8, minHeight: 42, paddingVertical: 2},
   remark: {flex: 1},
   sides: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
-  side: {flexGrow: 1, flexBasis: 96, gap: 2, paddingHorizontal: 4, paddingVertical: 6},
+  side: {gap: 2, paddingHorizontal: 4, paddingVertical: 6},
   name: {flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%'},
   shrink: {flexShrink: 1},
 });

@@ -10,13 +10,15 @@ import {keepDraftNote, logNote, logTypedNote} from '../../state/EntryActions';
 import {activeRecord, useRecords} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
-import {shapes} from '../../theme/Shapes';
+import {clamp, shapes} from '../../theme/Shapes';
+import {useTextScale} from '../../theme/TextScale';
 import {words} from '../../wording';
 import {leave, whileInFront} from '../common/InFront';
 import {LiveSheet} from '../common/LiveSheet';
 import {TypedNote} from './TypedNote';
 
 const SCREENFUL = 30;
+const LEAST_WIDTH = 180;
 
 const phraseText = {colour: colours.text};
 
@@ -25,7 +27,7 @@ const Groups = memo(function PhraseGroups({onPick}) {
   // The first paint has only as many as can be in view.
   const groups = groupPhrases(all.slice(0, useDeferredValue(Infinity, SCREENFUL)));
   const {width, railWidth} = useLayout();
-  const columns = Math.min(6, Math.max(2, Math.floor((width + railWidth) / 190)));
+  const columns = clamp(Math.floor((width + railWidth) / (LEAST_WIDTH * useTextScale().free)), 1, 6);
   if (groups.length === 0) {
     return <Hint size={16}>{words.phrases.none}</Hint>;
   }

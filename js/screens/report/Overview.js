@@ -5,6 +5,7 @@ import {Heading} from '../../controls/Panel';
 import {Tag} from '../../controls/Tag';
 import {Drawing} from '../../device/drawing';
 import {Box} from '../../device/plain';
+import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {fonts, shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
@@ -33,7 +34,7 @@ const Fact = ({fact, narrow}) => (
     <Label colour={colours.muted} size={narrow ? 14 : 16} style={!narrow && styles.factName}>
       {fact.name}
     </Label>
-    <Label style={[styles.factText, !narrow && shapes.fill]}>
+    <Label leading="loose" style={!narrow && shapes.fill}>
       {fact.lead && <Label strong>{fact.lead}</Label>}
       {afterLead(fact) + fact.items.map(unbroken).join(BETWEEN_ITEMS)}
     </Label>
@@ -54,8 +55,8 @@ const MeasureTile = ({tile: {testID, name, value, absent, definition}, width}) =
 export const Overview = memo(function ReportOverview({record, content, width}) {
   const {heading, training, label, span, origin, gaps, confirmed, handover, measures, footnote} = content;
   const room = width - 2 * MARGIN;
-  const facts = (list) => list.map((fact) => <Fact key={fact.name} fact={fact} narrow={room < 560} />);
-  const tilesInRow = room < 680 ? 2 : 4;
+  const facts = (list) => list.map((fact) => <Fact key={fact.name} fact={fact} narrow={room < widths.rowOnOneLine} />);
+  const tilesInRow = room < widths.fourColumns ? 2 : 4;
   // A browser's scroll bar may take some of the row.
   const tileWidth = `${100 / tilesInRow - (100 * TILE_GAP) / room}%`;
   const {svg} = drawChart(content, {width: room, textSize: 14, fontFamily: fonts.regular});
@@ -105,8 +106,7 @@ const styles = StyleSheet.create({
   heading: {paddingBottom: 4, borderBottomWidth: 1, borderBottomColor: colours.outline},
   fact: {flexDirection: 'row', alignItems: 'baseline', gap: 10},
   factName: {width: 156},
-  factText: {lineHeight: 22},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP, paddingVertical: 4},
   tile: {flexGrow: 1, gap: 2, padding: 10, borderWidth: 1, borderColor: colours.outline, borderRadius: 10},
-  value: {lineHeight: 28},
+  value: {minHeight: 28},
 });

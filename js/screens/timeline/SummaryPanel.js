@@ -4,7 +4,9 @@ import {Hint, Label} from '../../controls/Label';
 import {Panel} from '../../controls/Panel';
 import {summarise} from '../../record/Summary';
 import {useTickingNow} from '../../state/Clock';
+import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
+import {useRoomForText} from '../../theme/TextScale';
 import {dayOf, showClock, showDayAndClock, showElapsed, showSpan, wholeSecondOf} from '../../time/Display';
 import {words} from '../../wording';
 import {PhaseBar} from './PhaseBar';
@@ -14,9 +16,9 @@ const PADDING = 16;
 const MOST_TIMES = 4;
 const text = words.summary;
 
-function Figure({title, value, absent = text.none, caption, flagged, size, testID, style}) {
+function Figure({title, value, absent = text.none, caption, flagged, size, testID, width = 64, style}) {
   return (
-    <View accessible testID={testID} style={[styles.figure, style]}>
+    <View accessible testID={testID} style={[useRoomForText(width), style]}>
       <Label strong centred size={14}>
         {title}
       </Label>
@@ -44,7 +46,7 @@ export function SummaryPanel({record, ordered, view: {width, clock24h}}) {
   const now = active ? wholeSecondOf(ticking) : null;
   const summary = useMemo(() => summarise(record, ordered, now), [record, ordered, now]);
   const {start, end, events, doubts, arrestTime} = summary;
-  const size = width < 900 ? 22 : 28;
+  const size = width < widths.sideBySide ? 22 : 28;
   const showEdge = dayOf(start) === dayOf(end) ? showClock : showDayAndClock;
 
   function times(moments) {
@@ -67,10 +69,10 @@ export function SummaryPanel({record, ordered, view: {width, clock24h}}) {
   const figures = {
     'first-shock': {title: text.firstShock, ...times(events('shock').slice(0, 1)), style: styles.clock},
     shocks: {title: text.shocks, ...count('shock')},
-    doses: {title: text.doses, ...count('adrenaline'), style: styles.doses},
+    doses: {title: text.doses, ...count('adrenaline'), width: 114},
     rosc: {title: text.rosc, ...times(events('rosc')), style: events('rosc').length > 1 ? styles.clocks : styles.clock},
-    'arrest-time': {title: text.arrestTime, ...inArrest, style: styles.span},
-    total: {title: text.total, value: showSpan(end - start), caption: active && text.soFar, style: styles.span},
+    'arrest-time': {title: text.arrestTime, ...inArrest, width: 96},
+    total: {title: text.total, value: showSpan(end - start), caption: active && text.soFar, width: 96},
   };
   return (
     <Panel testID="summary" role="region" aria-label={text.title} style={styles.panel}>
@@ -98,9 +100,6 @@ const styles = StyleSheet.create({
   panel: {gap: 4, marginHorizontal: MARGIN, marginBottom: 10, paddingHorizontal: PADDING, paddingVertical: 10},
   bar: {height: 54},
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 10},
-  figure: {flexGrow: 1, flexBasis: 64},
-  doses: {flexBasis: 114},
-  span: {flexBasis: 96},
   clock: {flexBasis: 'auto', minWidth: 96},
   clocks: {flexBasis: 'auto', flexShrink: 1},
   absent: {paddingVertical: 5},

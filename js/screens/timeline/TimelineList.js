@@ -6,6 +6,7 @@ import {Target} from '../../controls/Target';
 import {inTimelineOrder} from '../../record/Entries';
 import {toMs} from '../../record/Instants';
 import {useRecords, useSettings} from '../../state/Records';
+import {heights} from '../../theme/Breakpoints';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
 import {AfterEndNotice} from '../common/AfterEndNotice';
@@ -28,7 +29,7 @@ const Row = memo(function TimelineRow({row: {band, entry}, describe, view, onEdi
 export const TimelineList = memo(function List({record, onEdit, onEditCase, children}) {
   const {details, entries} = record;
   const {width, height, phone} = useLayout();
-  const pinned = !phone && height >= 720;
+  const pinned = !phone && height >= heights.pinnedParts;
   const {clock24h, deviceName} = useSettings((settings) => settings);
   const unsavedIds = useRecords((data) => data.unsavedIds);
   const ordered = useMemo(() => inTimelineOrder(entries), [entries]);
