@@ -50,9 +50,9 @@ async function recordUnsaved(run) {
   await expect(unsavedNotice(run.page)).toBeVisible();
 }
 
-test(`the browser is killed ${kills} times while recording and merging`, async ({run}) => {
+test(`the browser is killed ${kills} times while recording, merging and undoing a merge`, async ({run}) => {
   test.setTimeout((kills + 2) * MINUTE);
-  const tally = {recording: {kills: 0, inDoubt: 0, landed: 0}, merging: {kills: 0, inDoubt: 0, landed: 0}};
+  const tally = {};
   let closedRows = {};
   let {file} = await audit(run);
   for (let number = 0; number < kills; number++) {
@@ -75,6 +75,7 @@ test(`the browser is killed ${kills} times while recording and merging`, async (
       const outcome = await audit(run);
       file = outcome.file;
       await auditHistory(run.page, file.case.id);
+      tally[plan.activity] ??= {kills: 0, inDoubt: 0, landed: 0};
       tally[plan.activity].kills += 1;
       tally[plan.activity].inDoubt += Math.sign(outcome.inDoubt);
       tally[plan.activity].landed += Math.sign(outcome.landed);

@@ -11,7 +11,8 @@ function itemsUnder(rows, prefix) {
 
 /**
  * Checks, in the stored rows of a case, that the history is neither ahead of the entries nor behind them: every step is
- * whole, and each entry that was merged in or changed has the stamp that its last line gives.
+ * whole, each entry that was merged in or changed has the stamp that its last line gives, and none that was taken out
+ * is there.
  */
 export async function auditHistory(page, caseId) {
   const rows = await readRows(page);
@@ -21,8 +22,14 @@ export async function auditHistory(page, caseId) {
     changes.map(({step}) => step),
   );
 
-  const stamps = changes.filter(({after}) => 'editedAt' in after).map(({id, after}) => [id, after.editedAt]);
-  const told = Object.fromEntries(stamps);
+  const told = {};
+  for (const {id, after} of changes) {
+    if (after === null) {
+      delete told[id];
+    } else if ('editedAt' in after) {
+      told[id] = after.editedAt;
+    }
+  }
   const entries = itemsUnder(rows, `entries:${caseId}`).filter(
     ({id, here, editedAt}) => !here || editedAt || id in told,
   );

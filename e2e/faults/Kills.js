@@ -1,4 +1,8 @@
 import {setTimeout as pause} from 'node:timers/promises';
+import {merge as mergeWords} from '../../js/wording/Merging';
+import {tap} from '../support/ShortCase';
+import {expectMessage} from '../support/Steps';
+import {goingBackTo} from './Ledger';
 import {merge, previewMerge} from './Merging';
 import {record} from './Recording';
 import {nextWrite} from './Sabotage';
@@ -22,11 +26,24 @@ const activities = {
     const entries = await previewMerge(run, file);
     return () => merge(run, entries);
   },
+  async 'undoing a merge'(run, file) {
+    const {page, ledger} = run;
+    await merge(run, await previewMerge(run, file));
+    await tap(page, 'undo-merge');
+    return async () => {
+      ledger.begin(goingBackTo(file.entries));
+      await tap(page, 'confirm');
+      await expectMessage(page, mergeWords.undone);
+      ledger.shownAsSaved();
+    };
+  },
 };
 
-/** Picks what the kill with this number, from 0, interrupts and when. Every third is of a merge. */
+const round = ['recording', 'recording', 'merging', 'recording', 'recording', 'undoing a merge'];
+
+/** Picks what the kill with this number, from 0, interrupts and when. */
 export const planKill = (number, random) => ({
-  activity: number % 3 === 2 ? 'merging' : 'recording',
+  activity: round[number % round.length],
   moment: random.pick(Object.keys(moments)),
 });
 

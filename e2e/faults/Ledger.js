@@ -21,6 +21,8 @@ export const merging = (entries) => (state) => ({
   known: new Map([...state.known, ...entries.map((entry) => [entry.id, entry])]),
 });
 
+export const goingBackTo = (entries) => (state) => merging(entries)({...state, known: new Map()});
+
 /** What an export holds beyond a state or lacks of it, which is nothing if the two agree. */
 function differences(entries, {known, tapped}) {
   const found = groupBy(entries, ({id}) => id);
