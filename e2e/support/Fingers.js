@@ -18,6 +18,7 @@ export async function touchScreen(page) {
     return send(type, [...held.values()], at);
   };
   const down = (point, options) => place('touchStart', point, options);
+  const move = (point, options) => place('touchMove', point, options);
 
   function up({id = 0, at} = {}) {
     const lifted = held.get(id);
@@ -30,7 +31,7 @@ export async function touchScreen(page) {
     const steps = 12;
     await down(from);
     for (let step = 1; step <= steps; step++) {
-      await place('touchMove', {x: from.x + (x * step) / steps, y: from.y + (y * step) / steps});
+      await move({x: from.x + (x * step) / steps, y: from.y + (y * step) / steps});
     }
     await up();
   }
@@ -54,5 +55,5 @@ export async function touchScreen(page) {
     await tapAgainAt(point);
   }
 
-  return {down, up, drag, tapAt, tapAgainAt, doubleTap};
+  return {down, move, up, drag, tapAt, tapAgainAt, doubleTap};
 }

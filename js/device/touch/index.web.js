@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {present} from '../clock';
 import {attributesFor} from '../plain/Attributes.web';
+import {stopsFling} from './Coasting.web';
 import {beginPress, followsTap, isInMargin} from './Presses';
 
 // An event that claims to be older than this has a wrong stamp, as Safari's can be after a resume.
@@ -35,6 +36,7 @@ function followPointer(down, control) {
   const finger = fingerOf(down);
   const bounds = down.currentTarget.getBoundingClientRect();
   const press =
+    !stopsFling(down) &&
     !isInMargin(finger, bounds, {width: window.innerWidth, height: window.innerHeight}) &&
     beginPress(control, finger, bounds, instantOf(down));
   if (!press) {
