@@ -33,16 +33,16 @@ export function recordOf(random, events, recorder) {
 
 const lengthOf = (events) => events.at(-1).s;
 
-// Half the time everyone starts and ends their case together. Otherwise each is late by an amount of their own.
+// In a third of arrests each, all start and end their cases together, the others join and end a little late, or the
+// cases' starts and ends are so loose that they say nothing about the clocks.
 function together(random, events, names, withinS) {
-  const prompt = random.chance(0.5);
   const endS = lengthOf(events) + random.between(15, 40);
-  return names.map((name, index) => ({
-    name,
-    aheadS: index && random.between(-withinS, withinS),
-    fromS: prompt || index === 0 ? 0 : random.between(0, 60),
-    endS: endS + (prompt ? 0 : random.between(0, 120)),
-  }));
+  const spanOf = random.pick([
+    () => ({fromS: 0, endS}),
+    (index) => ({fromS: index && random.between(0, 60), endS: endS + random.between(0, 120)}),
+    () => ({fromS: 0, startS: random.between(-90, 0), endS: endS + random.between(0, 600)}),
+  ]);
+  return names.map((name, index) => ({name, aheadS: index && random.between(-withinS, withinS), ...spanOf(index)}));
 }
 
 // One in five forgets to end the first case until the arrest is over, or sets the second's start back to its beginning.

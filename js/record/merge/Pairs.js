@@ -41,13 +41,10 @@ function pairOf(live, doubtOf) {
   return {key, type: entries[0].type, entries, gapMs, doubt: disagree(entries) ? 'details' : doubtOf(gapMs)};
 }
 
-// Among stacked shocks, a wide pair is as likely to be two shocks of which each recorder missed one.
-function isCrowded(events, index, gapMs) {
-  const {entries, ms} = events[index];
-  const isNear = (other) => other && Math.abs(other.ms - ms) <= 2 * toleranceOf(entries[0].type);
-  return (
-    gapMs > SAME_OFFSET_MS && countedTypes.includes(entries[0].type) && [-1, 1].some((by) => isNear(events[index + by]))
-  );
+// Where shocks come in stacks, a wide pair is as likely to be two shocks of which each recorder missed one.
+function comesInStacks(events) {
+  const {type} = events[0].entries[0];
+  return countedTypes.includes(type) && events.some(({ms}, n) => ms - events[n - 1]?.ms <= 2 * toleranceOf(type));
 }
 
 /**
@@ -66,10 +63,11 @@ export function findPairs(entries, {groupOf, isDoubtful}, parted) {
   const telling = entries.filter((entry) => isLive(entry) || isDeletedCopy(entry));
   const kinds = eventsByKind(telling, groupOf, mayJoin);
   for (const events of kinds) {
-    events.forEach((event, index) => {
+    const widestMs = comesInStacks(events) ? SAME_OFFSET_MS : Infinity;
+    events.forEach((event) => {
       const live = event.entries.filter(isLive);
       const doubtOf = (gapMs) =>
-        onDoubtfulClocks(live) ? 'clocks' : isCrowded(events, index, gapMs) ? 'crowded' : null;
+        onDoubtfulClocks(live) ? 'clocks' : gapMs > widestMs ? 'crowded' : null;
       if (live.length > 1) {
         pairs.push(pairOf(live, doubtOf));
       }

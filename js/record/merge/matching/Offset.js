@@ -10,7 +10,7 @@ const BIN_MS = 5 * SECOND;
 const MOST_CANDIDATES = 10;
 const MOST_VOTES_A_KIND = 20000;
 const FEWEST_PAIRS = 3;
-const SURE = 0.98;
+const SURE = 0.99;
 const MOST_ENTRIES = 0.6;
 
 const sharedKinds = (first, second) =>
@@ -50,8 +50,8 @@ function centred(kinds, moveMs) {
   return SECOND * Math.round((moveMs + sumOf(pairs, ({gapMs}) => gapMs) / (pairs.length || 1)) / SECOND);
 }
 
-/** The moves of the second telling that are worth scoring. The first is no move, or one too small to tell from none. */
-export function candidateMoves(first, second) {
+// The moves of the second telling that are worth scoring. The first is no move, or one too small to tell from none.
+function candidateMoves(first, second) {
   const kinds = sharedKinds(first, second);
   const moves = [];
   const isNew = (moveMs) => moves.every((other) => Math.abs(other - moveMs) > SAME_OFFSET_MS);
@@ -68,17 +68,20 @@ export function candidateMoves(first, second) {
 /** How many entries of two tellings pair closely once `moveMs` is added to the second. */
 export const countPairs = (first, second, moveMs) => closePairs(sharedKinds(first, second), moveMs).length;
 
+/** The ways to read two tellings: `{moveMs, signs}` for one story at each candidate move, and last a handover's. */
+export const readingsOf = (first, second) => [
+  ...candidateMoves(first, second).map((moveMs) => ({moveMs, signs: signsOfOneStory(first, second, moveMs)})),
+  {moveMs: undefined, signs: signsOfHandover(first, second)},
+];
+
 /**
  * Compares two tellings. Returns `{moveMs, score, clear, likelyInStep}`: the likeliest move of the second onto the
  * first's clock, whether it stands clear of every other move and of a handover, and whether most entries pair
  * best with no move.
  */
 export function compareClocks(first, second) {
-  const moves = candidateMoves(first, second).map((moveMs) => ({
-    moveMs,
-    score: scoreOf(signsOfOneStory(first, second, moveMs)),
-  }));
-  const readings = [...moves, {score: scoreOf(signsOfHandover(first, second))}];
+  const readings = readingsOf(first, second).map(({moveMs, signs}) => ({moveMs, score: scoreOf(signs)}));
+  const moves = readings.slice(0, -1);
   const best = highest(moves, ({score}) => score);
   const chance = 1 / sumOf(readings, ({score}) => Math.exp(score - best.score));
   const paired = countPairs(first, second, best.moveMs);

@@ -1,29 +1,28 @@
 // How strongly two tellings suggest one story at an offset, or a handover. Each score is a sum of signs times their
-// weights, in natural log odds. docs/merging-rules.md says how the weights were fitted.
+// weights, in natural log odds. scripts/merge-weights.js fits the weights.
 import {MINUTE, SECOND} from '../../../catalog/Limits';
 import {fitOf, matchTimes, toleranceOf} from './Match';
 
 export const weights = {
-  cyclePairs: 0.2,
-  shockPairs: 0.2,
-  dosePairs: 1.5,
-  landmarkPairs: 3.2,
-  cycleAlone: -0.1,
-  shockAlone: -0.1,
-  doseAlone: -0.4,
-  landmarkAlone: -0.5,
-  nearMisses: -0.4,
-  afterEnding: -3.8,
-  bothOpen: 0.6,
-  startsAgree: 3.6,
-  endsAgree: 2.7,
-  endsNear: 1.1,
-  inStep: 0.5,
-  usualOffset: 4.7,
+  cyclePairs: 0.18,
+  shockPairs: 0.51,
+  dosePairs: 1.69,
+  landmarkPairs: 3.24,
+  cycleAlone: -0.13,
+  shockAlone: -0.15,
+  doseAlone: -0.22,
+  landmarkAlone: -0.43,
+  nearMisses: -0.37,
+  afterEnding: -2.78,
+  bothOpen: 1.24,
+  startsAgree: 2.92,
+  endsAgree: 2.24,
+  endsNear: 1.33,
+  usualOffset: 4.24,
 
-  unrelated: 4.1,
-  couldFollow: 1.3,
-  endToEnd: 3.4,
+  unrelated: 3.47,
+  couldFollow: 0.37,
+  endToEnd: 2.51,
 };
 
 const EDGE_MS = 10 * SECOND;
@@ -56,7 +55,6 @@ export function signsOfOneStory(first, second, moveMs) {
     startsAgree: agreement(first.start, second.start, moveMs),
     endsAgree: agreement(first.end, second.end, moveMs),
     endsNear: agreement(first.end, second.end, moveMs, 12),
-    inStep: fitOf(2 * moveMs),
     usualOffset: Number(Math.abs(moveMs) <= USUAL_OFFSET_MS),
   };
   const add = (sign, amount) => (signs[sign] = (signs[sign] ?? 0) + amount);
