@@ -1,5 +1,6 @@
 import {standingEnd} from '../record/Counters';
 import {endingOf} from '../record/measures/Phases';
+import {cautionIfMerged} from '../record/merge/LazyCaution';
 import {sumOfIds} from './Losses';
 
 /** The version of a case's stored rows. Release 1.0.0 wrote none, and is version 1. */
@@ -22,6 +23,7 @@ export function summarised(record, earlier = record) {
     eventCount: counts.events,
     // The full rule sorts the entries, which no tap should wait for.
     ending: details.status === 'closed' ? endingOf(entries) : (standingEnd(counts)?.type ?? null),
+    cautioned: details.status === 'closed' && cautionIfMerged(record) !== null,
     pageSums: pages.map(sumOfPage),
   };
   return {...record, details: {...details, ...summary}};

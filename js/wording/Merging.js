@@ -41,6 +41,7 @@ export const merge = {
   keepOne: {text: 'Merge, keep one of each', short: 'Keep one'},
   keepBoth: {text: 'Merge, keep both', short: 'Keep both'},
   outcome: 'The counts afterwards',
+  afterwards: 'afterwards',
   counted: {shock: 'Shocks', adrenaline: 'Adrenaline', amiodarone: 'Amiodarone'},
   inEach: (here, there, narrow) => `${grouped(here)} here${narrow ? '\n' : ', '}${grouped(there)} in the file`,
   countedNow: (count) => `${grouped(count)} counted now`,
@@ -107,6 +108,7 @@ export const clocks = {
     `Moved ${shift(moveMs)}, ${grouped(ifMoved)} of its ${entries(of)} match one from ${against}. Unmoved, ${
       unmoved === 0 ? 'none does' : `${grouped(unmoved)} ${unmoved === 1 ? 'does' : 'do'}`
     }.`,
+  notCompared: 'The devices’ clocks could not be compared, so every time stays as it is.',
   wouldMove: (count) => `This would move ${entries(count)}.`,
   move: (moveMs) => `Move ${shift(moveMs)}`,
   keep: 'Keep its times',
@@ -125,7 +127,7 @@ export const clocks = {
   earlier: 'Earlier',
   later: 'Later',
   sharedEvent: 'Or pick one event that both logged',
-  note: ({name, moveMs, count}) => `Clocks aligned: ${entries(count)} from ${name} moved ${shift(moveMs)}`,
+  note: ({name, moveMs, count}) => `Clocks aligned: ${entries(count)} from ${isolated(name)} moved ${shift(moveMs)}`,
 };
 
 const countNames = {shock: 'shock', adrenaline: 'adrenaline dose', amiodarone: 'amiodarone dose'};
@@ -142,6 +144,7 @@ export const caution = {
         'The devices’ clocks could not be compared, or are not set alike. An event that both logged may count twice.',
     })[reason],
   notFinal: 'not final',
+  tag: 'Counts not final',
   check: 'Check counts',
   detail: 'nothing changes until you save',
   inQuestion: 'Logged on clocks that are not settled',
@@ -157,7 +160,7 @@ export const caution = {
 const doubts = {
   details: 'they disagree',
   clocks: 'the clocks may differ',
-  crowded: 'another is close by',
+  crowded: 'some came in quick succession',
   leftOpen: 'the other device kept both',
 };
 

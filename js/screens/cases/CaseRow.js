@@ -63,6 +63,7 @@ function Facts({details, clock24h, narrow}) {
         </Box>
       </Box>
       <Box style={[styles.tags, narrow ? styles.tagsBeneath : styles.tagsBeside]}>
+        {details.cautioned && <Tag testID="counts-not-final" tone="caution" text={words.caution.tag} />}
         {!active && details.unexported && (
           <Tag
             testID="not-exported"

@@ -2,16 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Callout} from '../../controls/Callout';
 import {Pill} from '../../controls/Pill';
-import {hasSeveralRecorders} from '../../record/merge/Recorders';
+import {cautionIfMerged} from '../../record/merge/LazyCaution';
 import {activeRecord, useRecords} from '../../state/Records';
 import {words} from '../../wording';
 
 // Long enough for a tap to be painted before the records are compared again.
 const AFTER_TAP_MS = 250;
-
-// The merge rules run only once a case has a second recorder, which keeps them out of most launches.
-const cautionFor = (record) =>
-  record && hasSeveralRecorders(record.entries) ? require('../../record/merge/Caution').cautionOf(record) : null;
 
 /** States a caution (see `cautionOf`). The children are the ways to end it. */
 export const CautionCallout = ({caution, children}) => (
@@ -24,7 +20,7 @@ export const CautionCallout = ({caution, children}) => (
 export function CountCaution({record, children}) {
   const navigation = useNavigation();
   const check = () => navigation.navigate('CountCheck', {caseId: record.details.id});
-  const caution = cautionFor(record);
+  const caution = cautionIfMerged(record);
   return (
     caution && (
       <CautionCallout caution={caution}>
@@ -35,7 +31,7 @@ export function CountCaution({record, children}) {
   );
 }
 
-const activeCautionedId = (data) => (cautionFor(activeRecord(data)) ? data.activeId : null);
+const activeCautionedId = (data) => (cautionIfMerged(activeRecord(data)) ? data.activeId : null);
 
 /** The Active case's id while its counts carry a caution, or else null. A tap never waits for it. */
 export function useCautionedCaseId() {
