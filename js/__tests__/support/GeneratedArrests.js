@@ -107,3 +107,46 @@ export function stackedArrest(random) {
     return stack;
   });
 }
+
+/**
+ * A shape that no weight or threshold was chosen on. Cycles last from 70 to 190 s, a spell in arrest may open with up
+ * to three shocks before any CPR, doses keep a rhythm of their own, and one record in ten has no ending.
+ */
+export function erraticArrest(random) {
+  const events = [];
+  const add = (s, type, text = null) => events.push({s, type, text});
+  let s = random.between(0, 20);
+  for (let cycles = random.whole(4, 15); cycles > 0;) {
+    const from = s;
+    for (let shocks = random.pick([0, 0, 1, 3]); shocks > 0; shocks -= 1) {
+      add(s, 'shock');
+      s += random.between(10, 35);
+    }
+    do {
+      add(s, 'cpr_start');
+      s += random.between(70, 190);
+      add(s, 'cpr_pause');
+      add((s += random.between(1, 5)), 'rhythm_check');
+      if (random.chance(0.35)) {
+        add((s += random.between(3, 12)), 'shock');
+      }
+      s += random.between(3, 15);
+      cycles -= 1;
+    } while (cycles > 0 && random.chance(0.8));
+    for (let dose = from + random.between(40, 200); dose < s; dose += random.between(170, 330)) {
+      add(dose, 'adrenaline');
+    }
+    if (cycles > 0) {
+      add(s, 'rosc');
+      add((s += random.between(30, 400)), 'rearrest');
+      s += random.between(3, 15);
+    }
+  }
+  ['access', 'airway', 'amiodarone']
+    .filter(() => random.chance(0.8))
+    .forEach((type) => add(random.between(30, s), type));
+  if (random.chance(0.9)) {
+    add(s, random.pick(['rosc', 'termination']));
+  }
+  return events.sort((a, b) => a.s - b.s);
+}

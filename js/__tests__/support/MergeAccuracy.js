@@ -1,17 +1,42 @@
-import {cycledArrest, raggedArrest, stackedArrest} from './GeneratedArrests';
+import {toMs} from '../../record/Instants';
+import {cycledArrest, erraticArrest, raggedArrest, stackedArrest, START} from './GeneratedArrests';
 import {MergingDevice} from './MergingDevice';
 import {recordOf, teams} from './Recorders';
 import {seededRandom} from './SeededRandom';
 
-export const shapes = {cycled: cycledArrest, ragged: raggedArrest, stacked: stackedArrest};
+export const shapes = {cycled: cycledArrest, ragged: raggedArrest, stacked: stackedArrest, erratic: erraticArrest};
+
+function mergedAfterwards(random, records) {
+  const [first, ...others] = random.chance(0.5) ? records : [...records].reverse();
+  const device = new MergingDevice(first.case.createdOn, first);
+  others.forEach((file) => device.mergeByMainButtons(file));
+  return device;
+}
+
+// Both devices export at one moment and merge each other's file: once or twice during the arrest, and again after it.
+function swappedThroughout(random, records, events) {
+  const momentsS = Array.from({length: random.whole(1, 2)}, () => random.between(0.1, 0.9) * events.at(-1).s);
+  let nowS;
+  const devices = records.map(({case: theCase, aheadS}) => {
+    const begun = {case: {...theCase, status: 'active', endedAt: null}, entries: []};
+    return new MergingDevice(theCase.createdOn, begun, {clock: () => Math.round(START + (nowS + aheadS) * 1000)});
+  });
+  for (nowS of [...momentsS.sort((a, b) => a - b), events.at(-1).s + 60]) {
+    devices.forEach((device, n) => {
+      const isDue = ({id, createdAt}) => toMs(createdAt) <= device.clock() && !device.find(id);
+      records[n].entries.filter(isDue).forEach((entry) => device.log(entry));
+    });
+    const files = devices.map((device) => device.export());
+    devices.forEach((device, n) => device.mergeByMainButtons(files[1 - n]));
+  }
+  return random.pick(devices);
+}
 
 // An event that every recorder missed is in no record, so the true count is of those that someone logged.
 function mergeOne(random, arrest, team) {
   const events = arrest(random);
-  const records = team(random, events).map((recorder) => recordOf(random, events, recorder));
-  const [first, ...others] = random.chance(0.5) ? records : [...records].reverse();
-  const device = new MergingDevice(first.case.createdOn, first);
-  others.forEach((file) => device.mergeByMainButtons(file));
+  const records = teams[team](random, events).map((recorder) => recordOf(random, events, recorder));
+  const device = (team === 'swapping' ? swappedThroughout : mergedAfterwards)(random, records, events);
   const logged = [...new Set(records.flatMap(({seen}) => seen))];
   const errors = ['shock', 'adrenaline'].map(
     (type) => device.count(type) - logged.filter((event) => event.type === type).length,
@@ -23,7 +48,7 @@ function mergeOne(random, arrest, team) {
 /** Merges seeded arrests by the main buttons. Returns the percentage that end `right`, `silentlyWrong`, and so on. */
 export function measureAccuracy({shape, team, runs, seed}) {
   const outcomes = Array.from({length: runs}, (_, run) =>
-    mergeOne(seededRandom(`${seed} ${team} ${run}`), shapes[shape], teams[team]),
+    mergeOne(seededRandom(`${seed} ${team} ${run}`), shapes[shape], team),
   );
   const share = (name) => (100 * outcomes.filter((outcome) => outcome[name]).length) / runs;
   return Object.fromEntries(Object.keys(outcomes[0]).map((name) => [name, share(name)]));

@@ -74,4 +74,5 @@ export const teams = {
   handover: (random, events) => handingOver(random, events, 0),
   overlap: (random, events) => handingOver(random, events, 120),
   few: fewEntries,
+  swapping: (random, events) => together(random, events, ['Tablet', 'Phone'], 300),
 };

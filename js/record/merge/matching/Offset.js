@@ -10,7 +10,7 @@ const BIN_MS = 5 * SECOND;
 const MOST_CANDIDATES = 10;
 const MOST_VOTES_A_KIND = 20000;
 const FEWEST_PAIRS = 3;
-const SURE = 0.99;
+const SURE = 0.985;
 const MOST_ENTRIES = 0.6;
 
 const sharedKinds = (first, second) =>
