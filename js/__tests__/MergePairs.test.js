@@ -1,4 +1,4 @@
-import {cautionOf, duplicatesOf} from '../record/merge/Caution';
+import {assessRecord, cautionOf, surplusOf} from '../record/merge/Caution';
 import {matchTimes, pairsOf} from '../record/merge/matching/Match';
 import {deviceWith, expectSameEntries, fileWith, holding, MergingDevice, offersOf} from './support/MergingDevice';
 import {fixtureRecord, numberedId, tapped} from './support/RecordFiles';
@@ -6,6 +6,7 @@ import {fixtureRecord, numberedId, tapped} from './support/RecordFiles';
 const ids = (...numbers) => numbers.map(numberedId);
 const counts = (device) => [device.count('shock'), device.count('adrenaline')];
 const deletedBy = (edit) => edit.entries.filter(({deleted}) => deleted).map(({id}) => id);
+const duplicatesOf = (record) => ({...assessRecord(record), count: surplusOf(assessRecord(record).pairs)});
 const deletedIds = (entries) => deletedBy(holding(entries).deleteCopies()).sort();
 
 /** A device with A's entries and a file with B's, after a story that both logged alike and that settles their clocks. */
@@ -139,6 +140,13 @@ describe('between settled clocks', () => {
       'crowded',
       ['shock'],
     ]);
+  });
+
+  test('so is one far from the stack, since each recorder may have missed one of another', () => {
+    const shocks = (first, source, times) => times.map((s, n) => tapped(first + n, source, 'shock', s));
+    const [device, file] = settled(shocks(1, 'A', [400, 420, 900]), shocks(11, 'B', [401, 421, 920]));
+    device.mergeByMainButtons(file);
+    expect([device.count('shock'), device.caution.entryIds]).toEqual([4, ids(3, 13)]);
   });
 
   test('Both happened parts a pair for good, and the other device is asked before it deletes one', () => {

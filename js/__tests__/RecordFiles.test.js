@@ -52,6 +52,18 @@ describe('reading', () => {
   });
 
   test.each([
+    ['a picture', Buffer.from('89504e470d0a1a0a0000000d49484452fffe7d', 'hex'), 'not JSON, or is incomplete'],
+    [
+      'a file cut inside a character',
+      cleanBytes.subarray(0, cleanBytes.indexOf('心') + 1),
+      'not JSON, or is incomplete',
+    ],
+    ['a record saved as Latin-1', Buffer.from(cleanBytes.toString().replace(/[^\0-\xff]/g, ''), 'latin1'), 'not UTF-8'],
+  ])('%s is refused for its real cause', (_, bytes, cause) => {
+    expect(refusal(readRecordFile(bytes))).toContain(cause);
+  });
+
+  test.each([
     '2026-03-14T08:01:01Z',
     '2026-03-14t08:01:01.0000000z',
     '2026-03-14 03:01:01,0 -0500',

@@ -15,7 +15,6 @@ export const timeline = {
   afterEnd: (count) => `${counted(count, 'event')} after the end of this case`,
   afterEndBody: 'The counts include such events, but the duration and the bar stop at the end.',
   correctEnd: 'Correct the end',
-  duplicates: (count) => counted(count, 'possible duplicate'),
 };
 
 export const entryEditor = {

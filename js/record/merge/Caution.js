@@ -2,7 +2,7 @@ import {MINUTE} from '../../catalog/Limits';
 import {isLoggedHere} from '../Entries';
 import {toIso, toMs} from '../Instants';
 import {standingOf} from './Clocks';
-import {groupBy, highest} from './Lists';
+import {highest} from './Lists';
 import {memoryOf} from './Memory';
 import {countedTypes, findPairs} from './Pairs';
 import {hasSeveralRecorders, recorderOf} from './Recorders';
@@ -83,13 +83,3 @@ export const cautionOf = (record) => assessRecord(record).caution;
 
 /** Takes pairs. Returns how many entries are surplus if each is one event. */
 export const surplusOf = (pairs) => pairs.reduce((count, {entries}) => count + entries.length - 1, 0);
-
-/** Takes a stored record. Returns its possible duplicates: `{flaggedIds, count, countByType}`. */
-export function duplicatesOf(record) {
-  const {pairs, flaggedIds} = assessRecord(record);
-  const byType = Array.from(
-    groupBy(pairs, ({type}) => type),
-    ([type, some]) => [type, surplusOf(some)],
-  );
-  return {flaggedIds, count: surplusOf(pairs), countByType: Object.fromEntries(byType)};
-}

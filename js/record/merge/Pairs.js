@@ -66,8 +66,7 @@ export function findPairs(entries, {groupOf, isDoubtful}, parted) {
     const widestMs = comesInStacks(events) ? SAME_OFFSET_MS : Infinity;
     events.forEach((event) => {
       const live = event.entries.filter(isLive);
-      const doubtOf = (gapMs) =>
-        onDoubtfulClocks(live) ? 'clocks' : gapMs > widestMs ? 'crowded' : null;
+      const doubtOf = (gapMs) => (onDoubtfulClocks(live) ? 'clocks' : gapMs > widestMs ? 'crowded' : null);
       if (live.length > 1) {
         pairs.push(pairOf(live, doubtOf));
       }

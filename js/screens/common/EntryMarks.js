@@ -2,7 +2,7 @@ import {present} from '../../device/clock';
 import {wasAddedLater} from '../../record/AddedLater';
 import {entryTimeLimits, entryTimeProblem} from '../../record/Cases';
 import {findRepeats} from '../../record/Marks';
-import {duplicatesOf} from '../../record/merge/Caution';
+import {assessRecord} from '../../record/merge/Caution';
 import {words} from '../../wording';
 
 /** The marks that an EntryLine can show, each as a Tag takes it. */
@@ -25,7 +25,7 @@ export function cautionsIn(details, flaggedIds) {
 /** Takes a stored record and its entries in timeline order. Returns a function from one of them to its marks. */
 export function marksIn(record, ordered) {
   const repeats = findRepeats(ordered);
-  const cautionsFor = cautionsIn(record.details, duplicatesOf(record).flaggedIds);
+  const cautionsFor = cautionsIn(record.details, assessRecord(record).flaggedIds);
   return (entry) =>
     [
       ...cautionsFor(entry),

@@ -28,7 +28,11 @@ function CountCard({type, count, plan: {comparison, outcome}, narrow}) {
       </Label>
       <Label strong dense size={narrow ? 30 : 38}>
         {count}
-        {isInDoubt && <Label strong dense size={14}>{`\u2002${words.caution.notFinal}`}</Label>}
+        <Label
+          strong={isInDoubt}
+          dense
+          size={14}
+        >{` ${isInDoubt ? words.caution.notFinal : words.merge.afterwards}`}</Label>
       </Label>
       <Hint centred dense colour={isInDoubt ? colours.text : colours.muted}>
         {file ? words.merge.inEach(here, countOf(file.entries, type), narrow) : words.merge.countedNow(here)}

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Callout} from '../../controls/Callout';
+import {Hint} from '../../controls/Label';
 import {words} from '../../wording';
 import {AfterEndNotice} from '../common/AfterEndNotice';
 import {CautionCallout} from '../common/CountCaution';
@@ -11,6 +13,11 @@ import {ClockQuestions} from './ClockQuestions';
 import {Outcome} from './Outcome';
 import {PreviewLists} from './PreviewLists';
 import {SetClocks, settableClocks} from './SetClocks';
+
+function isUncompared(plan) {
+  const {groupOf} = plan.standing;
+  return settableClocks(plan).some(({id, offer}) => !offer && groupOf(id) !== groupOf(plan.clocks[0].id));
+}
 
 /**
  * Shows a `usePlanning` result, and the ways to change it. `storeActions` go in the menu, `notice` leads the callouts,
@@ -48,6 +55,11 @@ export function PlanScreen({planning, title, detail, storeActions, cancelTestID,
       {notice}
       <ClockQuestions plan={plan} onAnswer={answer} />
       {caution && <CautionCallout caution={caution}>{cautionAction}</CautionCallout>}
+      {!caution && isUncompared(plan) && (
+        <Hint centred testID="clocks-uncompared" style={styles.aside}>
+          {words.clocks.notCompared}
+        </Hint>
+      )}
       {plan.caseMoveMs !== 0 && (
         <Callout testID="case-moves" icon="clock-alert-outline" {...words.clocks.caseMoves(plan.caseMoveMs)} />
       )}
@@ -69,3 +81,7 @@ export function PlanScreen({planning, title, detail, storeActions, cancelTestID,
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  aside: {marginHorizontal: 12, marginBottom: 10},
+});

@@ -55,6 +55,11 @@ function Amount({clock, typed, onType}) {
   );
 }
 
+function asTyped(moveMs) {
+  const seconds = Math.round(moveMs / SECOND);
+  return {text: String(Math.abs(seconds)), sign: seconds > 0 ? 1 : -1};
+}
+
 const onlyOne = (timed) => (timed.length === 1 ? timed[0] : undefined);
 
 /** Sets a recorder's clock against the one that stays: by an amount, or by one event that both logged. */
@@ -69,8 +74,7 @@ export function SetClocks({plan, answers, onAnswer, overview}) {
   function pick(pickedType, picked) {
     setPicking({id: clock.id, type: pickedType, picks: picked});
     if (picked[0] && picked[1]) {
-      const seconds = Math.round((picked[0].ms - picked[1].ms) / SECOND);
-      onAnswer(clock.id, {text: String(Math.abs(seconds)), sign: seconds > 0 ? 1 : -1});
+      onAnswer(clock.id, asTyped(picked[0].ms - picked[1].ms));
     }
   }
   function onType(typed) {
@@ -101,6 +105,7 @@ export function SetClocks({plan, answers, onAnswer, overview}) {
     </View>
   );
   const answer = answers.get(clock.id);
+  const untyped = clock.shiftMs === null ? {text: '', sign: -1} : asTyped(clock.shiftMs - clock.baseMs);
   const header = (
     <>
       {overview}
@@ -119,7 +124,7 @@ export function SetClocks({plan, answers, onAnswer, overview}) {
             ))}
           </Choices>
         )}
-        <Amount clock={clock} typed={answer?.sign ? answer : {text: '', sign: -1}} onType={onType} />
+        <Amount clock={clock} typed={answer?.sign ? answer : untyped} onType={onType} />
         {shared.size > 0 && (
           <Choices label={words.clocks.sharedEvent}>
             {Array.from(shared, ([option, both]) => (
