@@ -14,6 +14,7 @@ import {
   restart,
   restartTimer,
   showing,
+  tapShowing,
 } from './support/Steps';
 import {setWrites, storedEntries, storedRows} from './support/StoredRows';
 import {
@@ -60,7 +61,7 @@ test.describe('two copies of one case', () => {
     await expect(version(page, 'Shock', 'incoming')).toContainText('200 J');
     await applyMerge(page);
     await expectCounts(page, {'summary-shocks': 3, 'summary-doses': 1});
-    await expect(control(page, 'summary-shocks')).toContainText('1 possible duplicate');
+    await expect(control(page, 'summary-shocks')).toContainText('Not final');
     await expect(showing(page, 'timeline-row', 'Possible duplicate')).not.toHaveCount(0);
     await expect(showing(page, 'timeline-row', 'EtCO₂ 38 <b>&</b> "ok"')).toContainText('Phone 9QX2');
 
@@ -141,10 +142,10 @@ test.describe('two records of one arrest, with clocks 40 s apart', () => {
     await expect(control(page, 'merge-flagged')).toHaveText(/^1[89]$/);
     await applyMerge(page);
     await expectCounts(page, {'summary-doses': 6});
-    await expect(control(page, 'summary-doses')).toContainText('3 possible duplicates');
+    await expect(control(page, 'summary-doses')).toContainText('Not final');
     await tap(page, 'delete-copies', 'confirm');
     await expectCounts(page, {'summary-doses': 3});
-    await expect(control(page, 'delete-copies')).toBeHidden();
+    await expect(control(page, 'count-caution')).toBeHidden();
 
     await restart(page);
     await tap(page, 'case-row');
@@ -160,28 +161,121 @@ test.describe('two records of one arrest, with clocks 40 s apart', () => {
     expect(await exportedEntries(page)).toEqual(record.entries);
   });
 
-  test('keeping the times flags nothing, and three doses read as six', async ({page}) => {
+  test('kept times carry the caution on every screen, and can still be moved', async ({page}) => {
     await previewPhone(page);
-    await tap(page, 'clock-keep');
-    await expectCounts(page, {'merge-flagged': 0});
+    await tap(page, 'clock-move', 'clock-keep');
+    await expectCounts(page, {'merge-flagged': 0, 'outcome-adrenaline': 6});
+    await expect(control(page, 'count-caution')).toBeVisible();
     await applyMerge(page);
-    await expectCounts(page, {'summary-doses': 6});
+    await expect(control(page, 'summary-doses')).toContainText(/6.*Not final/);
+    await tap(page, 'open-report');
+    await expect(control(page, 'report').getByTestId('count-caution')).toContainText('adrenaline doses is not final');
+    await restart(page);
+    await expectRows(page, 'case-row', ['Counts not final']);
+    await tap(page, 'case-row', 'reopen-case');
+    await expectCounts(page, {'count-adrenaline': 6});
+    await tap(page, 'count-caution', 'clock-move', 'counts-save');
+    await expectCounts(page, {'count-adrenaline': 3});
+    await expect(control(page, 'count-caution')).toBeHidden();
   });
 
-  test('the move can be set by hand', async ({page}) => {
+  test('a typed amount moves the times with no further tap, and is reported', async ({page}) => {
     await previewPhone(page);
     await tap(page, 'clock-by-hand');
     await enter(page, 'clock-amount', '7201');
-    await tap(page, 'clock-earlier');
     await expectMessage(page, '7200');
+    await expect(control(page, 'merge-apply')).toBeDisabled();
     await enter(page, 'clock-amount', '0:43');
-    await tap(page, 'clock-earlier');
     await applyMerge(page);
+    await expectMessage(page, '20 entries from Phone 9QX2 moved 43 s earlier');
     const moved = (await readJson(peaPhone)).entries.map(({id, at, createdAt}) =>
       expect.objectContaining({id, createdAt, at: new Date(Date.parse(at) - 43_000).toISOString()}),
     );
     expect(await exportedEntries(page)).toEqual(expect.arrayContaining(moved));
   });
+
+  test('one shared event sets the clocks', async ({page}) => {
+    await previewPhone(page);
+    await tap(page, 'clock-by-hand', 'shared-adrenaline');
+    await tapShowing(page, 'shared-ours', '14:01:50');
+    await tapShowing(page, 'shared-theirs', '14:02:29');
+    await expect(control(page, 'set-clocks')).toContainText(/will move (39|40) s earlier/);
+    await expectCounts(page, {'outcome-adrenaline': 3});
+  });
+
+  test('a device that merges the aligned record back moves its start with its entries', async ({page}) => {
+    await previewPhone(page);
+    await tap(page, 'clock-move', 'merge-apply-paired');
+    const aligned = await exportFile(page);
+    await tap(page, 'go-back', 'delete-case', 'confirm');
+    await expectRows(page, 'case-row', []);
+    await importAndOpen(page, peaPhone);
+    const sinceStart = async () => (await showing(page, 'timeline-row', 'Airway').innerText()).match(/\+[\d:]+/)[0];
+    const before = await sinceStart();
+    await mergeFile(page, aligned.file);
+    await tap(page, 'confirm');
+    await expect(control(page, 'case-moves')).toContainText(/move (39|4[012]) s earlier/);
+    await applyMerge(page);
+    await expectCounts(page, {'summary-doses': 3});
+    expect(await sinceStart()).toBe(before);
+  });
+});
+
+async function previewPair(page, name) {
+  await launch(page);
+  await importAndOpen(page, reference(`${name}-a.json`));
+  await mergeFile(page, reference(`${name}-b.json`));
+  await tap(page, 'confirm');
+}
+
+test('late taps merge to the true counts, and the merge is undone after a restart @phone', async ({page}) => {
+  await previewPair(page, 'late-taps');
+  await expectCounts(page, {'outcome-shock': 8, 'outcome-adrenaline': 4});
+  await tap(page, 'merge-apply-paired');
+  await expectCounts(page, {'summary-shocks': 8, 'summary-doses': 4});
+  await expect(control(page, 'count-caution')).toBeHidden();
+
+  await restart(page);
+  await tap(page, 'case-row', 'undo-merge', 'confirm');
+  await expect(control(page, 'undo-merge')).toBeHidden();
+  const {entries} = await readJson(reference('late-taps-a.json'));
+  expect(new Set(await exportedEntries(page))).toEqual(new Set(entries));
+});
+
+test('two devices of one name pair, and Both happened keeps a pair with no caution', async ({page}) => {
+  await previewPair(page, 'one-name');
+  await expectCounts(page, {'outcome-shock': 8, 'outcome-adrenaline': 4});
+  await showing(page, 'pair-row', 'Shock').first().getByTestId('pair-both').tap();
+  await expectCounts(page, {'outcome-shock': 9});
+  await tap(page, 'merge-apply-paired');
+  await expectCounts(page, {'summary-shocks': 9, 'summary-doses': 4});
+  await expect(control(page, 'count-caution')).toBeHidden();
+});
+
+test('a handover is offered no move, and its caution ends when the counts are confirmed', async ({page}) => {
+  await previewPair(page, 'handover');
+  await expect(control(page, 'count-caution')).toContainText('clocks could not be compared');
+  await expect(control(page, 'clock-move')).toBeHidden();
+  await tap(page, 'merge-apply', 'check-counts');
+  await expectRows(page, 'in-question-row', [/Adrenaline.*Tablet/, /Adrenaline.*Phone/]);
+  await tap(page, 'confirm-counts', 'confirm');
+  await expectCounts(page, {'summary-shocks': 2, 'summary-doses': 2});
+  await expect(control(page, 'count-caution')).toBeHidden();
+  await tap(page, 'go-back');
+  await expect(control(page, 'case-row')).not.toContainText('not final');
+});
+
+test('a case that was imported while Active is closed by its final file, and takes its label', async ({page}) => {
+  const final = await readJson(peaTablet);
+  const early = {...final.case, label: null, status: 'active', endedAt: null, updatedAt: final.entries[4].at};
+  await launch(page);
+  await importFile(page, fileOf({...final, case: early, entries: final.entries.slice(0, 5)}));
+  await expectRows(page, 'case-row', ['Active']);
+  await importFile(page, peaTablet);
+  await expectPreview(page, final.entries.length - 5, 5, 2);
+  await applyMerge(page);
+  await expectMessage(page, 'label and end taken from the file');
+  expect((await exportFile(page)).record.case).toEqual({...final.case, updatedAt: expect.any(String)});
 });
 
 test('a merge into an Active case keeps its timer, its ticker and what arrives during the preview', async ({page}) => {
@@ -191,13 +285,14 @@ test('a merge into an Active case keeps its timer, its ticker and what arrives d
   await tap(page, 'open-timeline');
   const {record} = await exportFile(page);
   const dose = makeEntry(record.case.id, {type: 'adrenaline', at: START + 50_000});
-  const closedCopy = {...record.case, label: 'Renamed', status: 'closed', endedAt: isoAt(60)};
+  const closedCopy = {...record.case, label: 'Renamed', status: 'closed', endedAt: isoAt(55)};
   await mergeFile(page, fileOf({...record, case: closedCopy, entries: [...record.entries, dose]}));
-  await expectPreview(page, 1, 1, 0);
+  await expectPreview(page, 1, 1, 2);
+  await expect(control(page, 'clocks-uncompared')).toBeVisible();
   await pass(page, 60);
   await applyMerge(page);
   await expectRows(page, 'timeline-row', ['Adrenaline', 'CPR start', 'Timer ended']);
-  expect((await exportFile(page)).record.case).toMatchObject({label: null, status: 'active', endedAt: null});
+  expect((await exportFile(page)).record.case).toMatchObject({label: 'Renamed', status: 'active', endedAt: null});
 
   await tap(page, 'go-back');
   await expectCounts(page, {'count-adrenaline': 1});
@@ -205,23 +300,6 @@ test('a merge into an Active case keeps its timer, its ticker and what arrives d
   await expect(control(page, 'countdown')).toHaveText('Done');
   await log(page, 'airway');
   await expectRows(page, 'ticker-row', ['Airway', 'Timer ended', 'CPR start']);
-});
-
-test('a device that merges the aligned record back is told that its own start and end stay', async ({page}) => {
-  await launch(page);
-  await importAndOpen(page, peaTablet);
-  await mergeFile(page, peaPhone);
-  await tap(page, 'confirm', 'clock-move');
-  await expect(control(page, 'start-stays')).toHaveCount(0);
-  await applyMerge(page);
-  const aligned = await exportFile(page);
-
-  await tap(page, 'go-back', 'delete-case', 'confirm');
-  await expect(control(page, 'case-row')).toHaveCount(0);
-  await importAndOpen(page, peaPhone);
-  await mergeFile(page, aligned.file);
-  await tap(page, 'confirm');
-  await expect(control(page, 'start-stays')).toContainText(/move (39|4[012]) s earlier/);
 });
 
 test('events from another day are pointed out before and after the merge @phone', async ({page}) => {
@@ -234,7 +312,7 @@ test('events from another day are pointed out before and after the merge @phone'
   await tap(page, 'correct-end');
   await enter(page, 'end-time-input', '14:12:00');
   await enter(page, 'end-date-input', '2026-03-12');
-  await tap(page, 'case-save');
+  await tap(page, 'case-save', 'confirm');
   await expect(control(page, 'summary-total')).toContainText('14:20:00');
   await expect(control(page, 'after-end')).toHaveCount(0);
 });

@@ -76,14 +76,16 @@ export const tours = {
     await visit('conflicts', 'conflict-row');
     await applyMerge(page);
     await visit('possible duplicates', 'delete-copies');
-    await tap(page, 'go-back');
+    await tap(page, 'check-counts');
+    await visit('Check counts', 'confirm-counts');
+    await tap(page, 'go-back', 'go-back');
     await importFile(page, reference('pea-tablet.json'));
     await control(page, 'case-row').filter({hasText: 'PEA'}).tap();
     await mergeFile(page, reference('pea-phone.json'));
     await visit('other case question', 'confirm');
     await tap(page, 'confirm');
     await visit('clock question', 'clock-move');
-    await tap(page, 'clock-by-hand');
+    await tap(page, 'clock-move', 'clock-by-hand', 'shared-adrenaline');
     await visit('clocks by hand', 'clock-amount');
   },
 };
