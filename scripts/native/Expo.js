@@ -1,4 +1,5 @@
 const {execFileSync} = require('node:child_process');
+const fs = require('node:fs');
 const path = require('node:path');
 
 /** The project's folder. */
@@ -19,6 +20,9 @@ const run = (script, args, cwd) =>
 /** Runs Expo's command line offline and returns what it printed. Throws if it fails. */
 const runExpo = (args, cwd = root) => run('expo/bin/cli', args, cwd);
 
+const packageAround = (folder) =>
+  fs.existsSync(path.join(folder, 'package.json')) ? folder : packageAround(path.dirname(folder));
+
 /** The packages whose native code a build for 'ios' or 'android' links, as `{name: folder}`. */
 function linkedPackages(platform) {
   const ask = (command, name) => JSON.parse(run('expo/bin/autolinking', [command, '--json', '--platform', name], root));
@@ -26,7 +30,7 @@ function linkedPackages(platform) {
     (library) => library.platforms[platform],
   );
   const {modules} = ask('resolve', platform === 'ios' ? 'apple' : platform);
-  const folderOf = (module) => path.dirname(module.projects?.[0].sourceDir ?? module.pods[0].podspecDir);
+  const folderOf = (module) => packageAround(module.projects?.[0].sourceDir ?? module.pods[0].podspecDir);
   return Object.fromEntries([
     ...modules.map((module) => [module.packageName, folderOf(module)]),
     ...libraries.map((library) => [library.name, library.root]),
