@@ -1,103 +1,26 @@
-import {StyleSheet, View} from 'react-native';
-import Toast from 'react-native-toast-message';
-import {useSpokenAlert} from '../device/speech';
-import {colours} from '../theme/Colours';
-import {useLayout} from '../theme/Layout';
-import {shapes} from '../theme/Shapes';
-import {words} from '../wording';
-import {BANNER_HEIGHT} from './Banner';
-import {Label} from './Label';
-import {BAR_HEIGHT} from './Menu';
-import {IconButton} from './Pill';
+import {useEffect} from 'react';
+import {create} from 'zustand';
 
-let showing = null;
+const useMessage = create(() => null);
 
-function show(type, text, props) {
-  showing = type;
-  Toast.show({type, text1: text, autoHide: type !== 'standing', props});
-}
+const show = (message) => useMessage.setState(message, true);
 
 /** Shows a line for a few seconds. Touches pass through it. */
-export const tell = (text, {testID = 'message'} = {}) => show('passing', text, {testID});
+export const tell = (text, {testID = 'message'} = {}) => show({type: 'passing', text, testID});
 
 /** As `tell`, in the banner's place, where it covers no tile of the Live panel. */
-export const tellClearOfTiles = (text) => show('band', text, {testID: 'message'});
+export const tellClearOfTiles = (text) => show({type: 'band', text, testID: 'message'});
 
 /** Shows a message until it is dismissed. */
-export const tellUntilDismissed = (text) => show('standing', text);
+export const tellUntilDismissed = (text) => show({type: 'standing', text});
 
 /** Takes away any message that could cover a tile. */
-export const dropMessage = () => showing && showing !== 'band' && Toast.hide();
-
-function Passing({isVisible, type, text1, props}) {
-  const {phone, landscape} = useLayout();
-  useSpokenAlert(isVisible && text1);
-  return (
-    isVisible && (
-      <View
-        role="status"
-        testID={props.testID}
-        style={[styles.toast, styles[type], phone && !landscape && styles.twoLines]}
-      >
-        <Label dense centred size={type === 'band' ? 14 : 16} colour={colours.page}>
-          {text1}
-        </Label>
-      </View>
-    )
-  );
-}
-
-function Standing({isVisible, text1, hide}) {
-  useSpokenAlert(isVisible && text1);
-  return (
-    isVisible && (
-      <View role="alert" testID="message" style={[styles.toast, styles.standing]}>
-        <Label colour={colours.page} style={shapes.shrink}>
-          {text1}
-        </Label>
-        <IconButton
-          icon="close"
-          name={words.common.dismiss}
-          colour={colours.page}
-          testID="dismiss-message"
-          onTap={() => hide()}
-          pressedStyle={styles.pressed}
-        />
-      </View>
-    )
-  );
-}
-
-const config = {
-  passing: (toast) => <Passing {...toast} />,
-  band: (toast) => <Passing {...toast} />,
-  standing: (toast) => <Standing {...toast} />,
-};
+export const dropMessage = () => useMessage.getState()?.type !== 'band' && show(null);
 
 export function Toasts() {
-  const {phone, insets, railWidth} = useLayout();
-  return (
-    <View style={[styles.area, {right: railWidth}]}>
-      <Toast
-        config={config}
-        type="passing"
-        position="bottom"
-        swipeable={false}
-        keyboardOffset={0}
-        bottomOffset={insets.bottom + (phone ? BAR_HEIGHT : 0)}
-      />
-    </View>
-  );
+  const message = useMessage();
+  useEffect(() => () => show(null), []);
+  // The toast library's modules run at the first message, which keeps them out of the launch.
+  const Host = message && require('./ToastHost').ToastHost;
+  return message && <Host message={message} />;
 }
-
-const floating = {maxWidth: '96%', marginBottom: 110, borderRadius: 14};
-
-const styles = StyleSheet.create({
-  area: {position: 'absolute', top: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'box-none'},
-  toast: {justifyContent: 'center', backgroundColor: colours.text},
-  band: {width: '100%', minHeight: BANNER_HEIGHT, pointerEvents: 'none'},
-  twoLines: {minHeight: 40},
-  passing: {...floating, paddingVertical: 12, paddingHorizontal: 18, pointerEvents: 'none'},
-  standing: {...floating, flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: 16},
-  pressed: {backgroundColor: colours.slate},
-});

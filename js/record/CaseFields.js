@@ -1,3 +1,5 @@
+export const SCHEMA_VERSION = 1;
+
 /** A case's fields, in the order of a file. EntryFields.js says what `kind` and `isOptional` mean. */
 export const caseFields = {
   id: {kind: 'id'},

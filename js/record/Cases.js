@@ -1,9 +1,9 @@
 import {limits} from '../catalog/Limits';
 import {spanBetween, wholeSecondOf} from '../time/Display';
 import {brokenLimit} from '../time/Limiting';
+import {SCHEMA_VERSION} from './CaseFields';
 import {inTimelineOrder} from './Entries';
 import {toIso, toMs} from './Instants';
-import {SCHEMA_VERSION} from './Schema';
 
 /** Builds an Active Case. `startedAt` and `now` are in ms. */
 export function createCase({id, label = null, training = false, startedAt, now, deviceName}) {

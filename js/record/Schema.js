@@ -3,15 +3,11 @@
 import * as v from 'valibot';
 import {eventTypes} from '../catalog/EventTypes';
 import {limits} from '../catalog/Limits';
-import {caseFields, caseStatuses} from './CaseFields';
+import {caseFields, caseStatuses, SCHEMA_VERSION} from './CaseFields';
 import {entryFields} from './EntryFields';
 import {canonicalTime, readIsoTime} from './file/IsoTimes';
 
-export const SCHEMA_VERSION = 1;
 export const APP_ID = 'resus-log';
-
-/** Takes a text and returns its length as the limits count it: in code points, not UTF-16 units. */
-export const characterCount = (text) => Array.from(text).length;
 
 const fromText = (read, ...rules) =>
   v.pipe(

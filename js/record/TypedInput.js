@@ -1,9 +1,11 @@
 import {limits} from '../catalog/Limits';
 import {withPlainDigits} from '../time/Digits';
-import {characterCount} from './Schema';
 
 // Each reader takes what a user typed and returns `{value}`, or `{problem}` with the rule that it
 // breaks and its limits.
+
+/** A text's length as the limits count it: in code points, not UTF-16 units. */
+const characterCount = (text) => Array.from(text).length;
 
 const within = (value, rule, {min, max}) => (value >= min && value <= max ? {value} : {problem: {rule, min, max}});
 

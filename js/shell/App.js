@@ -1,9 +1,10 @@
+import './Start';
 import {useEffect} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {guardLeaving} from '../device/back';
 import {TouchRoot} from '../device/touch/Root';
-import {launch, useLaunchStage} from '../state/Launch';
+import {useLaunchStage} from '../state/Launch';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {TextScaleProvider} from '../theme/TextScale';
@@ -15,10 +16,7 @@ const stages = {opening: Opening, open: Workspace, elsewhere: OpenElsewhere};
 
 export function App() {
   const Stage = stages[useLaunchStage()];
-  useEffect(() => {
-    launch();
-    return guardLeaving(() => useRecords.getState().troubled);
-  }, []);
+  useEffect(() => guardLeaving(() => useRecords.getState().troubled), []);
   return (
     <TouchRoot style={styles.app}>
       <StatusBar barStyle="dark-content" />

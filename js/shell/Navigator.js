@@ -1,7 +1,7 @@
 import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
-import {createStackNavigator} from '@react-navigation/stack';
 import {memo, useEffect} from 'react';
 import {interceptBack} from '../device/back';
+import {createStackNavigator} from '../device/stack';
 import {sheetNames, showCases, showLive} from '../screens/common/Routes';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';

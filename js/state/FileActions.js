@@ -1,15 +1,16 @@
 import {present} from '../device/clock';
 import {deliverFiles} from '../device/files';
 import {closingAtLastEntry} from '../record/Cases';
-import {readRecordFile, sizeProblem} from '../record/file/ReadRecordFile';
-import {writeRecordFiles} from '../record/file/WriteRecordFiles';
 import {toIso} from '../record/Instants';
 import {addCase, editCase} from '../storage/Changes';
 import {repository} from './Records';
 
+// The file schema's modules run when a file is first read or written, which keeps them out of the launch.
+
 /** Reads a file from `pickFile`, unless it is too large. Resolves with `{record, name}` or `{problem}`. */
 export async function readPickedFile(file) {
   try {
+    const {readRecordFile, sizeProblem} = require('../record/file/ReadRecordFile');
     const problem = sizeProblem(file.size);
     return problem ? {problem} : {...readRecordFile(await file.read()), name: file.name};
   } finally {
@@ -51,6 +52,7 @@ function noteHandOver(exported) {
  * files have been taken, which may be long after this resolves, or never.
  */
 export async function exportCase(caseId, onHandedOver) {
+  const {writeRecordFiles} = require('../record/file/WriteRecordFiles');
   const record = repository().latest().records[caseId];
   const files = writeRecordFiles({case: record.details, entries: record.entries}, present());
   const delivery = await deliverFiles(files);

@@ -13,11 +13,6 @@ const preventDefault = (event) => event.preventDefault();
 
 const fingerOf = ({clientX, clientY, timeStamp}) => ({x: clientX, y: clientY, stamp: timeStamp});
 
-// These come with every touch's release. React would search the whole tree for their handlers, while the write waits.
-for (const type of ['gotpointercapture', 'lostpointercapture', 'pointerout']) {
-  window.addEventListener(type, (event) => event.target.closest?.('.box') && event.stopPropagation(), true);
-}
-
 // The second half of a double tap neither focuses a text field nor opens a date picker.
 let isSecondHalf = false;
 window.addEventListener('pointerdown', (event) => (isSecondHalf = followsTap(fingerOf(event))), true);

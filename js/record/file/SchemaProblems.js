@@ -1,5 +1,5 @@
 import {limits} from '../../catalog/Limits';
-import {SCHEMA_VERSION} from '../Schema';
+import {SCHEMA_VERSION} from '../CaseFields';
 
 const limitsOf = {
   energyRange: () => limits.energyJ,

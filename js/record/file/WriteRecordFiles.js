@@ -1,9 +1,9 @@
 import {limits} from '../../catalog/Limits';
-import {caseFields} from '../CaseFields';
+import {caseFields, SCHEMA_VERSION} from '../CaseFields';
 import {compareEntries} from '../Entries';
 import {entryFields} from '../EntryFields';
 import {toIso} from '../Instants';
-import {APP_ID, SCHEMA_VERSION} from '../Schema';
+import {APP_ID} from '../Schema';
 
 const caseKeys = Object.keys(caseFields);
 const entryKeys = Object.keys(entryFields);

@@ -109,6 +109,3 @@ const styles = StyleSheet.create({
   mark: {maxWidth: '100%'},
   band: {paddingVertical: 6, paddingHorizontal: PADDING, backgroundColor: colours.section},
 });
-
-export const BAND_HEIGHT = 30;
-export const measureLine = () => ({height: styles.full.minHeight});

@@ -1,0 +1,4 @@
+import {launch} from '../state/Launch';
+
+// Storage is read while the screens' modules load and run.
+launch();
