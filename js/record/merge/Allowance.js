@@ -5,7 +5,7 @@ import {recorderOf} from './Recorders';
 import {storedShiftOf} from './Shifts';
 import {followsFrom, isOnlyNudged} from './Stamps';
 
-const corrections = ['edit', 'undo'];
+const corrections = ['edit', 'undo', 'rescue'];
 
 // How far the other device's clock is behind this one's, going by the moves that this record holds. An entry does not
 // say who corrected it, so among more than two recorders there is no telling whose clock stamped it.
