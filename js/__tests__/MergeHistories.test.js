@@ -155,6 +155,7 @@ test('an undone entry returns only with a warning, or as the copy of one that we
 });
 
 test('deleting copies on every device leaves at least one of each pair', () => {
+  const idsOf = ({entries}) => entries.map(({id}) => id);
   let pairCount = 0;
   holds(6, (given) => {
     // A third device cannot tell two of one name apart in a merged file, and so sees other pairs.
@@ -163,8 +164,10 @@ test('deleting copies on every device leaves at least one of each pair', () => {
     const pairs = devices.flatMap((one) => one.plan(null).pairs);
     devices.forEach((one) => one.deleteCopies());
     gatherAndShare(devices, given.order);
+    // One device may count a third recorder's entry to the same event, and keep that.
+    const idsWith = ({entries}) => pairs.filter((pair) => entries.some(({id}) => pair.key.includes(id))).flatMap(idsOf);
     for (const one of devices) {
-      expect(pairs.filter(({entries}) => entries.every(({id}) => one.find(id).deleted))).toEqual([]);
+      expect(pairs.filter((pair) => idsWith(pair).every((id) => one.find(id).deleted))).toEqual([]);
     }
     pairCount += pairs.length;
   });

@@ -9,28 +9,32 @@ const corrections = ['edit', 'undo', 'rescue'];
 
 // How far the other device's clock is behind this one's, going by the moves that this record holds. An entry does not
 // say who corrected it, so among more than two recorders there is no telling whose clock stamped it.
-function otherBehindMs({details, entries}) {
+function otherBehindMs({details, entries}, incoming) {
   const recorders = [...groupBy(entries, recorderOf).values()];
   const own =
     recorders.find(([entry]) => isLoggedHere(entry)) ?? recorders.find(([entry]) => entry.source === details.createdOn);
   const others = recorders.filter((some) => some !== own);
-  return others.length === 1 ? storedShiftOf(others[0], details) - storedShiftOf(own ?? [], details) : 0;
+  const storedIds = new Set(entries.map(({id}) => id));
+  const bringsNoThird = (entry) => storedIds.has(entry.id) || recorderOf(entry) === recorderOf(others[0][0]);
+  return others.length === 1 && incoming.every(bringsNoThird)
+    ? storedShiftOf(others[0], details) - storedShiftOf(own ?? [], details)
+    : 0;
 }
 
 /**
- * Takes a stored record. Returns `allowanceFor(stored, incoming)`: the ms that bring the incoming version's
+ * Takes a stored record and a file's entries. Returns `allowanceFor(stored, incoming)`: the ms that bring the incoming
  * stamp onto this device's clock. It is 0 unless each device corrected the entry by its own clock.
  */
-export function stampAllowance(record) {
+export function stampAllowance(record, fileEntries) {
   const lines = stepsOf(record).flatMap(({cause, changes}) => changes.map((change) => ({cause, ...change})));
   const linesById = groupBy(lines, ({id}) => id);
   let behindMs;
   return (stored, incoming) => {
     const own = linesById.get(stored.id) ?? [];
     const comesFrom = ({editedAt}, version) => Boolean(version?.editedAt) && followsFrom(editedAt, version.editedAt);
-    const wasCorrectedHere = own.some(({cause, after}) => corrections.includes(cause) && comesFrom(stored, after));
+    const wasCorrectedHere = corrections.includes(own.findLast(({cause}) => cause !== 'move')?.cause);
     const wasHeldHere = own.some(({before, after}) => comesFrom(incoming, before) || comesFrom(incoming, after));
     const isTheirCorrection = incoming.editedAt !== null && !isOnlyNudged(incoming) && !wasHeldHere;
-    return wasCorrectedHere && isTheirCorrection ? (behindMs ??= otherBehindMs(record)) : 0;
+    return wasCorrectedHere && isTheirCorrection ? (behindMs ??= otherBehindMs(record, fileEntries)) : 0;
   };
 }

@@ -27,19 +27,17 @@ function mustKeepEnd({details, entries}, file, [ours, theirs]) {
 }
 
 // The side that corrected a field. A file's own time is all that says when it did.
-function correctedSide(record, file, {field, incoming}, outdated) {
+function correctedSide(record, file, {field, incoming}) {
   const changes = standingSteps(record).filter(({details}) => details && field in details.after);
-  const wasHeldHere =
-    changes.some(({details}) => details.before[field] === incoming) ||
-    outdated.some((old) => old.field === field && old.value === incoming);
+  const wasHeldHere = changes.some(({details}) => details.before[field] === incoming);
   const correctedAt = changes.findLast(({cause}) => cause !== 'merge')?.at ?? '';
   const isOlder = [correctedAt, record.details.detailsAsOf ?? ''].some((at) => at > file.case.updatedAt);
   return wasHeldHere || isOlder ? 'stored' : 'incoming';
 }
 
 /**
- * Takes a stored record, a file of the same case, the details that the user has turned down and the choices by field.
- * Returns `[{field, stored, incoming, preselected, chosen}]`. Only a case that `mayReopen` can be made Active.
+ * Takes a stored record, a file of the same case, the details that were not taken before and the choices by field.
+ * Returns `[{field, stored, incoming, isOutdated, preselected, chosen}]`. Only with `mayReopen` is Active offered.
  */
 export function listDetailConflicts(record, file, outdated, {details: choices = {}, mayReopen}) {
   const [ours, theirs] = [valuesOf(record.details, record.entries), valuesOf(file.case, file.entries)];
@@ -48,8 +46,9 @@ export function listDetailConflicts(record, file, outdated, {details: choices = 
     .filter(({field, stored, incoming}) => stored !== incoming && (field !== 'endedAt' || incoming || mayReopen))
     .map((conflict) => {
       const keepsEnd = conflict.field === 'endedAt' && mustKeepEnd(record, file, [conflict.stored, conflict.incoming]);
-      const preselected = keepsEnd ? 'stored' : correctedSide(record, file, conflict, outdated);
-      return {...conflict, preselected, chosen: choices[conflict.field] ?? preselected};
+      const isOutdated = outdated.some(({field, value}) => field === conflict.field && value === conflict.incoming);
+      const preselected = keepsEnd || isOutdated ? 'stored' : correctedSide(record, file, conflict);
+      return {...conflict, isOutdated, preselected, chosen: choices[conflict.field] ?? preselected};
     });
 }
 

@@ -35,7 +35,7 @@ export function compareRecords(record, file, versions) {
   const {details, entries} = record;
   const memory = memoryOf(details);
   const incoming = file ? asEntriesOf(record, file, memory.origins) : [];
-  const rows = matchVersions(entries, incoming, versions, file && stampAllowance(record));
+  const rows = matchVersions(entries, incoming, versions, file && stampAllowance(record, incoming));
   const isOtherCase = file !== null && file.case.id !== details.id;
   const untold = clocksOf(rows, details, {isOtherCase});
   const origins = isOtherCase ? originsAfter(memory.origins, untold, file.case) : memory.origins;

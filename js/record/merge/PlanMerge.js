@@ -93,9 +93,7 @@ export function planMerge(comparison, decisions = {}) {
 
   const pairs = withDoubtsFrom(file, found.pairs).map((pair) => decidePair(pair, decisions.pairs?.[pair.key]));
   const copies = pairs.flatMap((pair) => (pair.keptId ? keepOne(pair, pair.keptId) : []));
-  const turnedDown = detailConflicts.filter(
-    ({preselected, chosen}) => preselected === 'incoming' && chosen === 'stored',
-  );
+  const turnedDown = detailConflicts.filter(({chosen, isOutdated}) => chosen === 'stored' && !isOutdated);
   const memory = {
     ...known,
     links,
