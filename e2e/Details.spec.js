@@ -2,6 +2,7 @@ import {isoAt, pass} from './support/Clock';
 import {centreOf, touchScreen} from './support/Fingers';
 import {expect, test} from './support/Fixtures';
 import {tileBoxes} from './support/Geometry';
+import {makeRecord} from './support/MadeRecords';
 import {control, tap} from './support/ShortCase';
 import {expectRows, launchHeld, launchIntoCase, log, logApart, showing, tapShowing} from './support/Steps';
 import {expectStored} from './support/StoredRows';
@@ -171,4 +172,16 @@ test('a record whose rhythms are notes recalls the last of them', async ({page})
   await importFile(page, fileOf({...record, case: {...record.case, status: 'active', endedAt: null}, entries}));
   await tap(page, 'case-row');
   await expect(control(page, 'recall-rhythm_check')).toHaveText(/^VF\s0(0:59|1:00) ago$/);
+});
+
+test('entries from a clock that is ahead give no false age, and do not hold the state', async ({page}) => {
+  const entries = ['adrenaline', 'rosc'].map((type) => ({type, at: isoAt(300)}));
+  await launchHeld(page);
+  await importFile(page, fileOf(makeRecord({startedAt: isoAt(0), entries})));
+  await tap(page, 'case-row');
+  await log(page, 'cpr_start');
+  await pass(page, 20);
+  await expectText(page, 'arrest-state', 'CPR 00:20');
+  await expectText(page, 'recall-adrenaline', '×1');
+  await expect(control(page, 'since-adrenaline')).toContainText('--:--');
 });

@@ -1,7 +1,18 @@
 import {isoAt, pass, START} from './support/Clock';
 import {expect, test} from './support/Fixtures';
 import {control, tap} from './support/ShortCase';
-import {beginCase, endCase, expectRows, launchIntoCase, log, logApart, restart, restartTimer} from './support/Steps';
+import {
+  beginCase,
+  endCase,
+  expectRows,
+  launchIntoCase,
+  log,
+  logApart,
+  restart,
+  restartTimer,
+  retime,
+  showing,
+} from './support/Steps';
 import {expectStored, storedRows} from './support/StoredRows';
 
 const setDeviceClock = (page, seconds) => page.clock.setSystemTime(START + seconds * 1000);
@@ -100,4 +111,16 @@ test('a clock found set back at launch is said, and the case goes on from its la
   await expect(control(page, 'clock-changed')).toContainText('10 min back');
   await logApart(page, 20, 'shock');
   await expectRows(page, 'ticker-row', ['+00:50Shock 2', 'clock', 'Adrenaline', 'Shock 1']);
+});
+
+test('a case that ends ahead of a clock set back can be corrected, and reopens with no second note', async ({page}) => {
+  await setDeviceClock(page, -3570);
+  await logApart(page, 20, 'airway');
+  await endCase(page);
+  await retime(page, 'Airway', '10:00:45');
+  await expect(showing(page, 'timeline-row', 'Airway')).toContainText('10:00:45');
+  await expect(showing(page, 'timeline-row', 'out of range')).toHaveCount(0);
+  await tap(page, 'reopen-case');
+  await logApart(page, 10, 'shock');
+  await expectRows(page, 'ticker-row', ['+01:00Shock 2', 'Airway', 'clock', 'Adrenaline', 'Shock 1']);
 });

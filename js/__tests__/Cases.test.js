@@ -1,5 +1,13 @@
 import {countAfterEnd, doubtsAboutEntryTime, doubtsAboutSpan, endsFor} from '../record/CaseEnds';
-import {closingAt, durationOf, entryTimeLimits, entryTimeProblem, newStartLimits, reopening} from '../record/Cases';
+import {
+  closingAt,
+  closingAtLastEntry,
+  durationOf,
+  entryTimeLimits,
+  entryTimeProblem,
+  newStartLimits,
+  reopening,
+} from '../record/Cases';
 import {toIso} from '../record/Instants';
 import {brokenLimit} from '../time/Limiting';
 import {after, sampleCase, sampleEntry, START} from './support/Samples';
@@ -40,6 +48,12 @@ describe('ending a case', () => {
       ['lastEntry', 900],
       ['now', 2701],
     ]);
+  });
+
+  it('takes no note that was made long after the last event for the end', () => {
+    const entries = [sampleEntry('rosc', 600), sampleEntry('note', 900), sampleEntry('note', DAY)];
+    expect(offers(sampleCase(), entries, DAY + 9)[0]).toEqual(['lastEntry', 900]);
+    expect(closingAtLastEntry(sampleCase(), entries).endedAt).toBe(toIso(after(900)));
   });
 
   it('never ends before the start', () => {

@@ -1,5 +1,5 @@
-import {addCounts, countEvents, intervalWarning, standingEnd, stateEntry} from '../record/Counters';
-import {sampleEntry} from './support/Samples';
+import {addCounts, countEvents, countsUpTo, intervalWarning, standingEnd, stateEntry} from '../record/Counters';
+import {after, sampleEntry} from './support/Samples';
 
 it('counts types, not notes or deleted entries, in any order', () => {
   const last = sampleEntry('adrenaline', 200);
@@ -36,6 +36,12 @@ it.each([
 ])('after %j the standing end is %s, and the state is told by %s', (types, end, state) => {
   const counts = countEvents(types.map((type, index) => sampleEntry(type, index)));
   expect([standingEnd(counts)?.type, stateEntry(counts)?.type]).toEqual([end, state]);
+});
+
+it('tells the state from what has happened by now, not from a merged entry that is ahead', () => {
+  const entries = [sampleEntry('cpr_start', 10), sampleEntry('rosc', 300, {here: false})];
+  const stateAt = (seconds) => stateEntry(countsUpTo({entries, counts: countEvents(entries)}, after(seconds))).type;
+  expect([20, 300].map(stateAt)).toEqual(['cpr_start', 'rosc']);
 });
 
 it('warns from 30 s before the interval, and not once the arrest is over', () => {

@@ -26,6 +26,7 @@ export const timings = {
   undoMs: 10 * SECOND,
   repeatMs: SECOND,
   nearIntervalMs: 30 * SECOND,
+  aheadMs: 3 * SECOND,
   duplicateMs: 3 * SECOND,
   clockOffsetMaxMs: 2 * HOUR,
   staleAlarmMs: 5 * SECOND,

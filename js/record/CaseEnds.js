@@ -1,7 +1,8 @@
 import {HOUR, MINUTE} from '../catalog/Limits';
-import {spanBetween} from '../time/Display';
+import {spanBetween, wholeSecondOf} from '../time/Display';
 import {isLoggedHere} from './Entries';
 import {toMs} from './Instants';
+import {areClose} from './measures/Moments';
 
 // Where a case starts and ends, against its entries. Instants are in ms.
 
@@ -17,6 +18,16 @@ const timesOf = (entries) => entries.map(({at}) => toMs(at)).sort((a, b) => a - 
 export const eventTimesOf = ({details, entries}) => [toMs(details.startedAt), ...timesOf(entries.filter(isEvent))];
 
 /**
+ * When the recording of some entries stopped, or undefined with none: at the last event, or at the notes that followed on
+ * from it. A note made long afterwards, such as a merge's, does not prolong it.
+ */
+export function lastEntryTime(entries) {
+  const times = timesOf(entries.filter(({deleted}) => !deleted));
+  const lastEvent = timesOf(entries.filter(isEvent)).at(-1) ?? times[0];
+  return times.reduce((last, at) => (at > last && at - last <= FORGOTTEN_MS ? at : last), lastEvent);
+}
+
+/**
  * Takes an Active record. Returns the ends to offer for it, the likeliest first, each `{at, reason}`: 'earlier' for a
  * case that was reopened only to be looked at or annotated, 'lastEntry' for one that was left running, and 'now'.
  */
@@ -28,8 +39,14 @@ export function endsFor({details: {startedAt, reopened}, entries}, now) {
   if (reopened?.endedAt && !telling.some(extendsCase)) {
     return [end('earlier', toMs(reopened.endedAt))];
   }
-  const last = timesOf(telling).at(-1);
+  const last = lastEntryTime(telling);
   return now - last > FORGOTTEN_MS ? [end('lastEntry', last), end('now', now)] : [end('now', now)];
+}
+
+/** The first event, if it came before the case's start by more than a tap can be out. */
+export function eventBeforeStart({startedAt}, ordered) {
+  const first = ordered.find(isEvent);
+  return first && !areClose(wholeSecondOf(first.at), wholeSecondOf(startedAt)) ? first : undefined;
 }
 
 /** How many events fall after a Closed case's end. */

@@ -2,7 +2,7 @@ import {limits} from '../catalog/Limits';
 import {spanBetween, wholeSecondOf} from '../time/Display';
 import {brokenLimit} from '../time/Limiting';
 import {SCHEMA_VERSION} from './CaseFields';
-import {inTimelineOrder} from './Entries';
+import {lastEntryTime} from './CaseEnds';
 import {toIso, toMs} from './Instants';
 
 /** Builds an Active Case. `startedAt` and `now` are in ms. */
@@ -25,12 +25,11 @@ export const closingAt = (details, end) => ({
   status: 'closed',
   endedAt: end > details.startedAt ? end : details.startedAt,
   reopened: null,
-  clockJumps: null,
 });
 
 /** The changes that close a case whose end nobody recorded: it ends at its last entry. */
 export const closingAtLastEntry = (details, entries) =>
-  closingAt(details, inTimelineOrder(entries).at(-1)?.at ?? details.startedAt);
+  closingAt(details, toIso(lastEntryTime(entries) ?? toMs(details.startedAt)));
 
 /** Only one case is Active. Another that says so was unreadable when that one began, and ends at its last change. */
 export const withOneActive = (details, activeId) =>
@@ -38,11 +37,15 @@ export const withOneActive = (details, activeId) =>
     ? {...details, ...closingAt(details, details.updatedAt)}
     : details;
 
-/** The changes that Reopen case makes. */
+/** The present (ms) for a case. One that kept its clock when the device's was set back can end ahead of the device's. */
+export const presentFor = ({clockJumps, endedAt}, now) => (clockJumps && endedAt ? Math.max(now, toMs(endedAt)) : now);
+
+/** The changes that Reopen case makes. It goes on by a clock of its own only while the device's is still behind that. */
 export const reopening = (details, now) => ({
   status: 'active',
   endedAt: null,
   reopened: {at: toIso(now), endedAt: details.endedAt},
+  clockJumps: presentFor(details, now) > now ? details.clockJumps : null,
 });
 
 /** The instant (ms) at which a case ends, which is the present while it is Active. Never before its start. */
@@ -59,7 +62,7 @@ export const durationOf = (details, now) => spanBetween(details.startedAt, endOf
 
 export const entryTimeLimits = (details, now) => ({
   first: wholeSecondOf(details.startedAt) - limits.entryBeforeStartMs,
-  last: now,
+  last: presentFor(details, now),
   tooEarly: 'longBeforeStart',
 });
 

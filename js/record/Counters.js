@@ -1,5 +1,6 @@
 import {SECOND, timings} from '../catalog/Limits';
 import {compareEntries} from './Entries';
+import {toIso} from './Instants';
 import {rhythmOf} from './Rhythms';
 
 /** The later of two entries, either of which may be missing. */
@@ -29,6 +30,13 @@ export function addCounts(a, b) {
     latest[type] = later(latest[type], b.latest[type]);
   }
   return {events: a.events + b.events, numbers, latest, latestFinding: later(a.latestFinding, b.latestFinding)};
+}
+
+/** A record's counts without any entries that a merge has put after `now` (ms), which say nothing of the present. */
+export function countsUpTo({counts, entries}, now) {
+  const limit = toIso(now + timings.aheadMs);
+  const isAhead = ({at}) => at > limit;
+  return Object.values(counts.latest).some(isAhead) ? countEvents(entries.filter((entry) => !isAhead(entry))) : counts;
 }
 
 export const endsOfArrest = ['rosc', 'termination'];

@@ -1,30 +1,49 @@
 import {SECOND} from '../catalog/Limits';
 import {wholeSecondOf} from '../time/Display';
-import {countAfterEnd} from './CaseEnds';
+import {countAfterEnd, eventBeforeStart} from './CaseEnds';
 import {endOf} from './Cases';
-import {withheldFor} from './measures/Gaps';
+import {findRepeats} from './Marks';
+import {isConfirmed, withheldFor} from './measures/Gaps';
 import {momentsOf} from './measures/Moments';
 import {endingEntry, findPhases, isEpisode} from './measures/Phases';
 import {cautionOf} from './merge/Caution';
 import {sumOf} from './merge/Lists';
+import {countedTypes} from './merge/Pairs';
+
+function repeatsIn(ordered) {
+  const counted = ordered.filter(({type}) => countedTypes.includes(type));
+  const repeats = findRepeats(counted);
+  return counted
+    .filter(({id}) => repeats.has(id))
+    .map(({id, type, at}) => ({kind: 'repeat', type, at: wholeSecondOf(at), confirmKey: id, fix: {entryId: id}}));
+}
 
 function gapsInRecord({details, faults}, ordered, caution, end) {
+  const early = eventBeforeStart(details, ordered);
   const afterEnd = countAfterEnd(details, ordered);
   return [
     faults?.entries > 0 && {kind: 'unreadable'},
     details.rebuilt && {kind: 'rebuilt', fix: {details: true}},
     caution && {kind: 'caution', caution},
+    early && {kind: 'beforeStart', type: early.type, at: wholeSecondOf(early.at), fix: {details: true}},
     afterEnd > 0 && {kind: 'afterEnd', at: end, count: afterEnd, fix: {details: true}},
+    ...repeatsIn(ordered),
   ].filter(Boolean);
 }
+
+const leavesInDoubt = (type) => (gap) =>
+  gap.kind === 'unreadable' ||
+  (gap.kind === 'repeat' && gap.type === type) ||
+  gap.caution?.reason === 'clocks' ||
+  Boolean(gap.caution?.types.includes(type));
 
 /**
  * Takes a stored record, its entries in timeline order and the present in ms. Every instant that it returns is a whole
  * second in ms, so that spans add up as they are shown. Returns:
  * - `start`, `end`, and the `phases` (see `findPhases`) from the start to the end or the last event;
  * - `events(type)`: the moments of a type; `ending`: the entry that the case ended with, or null;
- * - `doubts(type)`: whether a merge or an unreadable entry leaves the count of a type in doubt;
- * - the `gaps` that bear on the whole story, and `arrestTime`, or null if they spoil it.
+ * - `doubts(type)`: whether a merge, a repeated tap or an unreadable entry leaves the count of a type in doubt;
+ * - the `gaps` that bear on the whole story, confirmed or not, and `arrestTime`, or null if they spoil it.
  */
 export function summarise(record, ordered, now) {
   const {details} = record;
@@ -45,7 +64,7 @@ export function summarise(record, ordered, now) {
     phases,
     events: (type) => moments.filter((moment) => moment.type === type),
     ending: endingEntry(phases),
-    doubts: (type) => Boolean(record.faults?.entries > 0 || caution?.types.includes(type)),
+    doubts: (type) => gaps.filter(leavesInDoubt(type)).some((gap) => !isConfirmed(gap, details)),
     gaps,
     arrestTime: withheldFor(gaps).has('arrestTime') ? null : inArrest,
   };

@@ -55,7 +55,7 @@ export const ending = {
   title: 'End this case?',
   now: (time) => `It will end at ${time}.`,
   earlier: (time) => `No event was logged since it was reopened, so it keeps its earlier end: ${time}.`,
-  lastEntry: (time) => `Its last entry is over 30 minutes old, so it will end at that entry: ${time}.`,
+  lastEntry: (time) => `No event was logged for over 30 minutes, so it will end where the recording stopped: ${time}.`,
   duration: (span) => `That makes a duration of ${span}.`,
   unlogged: (text) => `The note “${text}” was typed under Phrases, but has not been logged.`,
   afterwards: 'Its timer stops. You can still correct it, or reopen it, from the Timeline.',

@@ -25,6 +25,7 @@ export const entryEditor = {
   detail: 'Detail',
   note: 'Note',
   optionalNote: 'Note (optional)',
+  guessedTime: 'This time is only a guess. Set it to when the event happened.',
   firstLogged: 'First logged: ',
   earlier: 'Earlier: ',
   madeOn: (source, time) => `Made on ${source}, ${time}`,

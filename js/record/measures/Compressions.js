@@ -79,8 +79,8 @@ function gapsInPause({from, to, next, held}, goesOn) {
     return [{kind: 'twoPauses', ...gap}];
   }
   // A confirmation holds only while the pause keeps its times.
-  const pauseKey = `${from}/${goesOn && !next ? '' : to}`;
-  return to - from > longest.pauseMs ? [{kind: 'longPause', pauseKey, ...gap}] : [];
+  const confirmKey = `${from}/${goesOn && !next ? '' : to}`;
+  return to - from > longest.pauseMs ? [{kind: 'longPause', confirmKey, ...gap}] : [];
 }
 
 /**

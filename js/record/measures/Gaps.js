@@ -1,12 +1,12 @@
 // A gap is `{kind, at?, until?, type?, fix?}`. Its `fix` is the correction that would close it: `{type, at}` to add an
-// entry, `{entryId}` to change one, or `{details: true}` to change the case.
+// entry, `{entryId}` to change one, or `{details: true}` to change the case. One with a `confirmKey` may be
+// what really happened, which the user can say.
 
 const firstTimes = ['firstCpr', 'firstShock', 'firstAdrenaline'];
 const pausesAndFraction = ['fraction', 'longestPause', 'shockPauses'];
 const allButFirstTimes = ['arrestTime', ...pausesAndFraction, 'doseIntervals'];
 
-/** The measures that each kind of gap spoils. */
-export const withheldBy = {
+const withheldBy = {
   twoStarts: pausesAndFraction,
   twoPauses: pausesAndFraction,
   duringCpr: pausesAndFraction,
@@ -18,11 +18,19 @@ export const withheldBy = {
   afterTermination: ['arrestTime'],
   noRosc: ['arrestTime', 'fraction'],
   noEnding: ['arrestTime', 'fraction'],
+  beforeStart: [...firstTimes, 'arrestTime'],
   afterEnd: [],
   caution: allButFirstTimes,
   rebuilt: [...firstTimes, 'arrestTime'],
   unreadable: [...firstTimes, ...allButFirstTimes],
 };
 
+const withheldByRepeat = {shock: ['shockPauses'], adrenaline: ['doseIntervals'], amiodarone: []};
+
+/** The measures that a gap spoils. */
+export const spoiledBy = ({kind, type}) => (kind === 'repeat' ? withheldByRepeat[type] : withheldBy[kind]);
+
 /** Takes gaps. Returns the Set of the measures that they spoil. */
-export const withheldFor = (gaps) => new Set(gaps.flatMap(({kind}) => withheldBy[kind]));
+export const withheldFor = (gaps) => new Set(gaps.flatMap(spoiledBy));
+
+export const isConfirmed = ({confirmKey}, {confirmedGaps = []}) => confirmedGaps.includes(confirmKey);

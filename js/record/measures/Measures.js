@@ -3,7 +3,7 @@ import {highest, sumOf} from '../merge/Lists';
 import {rhythmOf} from '../Rhythms';
 import {summarise} from '../Summary';
 import {findCompressions} from './Compressions';
-import {withheldFor} from './Gaps';
+import {isConfirmed, withheldFor} from './Gaps';
 import {isEpisode} from './Phases';
 
 const lengthOf = ({from, to}) => to - from;
@@ -40,18 +40,19 @@ function valuesOf({start, events, arrestTime}, episodes, runs, pauses) {
 /**
  * Takes what `summarise` takes, and returns what it returns with:
  * - `episodes`, the `runs` of CPR and the `rhythms` found, each `{name, at}`;
- * - all the `gaps` in time order, and the long pauses that the user has `confirmed`;
+ * - the `gaps` in time order, and those that the user has `confirmed`. Under a merge's caution none is given that asks
+ *   for a new entry, since a second copy of an event looks just like a missed one;
  * - `measures` by name, with times in ms, and the Set of those `withheld`, which are null.
  */
 export function measure(record, ordered, now) {
-  const {status, confirmedPauses = []} = record.details;
+  const {details} = record;
   const summary = summarise(record, ordered, now);
   const episodes = summary.phases.filter(isEpisode);
-  const goesOn = (episode) => status === 'active' && episode === summary.phases.at(-1);
+  const goesOn = (episode) => details.status === 'active' && episode === summary.phases.at(-1);
   const found = episodes.map((episode) => findCompressions(episode, goesOn(episode) ? summary.end : undefined));
   const [runs, pauses, cprGaps] = ['runs', 'pauses', 'gaps'].map((part) => found.flatMap((each) => each[part]));
-  const isConfirmed = ({pauseKey}) => confirmedPauses.includes(pauseKey);
-  const gaps = [...summary.gaps, ...cprGaps.filter((gap) => !isConfirmed(gap))];
+  const all = [...summary.gaps, ...cprGaps].sort((a, b) => (a.at ?? 0) - (b.at ?? 0));
+  const gaps = all.filter((gap) => !isConfirmed(gap, details));
   const withheld = withheldFor(gaps);
   const values = Object.entries(valuesOf(summary, episodes, runs, pauses));
   return {
@@ -59,8 +60,8 @@ export function measure(record, ordered, now) {
     episodes,
     runs,
     rhythms: ordered.filter(rhythmOf).map((entry) => ({name: rhythmOf(entry), at: wholeSecondOf(entry.at)})),
-    gaps: gaps.sort((a, b) => (a.at ?? 0) - (b.at ?? 0)),
-    confirmed: cprGaps.filter(isConfirmed),
+    gaps: gaps.some(({caution}) => caution) ? gaps.filter(({fix}) => !fix || fix.details || fix.entryId) : gaps,
+    confirmed: all.filter((gap) => isConfirmed(gap, details)),
     measures: Object.fromEntries(values.map(([name, value]) => [name, withheld.has(name) ? null : value])),
     withheld,
   };

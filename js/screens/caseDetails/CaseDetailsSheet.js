@@ -4,7 +4,7 @@ import {Pill} from '../../controls/Pill';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
 import {present} from '../../device/clock';
 import {doubtsAboutSpan, eventTimesOf} from '../../record/CaseEnds';
-import {endLimits, endOf, startLimits} from '../../record/Cases';
+import {endLimits, endOf, presentFor, startLimits} from '../../record/Cases';
 import {toIso, toMs} from '../../record/Instants';
 import {correctCase} from '../../state/CaseActions';
 import {useRecords, useSettings} from '../../state/Records';
@@ -22,8 +22,9 @@ export function CaseDetailsSheet({navigation, route}) {
   const [values, setValues] = useState({label: details.label ?? '', training: details.training});
   const [before] = useState({start: toMs(details.startedAt), end: endOf(details, present())});
   const around = useMemo(() => eventTimesOf(record), [record]);
-  const start = useTimeDraft({at: before.start, clock24h, limits: () => startLimits(present())});
-  const end = useTimeDraft({at: before.end, around, clock24h, limits: () => endLimits(start.instant, present())});
+  const now = () => presentFor(details, present());
+  const start = useTimeDraft({at: before.start, clock24h, limits: () => startLimits(now())});
+  const end = useTimeDraft({at: before.end, around, clock24h, limits: () => endLimits(start.instant, now())});
 
   const save = whileInFront(navigation, async () => {
     const label = readLabel(values.label);

@@ -21,7 +21,7 @@ function Chip({timer}) {
       testID="timer-chip"
       icon="timer-outline"
       name={words.timer.chip(reading)}
-      text={reading}
+      text={timer.status === 'done' ? words.timer.tag(reading) : reading}
       kind={timer.status === 'done' ? 'filled' : 'outlined'}
       onTap={() => showLive(navigation)}
       style={styles.chip}

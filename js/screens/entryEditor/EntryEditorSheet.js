@@ -1,13 +1,14 @@
 import {useMemo, useState} from 'react';
 import {limits} from '../../catalog/Limits';
 import {Field, showProblems} from '../../controls/Field';
+import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {ask} from '../../controls/Questions';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
 import {dropMessage, tell} from '../../controls/Toasts';
 import {present} from '../../device/clock';
 import {doubtsAboutEntryTime, eventTimesOf} from '../../record/CaseEnds';
-import {endOf, entryTimeLimits} from '../../record/Cases';
+import {endOf, entryTimeLimits, presentFor} from '../../record/Cases';
 import {toIso, toMs} from '../../record/Instants';
 import {readEnergy, readText} from '../../record/TypedInput';
 import {addEntry, editEntry} from '../../state/EntryActions';
@@ -27,7 +28,7 @@ export function EntryEditorSheet({navigation, route}) {
   const clock24h = useSettings((settings) => settings.clock24h);
   const entry = record.entries.find(({id}) => id === entryId);
   const [original] = useState({
-    at: entry ? toMs(entry.at) : (proposed.at ?? Math.min(endOf(details, present()), present())),
+    at: entry ? toMs(entry.at) : (proposed.at ?? Math.min(endOf(details, present()), presentFor(details, present()))),
     type: entry?.type ?? proposed.type,
     energy: String(entry?.energyJ ?? ''),
     note: entry?.text ?? '',
@@ -93,6 +94,7 @@ export function EntryEditorSheet({navigation, route}) {
       footer={footer}
     >
       {entry && <FirstVersion {...{record, entry, clock24h}} />}
+      {proposed.at && <Hint testID="guessed-time">{words.entryEditor.guessedTime}</Hint>}
       <TimeEntry draft={time} onSubmit={save} />
       {!entry && <EventChoice value={typed.type} problem={shown(event.problem)} onChange={pickEvent} />}
       {takesEnergy && (

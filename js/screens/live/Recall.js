@@ -1,15 +1,17 @@
 import {StyleSheet} from 'react-native';
 import {tileRows} from '../../catalog/EventTypes';
 import {Hint, leadings} from '../../controls/Label';
+import {present} from '../../device/clock';
 import {Box, selfContained} from '../../device/plain';
-import {stateEntry} from '../../record/Counters';
+import {countsUpTo, stateEntry} from '../../record/Counters';
 import {hasChoices} from '../../record/Offers';
 import {rhythmOf} from '../../record/Rhythms';
 import {useActive} from '../../state/Records';
 import {enlarged, useTextScale} from '../../theme/TextScale';
+import {showSpan} from '../../time/Display';
 import {words} from '../../wording';
+import {useAge} from '../common/Age';
 import {detailOf} from '../common/Naming';
-import {useAge} from './Age';
 
 const LINES = 2;
 // The mean width of a character, for the font's size.
@@ -20,25 +22,26 @@ const recalls = (type) => hasChoices(type) || type === 'cpr_pause';
 // On a tablet a tile with nothing to recall keeps the room if its row has any, so that their names line up.
 const tabletPlaces = tileRows.filter((row) => row.some(recalls)).flat();
 
-function recalledEntry(type, counts) {
+function recalledEntry(type, record) {
+  const {counts} = record;
   if (type === 'cpr_pause') {
-    const entry = stateEntry(counts);
+    const entry = stateEntry(countsUpTo(record, present()));
     return entry?.type === type ? entry : undefined;
   }
   return type === 'rhythm_check' ? counts.latestFinding : counts.latest[type];
 }
 
 function Recalled({type, size, characters}) {
-  const entry = useActive(({counts}) => recalledEntry(type, counts));
+  const entry = useActive((record) => recalledEntry(type, record));
   const count = useActive(({counts}) => counts.numbers[type]);
-  const age = useAge(entry);
+  const age = useAge(entry?.at);
   let text = '';
   if (entry && type === 'cpr_pause') {
-    text = words.live.pausedFor(age);
+    text = words.live.pausedFor(showSpan(age));
   } else if (entry) {
     const what = type === 'rhythm_check' ? rhythmOf(entry) : words.live.recall(count, detailOf(entry));
     // A detail that needs both lines takes the age's place.
-    text = what.length > characters ? what : `${what}\n${words.live.ago(age)}`;
+    text = what.length > characters || age === null ? what : `${what}\n${words.live.ago(showSpan(age))}`;
   }
   return (
     <Hint testID={`recall-${type}`} dense centred size={size} lines={LINES}>

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Callout} from '../../controls/Callout';
 import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
-import {confirmPause} from '../../state/ReportActions';
+import {confirmGap} from '../../state/ReportActions';
 import {words} from '../../wording';
 import {CountCaution} from '../common/CountCaution';
 
@@ -22,18 +22,18 @@ function correctionFor({entryId, details, type, at}, entries) {
   return {name: type ? text.add(words.events[type]) : text.addEnding, route: 'EntryEditor', params: {type, at}};
 }
 
-function Gap({gap: {sentence, effect, fix, pauseKey}, record}) {
+function Gap({gap: {kind, sentence, effect, fix, confirmKey}, record}) {
   const navigation = useNavigation();
   const caseId = record.details.id;
   const correction = fix && correctionFor(fix, record.entries);
   return (
     <Callout testID="record-gap" icon="alert" title={sentence} body={effect || null}>
-      {pauseKey && (
+      {confirmKey && (
         <Pill
           single
-          testID="confirm-pause"
-          text={text.confirmPause}
-          onTap={() => confirmPause(caseId, pauseKey, true)}
+          testID="confirm-gap"
+          text={text.confirm[kind]}
+          onTap={() => confirmGap(caseId, confirmKey, true)}
         />
       )}
       {correction && (
@@ -49,9 +49,9 @@ function Gap({gap: {sentence, effect, fix, pauseKey}, record}) {
 
 const keyOf = ({kind, at}, index) => `${kind}/${at}/${index}`;
 
-/** The gaps in a record, each with the way to close it, and the long pauses that the user has confirmed. */
+/** The gaps in a record, each with the way to close it, and those that the user has confirmed. */
 export function GapList({record, gaps, confirmed}) {
-  const takeBack = (pauseKey) => confirmPause(record.details.id, pauseKey, false);
+  const takeBack = (confirmKey) => confirmGap(record.details.id, confirmKey, false);
   return (
     <View style={styles.list}>
       {gaps.slice(0, MOST_SHOWN).map((gap, index) =>
@@ -64,9 +64,9 @@ export function GapList({record, gaps, confirmed}) {
         ),
       )}
       {gaps.length > MOST_SHOWN && <Hint centred>{text.more(gaps.length - MOST_SHOWN)}</Hint>}
-      {confirmed.map(({sentence, pauseKey}) => (
-        <Callout key={pauseKey} testID="confirmed-pause" icon="check" title={sentence}>
-          <Pill single testID="take-back-pause" text={text.takeBack} onTap={() => takeBack(pauseKey)} />
+      {confirmed.map(({sentence, confirmKey}) => (
+        <Callout key={confirmKey} testID="confirmed-gap" icon="check" title={sentence}>
+          <Pill single testID="take-back-gap" text={text.takeBack} onTap={() => takeBack(confirmKey)} />
         </Callout>
       ))}
     </View>

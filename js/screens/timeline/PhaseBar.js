@@ -11,7 +11,11 @@ const ICON = 20;
 const LETTER = 8;
 const fills = {arrest: colours.paleRed, rearrest: colours.paleRed, rosc: colours.paleGreen, terminated: colours.line};
 
-const namePhase = ({kind, from, to}) => `${words.summary.phases[kind]} ${showSpan(to - from)}`;
+/** What a phase can be labelled with, the fullest first. Its length is given only where the time in arrest is. */
+function labelsOf({kind, from, to}, arrestTime) {
+  const [name, length] = [words.summary.phases[kind], showSpan(to - from)];
+  return arrestTime === null ? [name] : [`${name} ${length}`, length];
+}
 
 /** The icons over the bar, from left to right. Those that would overlap shift a little, or else are left out. */
 function placeIcons(moments, xOf, width) {
@@ -27,7 +31,7 @@ function placeIcons(moments, xOf, width) {
 }
 
 /** The case from start to end, in which the time with a pulse shows as a gap in the arrest. */
-export function PhaseBar({summary: {start, end, phases, events}, width}) {
+export function PhaseBar({summary: {start, end, phases, events, arrestTime}, width}) {
   const xOf = (instant) => ((instant - start) / (end - start)) * width;
   const drawn = phases
     .map((phase) => ({...phase, to: Math.min(phase.to, end)}))
@@ -36,7 +40,13 @@ export function PhaseBar({summary: {start, end, phases, events}, width}) {
     return null;
   }
   return (
-    <View accessible role="img" aria-label={drawn.map(namePhase).join(', ')} testID="phase-bar" style={shapes.fill}>
+    <View
+      accessible
+      role="img"
+      aria-label={drawn.map((phase) => labelsOf(phase, arrestTime)[0]).join(', ')}
+      testID="phase-bar"
+      style={shapes.fill}
+    >
       {placeIcons([...events('shock'), ...events('adrenaline')], xOf, width).map(({entry, left}) => (
         <Box key={entry.id} style={[styles.icon, {left}]}>
           <EventIcon type={entry.type} size={ICON} />
@@ -44,9 +54,7 @@ export function PhaseBar({summary: {start, end, phases, events}, width}) {
       ))}
       {drawn.map((phase) => {
         const place = {left: xOf(phase.from), width: xOf(phase.to) - xOf(phase.from)};
-        const text = [namePhase(phase), showSpan(phase.to - phase.from)].find(
-          (name) => name.length * LETTER <= place.width,
-        );
+        const text = labelsOf(phase, arrestTime).find((name) => name.length * LETTER <= place.width);
         return (
           <Box key={phase.from} style={[styles.phase, place, {backgroundColor: fills[phase.kind]}]}>
             {text && (

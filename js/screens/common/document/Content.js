@@ -1,6 +1,6 @@
 import {inTimelineOrder} from '../../../record/Entries';
 import {findRepeats} from '../../../record/Marks';
-import {withheldBy} from '../../../record/measures/Gaps';
+import {spoiledBy} from '../../../record/measures/Gaps';
 import {measure} from '../../../record/measures/Measures';
 import {showClock, showDate, showDateAndTime, showZone} from '../../../time/Display';
 import {words} from '../../../wording';
@@ -31,11 +31,11 @@ function describeGaps({gaps, confirmed}, {clock}) {
     gap.caution
       ? `${words.caution.title(gap.caution)}. ${words.caution.why(gap.caution)}`
       : words.gaps.kinds[gap.kind](inWords(gap));
-  const effectOf = ({kind}) =>
-    withheldBy[kind].length > 0 ? words.gaps.withholds(withheldBy[kind].map((name) => words.measures.names[name])) : '';
+  const effectOf = (gap) =>
+    spoiledBy(gap).length > 0 ? words.gaps.withholds(spoiledBy(gap).map((name) => words.measures.names[name])) : '';
   return {
     gaps: gaps.map((gap) => ({...gap, sentence: sentenceFor(gap), effect: effectOf(gap)})),
-    confirmed: confirmed.map((gap) => ({...gap, sentence: words.gaps.confirmed(inWords(gap)), effect: ''})),
+    confirmed: confirmed.map((gap) => ({...gap, sentence: words.gaps.confirmed[gap.kind](inWords(gap)), effect: ''})),
   };
 }
 

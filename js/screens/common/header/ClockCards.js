@@ -2,8 +2,9 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {StatusCard} from '../../../controls/StatusCard';
 import {Tile} from '../../../controls/Tile';
+import {present} from '../../../device/clock';
 import {Icon} from '../../../device/icons';
-import {intervalWarning, standingEnd} from '../../../record/Counters';
+import {countsUpTo, intervalWarning, standingEnd} from '../../../record/Counters';
 import {toMs} from '../../../record/Instants';
 import {useTickingNow} from '../../../state/Clock';
 import {useActive, useSettings} from '../../../state/Records';
@@ -11,6 +12,7 @@ import {holdTimerEnd, restartTimer} from '../../../state/TimerActions';
 import {colours} from '../../../theme/Colours';
 import {showClock, showPreset, showSpan} from '../../../time/Display';
 import {words} from '../../../wording';
+import {useAge} from '../Age';
 import {useTimerReading} from '../TimerReading';
 
 // Each card follows only its own part of the record, so that a tap repaints only what it changed.
@@ -79,14 +81,15 @@ export function Countdown({size, phone}) {
 export function SinceAdrenaline({size, phone}) {
   const lastDose = useActive(({counts}) => counts.latest.adrenaline?.at ?? null);
   const {adrenalineIntervalS, clock24h} = useSettings((settings) => settings);
-  const origin = lastDose && toMs(lastDose);
-  const since = Math.max(0, useTickingNow(origin) - origin);
-  const warning = useActive(({counts}) => lastDose && intervalWarning(since, adrenalineIntervalS, standingEnd(counts)));
+  const since = useAge(lastDose);
+  const warning = useActive((record) =>
+    since === null ? null : intervalWarning(since, adrenalineIntervalS, standingEnd(countsUpTo(record, present()))),
+  );
   const captions = lastDose ? words.live.lastDose(showClock(lastDose, clock24h), warning) : [words.live.noDoseYet];
   return (
     <StatusCard
       title={words.live.sinceAdrenaline}
-      value={lastDose ? showSpan(since) : words.live.noDose}
+      value={since !== null ? showSpan(since) : words.live.noDose}
       caption={captions.join(phone ? '\n' : ' · ')}
       size={size}
       inline={phone}
