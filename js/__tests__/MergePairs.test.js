@@ -76,7 +76,7 @@ describe('within 3 s, whatever the clocks', () => {
   ])('a pair with %j and %j is put to the user', (a, b) => {
     const device = holding([tapped(1, 'A', 'shock', 10, a), tapped(2, 'B', 'shock', 11, b)]);
     expect(deletedBy(device.deleteCopies())).toEqual([]);
-    expect(device.caution).toEqual({reason: 'pairs', types: ['shock'], entryIds: ids(1, 2)});
+    expect(device.caution).toEqual({reason: 'pairs', types: ['shock']});
     const [{key}] = device.plan(null).pairs;
     expect(deletedBy(device.merge(null, {keepsOne: true, pairs: {[key]: numberedId(2)}}))).toEqual(ids(1));
     expect([device.find(numberedId(2)), device.caution]).toMatchObject([b, null]);
@@ -100,6 +100,7 @@ describe('within 3 s, whatever the clocks', () => {
   test('two taps on one device are not both taken for copies of one on another', () => {
     const device = holding([tapped(1, 'A', 'shock', 10), tapped(2, 'B', 'shock', 11), tapped(3, 'B', 'shock', 12)]);
     expect(duplicatesOf(device.record).flaggedIds.size).toBe(3);
+    expect(device.plan(null).outcome.caution.types).toEqual(['shock']);
     expect(deletedBy(device.deleteCopies())).toEqual(ids(2));
     expect([deletedBy(device.deleteCopies()), device.caution.reason]).toEqual([[], 'pairs']);
   });
@@ -146,7 +147,7 @@ describe('between settled clocks', () => {
     const shocks = (first, source, times) => times.map((s, n) => tapped(first + n, source, 'shock', s));
     const [device, file] = settled(shocks(1, 'A', [400, 420, 900]), shocks(11, 'B', [401, 421, 920]));
     device.mergeByMainButtons(file);
-    expect([device.count('shock'), device.caution.entryIds]).toEqual([4, ids(3, 13)]);
+    expect([device.count('shock'), device.plan(null).pairs[0].key]).toEqual([4, ids(3, 13).join()]);
   });
 
   test('Both happened parts a pair for good, and the other device is asked before it deletes one', () => {
@@ -226,7 +227,7 @@ describe('the caution', () => {
     const [device, file] = settled([tapped(1, 'A', 'adrenaline', 400)], [tapped(2, 'B', 'adrenaline', 402)]);
     device.mergeByMainButtons(file);
     device.mergeByMainButtons(fileWith([tapped(3, 'C', 'adrenaline', 500)]));
-    expect(device.caution).toMatchObject({reason: 'clocks', entryIds: ids(1, 3)});
+    expect([device.caution.reason, device.plan(null).unaccounted.map(({id}) => id)]).toEqual(['clocks', ids(1, 3)]);
   });
 });
 

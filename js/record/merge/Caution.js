@@ -12,9 +12,9 @@ export const broughtTogether = (entries) =>
   entries.slice(0, entries.findLastIndex((entry) => !isLoggedHere(entry)) + 1);
 
 // Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be one.
-function unaccountedIn(events, groupOf, considered) {
+function unaccountedIn(events, groupOf, loggedSince) {
   const groupsIn = (entries) => new Set(entries.map((entry) => groupOf(recorderOf(entry)))).size;
-  const standing = events.filter(({entries}) => entries.some((entry) => !entry.deleted && considered.has(entry)));
+  const standing = events.filter(({entries}) => entries.some((entry) => !entry.deleted && !loggedSince.has(entry)));
   const everyEntry = standing.flatMap(({entries}) => entries);
   const groupCount = groupsIn(everyEntry);
   const partlyLogged = standing.filter(({entries}) => groupsIn(entries) < groupCount);
@@ -24,26 +24,26 @@ function unaccountedIn(events, groupOf, considered) {
 // Two notes in different words are flagged, but neither repeats the other.
 const isOpen = ({type, doubt}) => type !== 'note' || doubt !== 'details';
 
+/** Takes entries in the order of storing, how many the user confirmed, and what is in doubt. Returns their caution. */
+export function cautionAbout(entries, confirmedCount, {unaccounted, pairs, strays = []}) {
+  const inQuestion = [...unaccounted, ...strays, ...pairs.filter(isOpen).flatMap((pair) => pair.entries)];
+  const confirmed = new Set(entries.slice(0, confirmedCount));
+  const types = [...new Set(inQuestion.map(({type}) => type))];
+  const isConfirmed = inQuestion.every((entry) => confirmed.has(entry));
+  return isConfirmed ? null : {reason: unaccounted.length > 0 ? 'clocks' : 'pairs', types};
+}
+
 /**
  * Takes entries in the order of storing, how their recorders stand and the case's memory. Returns the results of
  * `findPairs`, with `unaccounted`, the shocks and doses that unsettled clocks leave in doubt, and the `caution`.
  */
 export function assess(entries, standing, {parted, confirmedCount}) {
   const found = findPairs(entries, standing, parted);
-  const together = new Set(broughtTogether(entries));
+  const loggedSince = new Set(entries.slice(broughtTogether(entries).length));
   const unaccounted = found.kinds
     .filter(([event]) => countedTypes.includes(event.entries[0].type))
-    .flatMap((events) => unaccountedIn(events, standing.groupOf, together));
-  const inQuestion = [...unaccounted, ...found.pairs.filter(isOpen).flatMap((pair) => pair.entries)];
-  const confirmed = new Set(entries.slice(0, confirmedCount));
-  const caution = inQuestion.some((entry) => !confirmed.has(entry))
-    ? {
-        reason: unaccounted.length > 0 ? 'clocks' : 'pairs',
-        types: [...new Set(inQuestion.map(({type}) => type))],
-        entryIds: [...new Set(inQuestion.map(({id}) => id))],
-      }
-    : null;
-  return {...found, unaccounted, caution};
+    .flatMap((events) => unaccountedIn(events, standing.groupOf, loggedSince));
+  return {...found, unaccounted, caution: cautionAbout(entries, confirmedCount, {unaccounted, pairs: found.pairs})};
 }
 
 const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], caution: null};
@@ -76,8 +76,8 @@ export function assessRecord({details, entries}) {
 }
 
 /**
- * Takes a stored record. Returns null if its counts can be taken as they stand, or else `{reason, types, entryIds}`:
- * why not ('clocks' or 'pairs'), the event types whose counts are in doubt, and the entries in question.
+ * Takes a stored record. Returns null if its counts can be taken as they stand, or else `{reason, types}`: why not
+ * ('clocks' or 'pairs'), and the event types whose counts are in doubt.
  */
 export const cautionOf = (record) => assessRecord(record).caution;
 

@@ -25,20 +25,17 @@ export function unlessParted(parted) {
 }
 
 const isLive = (entry) => !entry.deleted;
-const valuesOf = (entries, read) => new Set(entries.map(read).filter((value) => value !== null)).size;
+const differIn = (entries, read) => entries.some((a) => entries.some((b) => read(a) && read(b) && read(a) !== read(b)));
 const disagree = (entries) =>
-  valuesOf(entries, ({energyJ}) => energyJ) > 1 ||
-  valuesOf(entries, ({text}) => text?.trim().toLowerCase() ?? null) > 1;
+  differIn(entries, ({energyJ}) => energyJ) || differIn(entries, ({text}) => text?.trim().toLowerCase());
 
 function pairOf(live, doubtOf) {
   const entries = live.sort(survivorFirst);
   const times = entries.map(({at}) => toMs(at));
   const gapMs = Math.max(...times) - Math.min(...times);
-  const key = entries
-    .map(({id}) => id)
-    .sort()
-    .join();
-  return {key, type: entries[0].type, entries, gapMs, doubt: disagree(entries) ? 'details' : doubtOf(gapMs)};
+  const ids = entries.map(({id}) => id).sort();
+  const doubt = disagree(entries) ? 'details' : doubtOf(gapMs);
+  return {key: ids.join(), type: entries[0].type, entries, ms: times[0], gapMs, doubt};
 }
 
 // Where shocks come in stacks, a wide pair is as likely to be two shocks of which each recorder missed one.
@@ -49,47 +46,47 @@ function comesInStacks(events) {
 
 /**
  * Takes entries, how their recorders stand (see `standingOf`) and the parted lists of ids. Returns
- * - `pairs`: `{key, type, entries, gapMs, doubt}` for each event that still counts more than once, in time order, with
- *   the entry to keep first. `doubt` is why it is put to the user ('details', 'clocks' or 'crowded'), or null;
- * - `flaggedIds`: the Set of possible duplicates;
+ * - `pairs`: `{key, type, entries, ms, gapMs, doubt}` for each event that still counts more than once, in time order,
+ *   with the entry to keep first. `doubt` is why it is put to the user ('details', 'clocks' or 'crowded'), or null;
+ * - `strays`: entries in no pair that are within 3 s of another recorder's, as a second tap is;
+ * - `flaggedIds`: the Set of possible duplicates, which is both of those;
  * - `kinds`: the events of each kind (see Events.js), with the deleted copies.
  */
 export function findPairs(entries, {groupOf, isDoubtful}, parted) {
   const mayJoin = unlessParted(parted);
   const pairs = [];
-  const matchedIds = new Set();
+  const [matchedIds, flaggedIds] = [new Set(), new Set()];
+  function addPair(live, doubtOf) {
+    pairs.push(pairOf(live, doubtOf));
+    live.forEach(({id}) => flaggedIds.add(id));
+  }
   const onDoubtfulClocks = (live) => live.some((a) => live.some((b) => isDoubtful(recorderOf(a), recorderOf(b))));
   // A deleted copy keeps its place, or its survivor would pair again with the next entry of that recorder.
   const telling = entries.filter((entry) => isLive(entry) || isDeletedCopy(entry));
   const kinds = eventsByKind(telling, groupOf, mayJoin);
   for (const events of kinds) {
     const widestMs = comesInStacks(events) ? SAME_OFFSET_MS : Infinity;
-    events.forEach((event) => {
+    for (const event of events.filter((one) => one.entries.length > 1)) {
       const live = event.entries.filter(isLive);
-      const doubtOf = (gapMs) => (onDoubtfulClocks(live) ? 'clocks' : gapMs > widestMs ? 'crowded' : null);
       if (live.length > 1) {
-        pairs.push(pairOf(live, doubtOf));
+        addPair(live, (gapMs) => (onDoubtfulClocks(live) ? 'clocks' : gapMs > widestMs ? 'crowded' : null));
+      } else if (live.length === 1) {
+        matchedIds.add(live[0].id);
       }
-      if (event.entries.length > 1) {
-        live.forEach(({id}) => matchedIds.add(id));
-      }
-    });
+    }
   }
   // What is left within 3 s is notes in other words, and second taps beside an entry that has had its copy.
   const live = entries.filter(isLive);
   const close = idsWithNeighbour(live);
-  const pairedIds = () => new Set(pairs.flatMap((pair) => pair.entries.map(({id}) => id)));
-  const taken = pairedIds();
-  const left = live.filter(({id}) => close.has(id) && !taken.has(id));
+  const left = live.filter(({id}) => !flaggedIds.has(id) && close.has(id));
   const isUnexplained = (a, b) => mayJoin(a, b) && !(matchedIds.has(a.id) && matchedIds.has(b.id));
-  const more = closeEvents(left, isUnexplained).filter((event) => event.entries.length > 1);
-  pairs.push(...more.map((event) => pairOf(event.entries, () => 'crowded')));
-  const explained = new Set([...matchedIds, ...parted.flat()]);
-  return {
-    pairs: pairs.sort((a, b) => compareText(a.entries[0].at, b.entries[0].at) || compareText(a.key, b.key)),
-    flaggedIds: new Set([...pairedIds(), ...Array.from(close).filter((id) => !explained.has(id))]),
-    kinds,
-  };
+  for (const event of closeEvents(left, isUnexplained).filter((one) => one.entries.length > 1)) {
+    addPair(event.entries, () => 'crowded');
+  }
+  const partedIds = new Set(parted.flat());
+  const strays = left.filter(({id}) => !flaggedIds.has(id) && !matchedIds.has(id) && !partedIds.has(id));
+  strays.forEach(({id}) => flaggedIds.add(id));
+  return {pairs: pairs.sort((a, b) => a.ms - b.ms || compareText(a.key, b.key)), flaggedIds, strays, kinds};
 }
 
 /** Takes a pair and the id of the entry to keep. Returns the entries to write: the copies deleted, and it completed. */

@@ -1,7 +1,7 @@
 import {compareEntries, stampOf} from '../Entries';
 import {toMs} from '../Instants';
 import {detailsAfter, listDetailConflicts} from './CaseDetails';
-import {assess, broughtTogether} from './Caution';
+import {assess, broughtTogether, cautionAbout} from './Caution';
 import {standingOf} from './Clocks';
 import {listConflicts} from './Conflicts';
 import {highest, middleOf} from './Lists';
@@ -102,7 +102,15 @@ export function planMerge(comparison, decisions = {}) {
     outdated: [...known.outdated, ...turnedDown.map(({field, incoming}) => ({field, value: incoming}))],
   };
   const kept = overlaid(entries, copies);
-  const {caution} = pairs.length > 0 ? assess(kept, standing, memory) : found;
+  const copyIds = new Set(copies.filter(({deleted}) => deleted).map(({id}) => id));
+  // Deleting copies leaves every event as it was matched, which parting a pair does not.
+  const caution = pairs.some(({isParted}) => isParted)
+    ? assess(kept, standing, memory).caution
+    : cautionAbout(entries, confirmedCount, {
+        unaccounted: found.unaccounted.filter(({id}) => !copyIds.has(id)),
+        pairs: pairs.filter(({keptId}) => !keptId),
+        strays: found.strays.filter(({type}) => type !== 'note'),
+      });
   const hasNews = rows.some(({arrives}) => arrives);
   return {
     comparison,
