@@ -19,8 +19,8 @@ const CHARACTER_WIDTH = 0.5;
 
 const recalls = (type) => hasChoices(type) || type === 'cpr_pause';
 
-// On a tablet a tile with nothing to recall keeps the room if its row has any, so that their names line up.
-const tabletPlaces = tileRows.filter((row) => row.some(recalls)).flat();
+// A tile with nothing to recall keeps the room if its row has any, so that their names line up.
+const typesWithRoom = tileRows.filter((row) => row.some(recalls)).flat();
 
 function recalledEntry(type, record) {
   const {counts} = record;
@@ -51,10 +51,10 @@ function Recalled({type, size, characters}) {
 }
 
 /** The reserved lines of a tile, which say how many of its entries there are, the last one's detail, and its age. */
-export function Recall({type, metrics: {recallText: size, tileWidth, phone}}) {
+export function Recall({type, metrics: {recallText: size, tileWidth}}) {
   const scaled = enlarged(size, useTextScale(), 'dense');
   const characters = (tileWidth - 8) / (scaled * CHARACTER_WIDTH);
-  if (!(phone ? recalls(type) : tabletPlaces.includes(type))) {
+  if (!typesWithRoom.includes(type)) {
     return null;
   }
   return (
