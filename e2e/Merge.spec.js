@@ -236,7 +236,9 @@ test('late taps merge to the true counts, and the merge is undone after a restar
   await expect(control(page, 'count-caution')).toBeHidden();
 
   await restart(page);
-  await tap(page, 'case-row', 'undo-merge', 'confirm');
+  await tap(page, 'case-row', 'undo-merge');
+  await expect(control(page, 'dialog')).toContainText(/will show \d shocks, \d adrenaline doses/);
+  await tap(page, 'confirm');
   await expect(control(page, 'undo-merge')).toBeHidden();
   const {entries} = await readJson(reference('late-taps-a.json'));
   expect(new Set(await exportedEntries(page))).toEqual(new Set(entries));

@@ -1,3 +1,5 @@
+import {inTimelineOrder} from '../record/Entries';
+import {findRepeats} from '../record/Marks';
 import {assessRecord, cautionOf, surplusOf} from '../record/merge/Caution';
 import {matchTimes, pairsOf} from '../record/merge/matching/Match';
 import {deviceWith, expectSameEntries, fileWith, holding, MergingDevice, offersOf} from './support/MergingDevice';
@@ -98,9 +100,9 @@ describe('within 3 s, whatever the clocks', () => {
   });
 
   test('two taps on one device are not both taken for copies of one on another', () => {
-    const device = holding([tapped(1, 'A', 'shock', 10), tapped(2, 'B', 'shock', 11), tapped(3, 'B', 'shock', 12)]);
+    const device = holding([tapped(1, 'A', 'shock', 10), tapped(2, 'B', 'shock', 11), tapped(3, 'B', 'shock', 12.5)]);
     expect(duplicatesOf(device.record).flaggedIds.size).toBe(3);
-    expect(device.plan(null).outcome.caution.types).toEqual(['shock']);
+    expect(device.plan(null).caution.types).toEqual(['shock']);
     expect(deletedBy(device.deleteCopies())).toEqual(ids(2));
     expect([deletedBy(device.deleteCopies()), device.caution.reason]).toEqual([[], 'pairs']);
   });
@@ -148,6 +150,17 @@ describe('between settled clocks', () => {
     const [device, file] = settled(shocks(1, 'A', [400, 420, 900]), shocks(11, 'B', [401, 421, 920]));
     device.mergeByMainButtons(file);
     expect([device.count('shock'), device.plan(null).pairs[0].key]).toEqual([4, ids(3, 13).join()]);
+  });
+
+  test.each([
+    ['one device', [404]],
+    ['both devices', [403.5, 404]],
+  ])('a double tap on %s still shows as one after the copies have gone', (_, theirTimes) => {
+    const theirs = theirTimes.map((s, n) => tapped(11 + n, 'B', 'shock', s, n ? {} : {energyJ: 200}));
+    const [device, file] = settled([tapped(1, 'A', 'shock', 400), tapped(2, 'A', 'shock', 400.4)], theirs);
+    device.mergeByMainButtons(file);
+    const shocks = inTimelineOrder(device.entries).filter(({type}) => type === 'shock');
+    expect([shocks.length, findRepeats(shocks).size, shocks.some(({energyJ}) => energyJ)]).toEqual([2, 1, true]);
   });
 
   test('Both happened parts a pair for good, and the other device is asked before it deletes one', () => {

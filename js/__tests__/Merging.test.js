@@ -237,6 +237,25 @@ describe('Undo merge', () => {
     ]);
   });
 
+  test('brings back an entry that was deleted by hand as the copy of one that goes', () => {
+    const own = tablet.entries.find(({type}) => type === 'adrenaline');
+    tablet.mergeMoving(file);
+    tablet.revise(own.id, {deleted: true});
+    tablet.undoMerge();
+    expect([tablet.count('adrenaline'), tablet.find(own.id).deleted]).toEqual([3, false]);
+  });
+
+  test('leaves a copy deleted if its survivor was corrected and so stays, and still knows that recorder', () => {
+    const [phone, tablets] = [deviceWith('pea-phone'), tablet.export()];
+    phone.mergeByMainButtons(tablets);
+    const isSurvivor = ({id, type, deleted}) => type === 'adrenaline' && !deleted && tablet.find(id);
+    const {id, at} = phone.entries.find(isSurvivor);
+    phone.revise(id, {at: toIso(Date.parse(at) + 90000)});
+    expect([phone.undoMerge().result, phone.count('adrenaline')]).toEqual([1, 3]);
+    phone.mergeByMainButtons(tablets);
+    expect([phone.plan(null).clocks.length, phone.count('adrenaline'), phone.caution]).toEqual([2, 3, null]);
+  });
+
   test('a merge that changed nothing does not hide the one before it', () => {
     tablet.mergeByMainButtons(file);
     tablet.mergeByMainButtons(file);

@@ -1,4 +1,6 @@
 import {differencesBetween} from './EntryFields';
+import {toIso, toMs} from './Instants';
+import {isOnlyMoved} from './merge/Stamps';
 
 // A record's history is pages of lines. A change writes one heading, `{step, at, cause, details, note, changeCount}`,
 // then one line `{step, id, before, after}` for each entry that it touched. `before` and `after` have only the fields
@@ -74,12 +76,15 @@ const firstFieldsOf = oncePerHistory((lines) => {
   return firstFields;
 });
 
+// An entry that was moved as it arrived was never stored at its own time.
+const asOnItsOwnClock = (entry) =>
+  isOnlyMoved(entry) ? {...entry, at: toIso(toMs(entry.at) - entry.movedMs), editedAt: null} : entry;
+
 /**
  * The earliest version of an entry that this device has held, or null if that says the same, deletion aside. If its
  * `editedAt` is set, it had been changed already: on another device, or before the history was kept.
  */
 export function firstLogged(record, entry) {
-  const fields = firstFieldsOf(record).get(entry.id);
-  const first = fields && {...entry, ...fields, deleted: entry.deleted};
-  return first && differencesBetween(first, entry).length > 0 ? first : null;
+  const first = {...asOnItsOwnClock({...entry, ...firstFieldsOf(record).get(entry.id)}), deleted: entry.deleted};
+  return differencesBetween(first, entry).length > 0 ? first : null;
 }

@@ -1,5 +1,6 @@
 import {timings} from '../catalog/Limits';
 import {toMs} from './Instants';
+import {recorderOf} from './merge/Recorders';
 
 /**
  * Takes entries in timeline order. Returns a Map from the id of each that repeats one tap on one device within a second
@@ -9,7 +10,7 @@ export function findRepeats(ordered) {
   const repeats = new Map();
   const lastTaps = new Map();
   for (const entry of ordered) {
-    const tap = `${entry.type}/${entry.source}/${entry.type === 'note' ? entry.text : ''}`;
+    const tap = `${entry.type}/${recorderOf(entry)}/${entry.type === 'note' ? entry.text : ''}`;
     const last = lastTaps.get(tap);
     if (last && toMs(entry.at) - toMs(last.at) <= timings.repeatMs) {
       repeats.set(entry.id, last);

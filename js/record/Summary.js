@@ -10,7 +10,8 @@ import {cautionOf} from './merge/Caution';
 import {sumOf} from './merge/Lists';
 import {countedTypes} from './merge/Pairs';
 
-function repeatsIn(ordered) {
+/** Takes entries in timeline order. Returns a gap for each shock or dose that repeats a tap. */
+export function repeatsIn(ordered) {
   const counted = ordered.filter(({type}) => countedTypes.includes(type));
   const repeats = findRepeats(counted);
   return counted

@@ -40,6 +40,7 @@ export const marks = {
   notSaved: 'Not saved',
   repeat: 'Repeat?',
   edited: 'Edited',
+  moved: 'Clock moved',
   addedLater: 'Added later',
   duplicate: 'Possible duplicate',
   outOfRange: 'Time out of range',

@@ -20,6 +20,9 @@ const onlyTrainingLines = {
   there: '\n\nThe file’s case is Training, and this case is not.',
 };
 
+const countNames = {shock: 'shock', adrenaline: 'adrenaline dose', amiodarone: 'amiodarone dose'};
+const listedCounts = (counts) => listed(counts.map(({type, count}) => counted(count, countNames[type])));
+
 const detailNames = {label: 'label', training: 'Training mark', startedAt: 'start', endedAt: 'end'};
 
 const otherChanges = ({moves, copyCount, partedCount, fields, caseMoveMs, confirms}) =>
@@ -68,12 +71,13 @@ export const merge = {
 
   mergedAt: (time) => `Merged ${time}`,
   undo: 'Undo merge',
-  undoQuestion: {
+  undoQuestion: (counts) => ({
     title: 'Undo the latest merge?',
-    body: 'What it brought is taken out, and what it changed is put back. What was logged or corrected since stays.',
+    body: `What it brought is taken out, and what it changed is put back. What was logged or corrected since stays. The record will show ${listedCounts(counts)}.`,
     confirm: 'Undo merge',
-  },
-  undone: 'The merge is undone.',
+  }),
+  undone: (staying) =>
+    `The merge is undone${staying ? `, but for ${entries(staying)} from the file that you corrected` : ''}.`,
 
   differs: (names) => `differs in ${listed(names)}`,
   causes: {move: 'differs by a clock move', copy: 'deleted as a copy'},
@@ -101,6 +105,7 @@ export const clocks = {
   namesake: (name, number) => `${name} (${number})`,
   headings: {
     found: ({names, moveMs}) => `${listed(names)}’s clock looks ${amount(moveMs)} ${moveMs < 0 ? 'ahead' : 'behind'}`,
+    live: ({moveMs}) => `These times are ${amount(moveMs)} ${moveMs < 0 ? 'ahead of' : 'behind'} this device’s clock`,
     follows: ({names, moveMs}) => `${listed(names)} carries on from times that move ${shift(moveMs)}`,
     remembered: ({names, moveMs}) => `${listed(names)}’s other times here were moved ${shift(moveMs)}`,
   },
@@ -109,7 +114,11 @@ export const clocks = {
       unmoved === 0 ? 'none does' : `${grouped(unmoved)} ${unmoved === 1 ? 'does' : 'do'}`
     }.`,
   notCompared: 'The devices’ clocks could not be compared, so every time stays as it is.',
-  wouldMove: (count) => `This would move ${entries(count)}.`,
+  reasons: {
+    live: () => 'The case is Active here. Unmoved, its running times and later taps will be out by as much.',
+    follows: (count) => `This would move ${entries(count)}.`,
+    remembered: (count) => `This would move ${entries(count)} still on that device’s own clock.`,
+  },
   move: (moveMs) => `Move ${shift(moveMs)}`,
   keep: 'Keep its times',
   caseMoves: (moveMs) => ({
@@ -129,8 +138,6 @@ export const clocks = {
   sharedEvent: 'Or pick one event that both logged',
   note: ({name, moveMs, count}) => `Clocks aligned: ${entries(count)} from ${isolated(name)} moved ${shift(moveMs)}`,
 };
-
-const countNames = {shock: 'shock', adrenaline: 'adrenaline dose', amiodarone: 'amiodarone dose'};
 
 export const caution = {
   title({types}) {
@@ -152,7 +159,7 @@ export const caution = {
   confirm: 'The counts are right',
   confirmQuestion: (counts) => ({
     title: 'Confirm the counts?',
-    body: `The record will show ${listed(counts.map(({type, count}) => counted(count, countNames[type])))}, with no caution.`,
+    body: `The record will show ${listedCounts(counts)}, with no caution.`,
     confirm: 'Confirm',
   }),
 };

@@ -52,21 +52,15 @@ export function listDetailConflicts(record, file, outdated, {details: choices = 
     });
 }
 
-/**
- * Takes the stored case, its conflicts and how far, in ms, the entries of the device that began it move. Returns the
- * case afterwards: its own start and end move with those entries, and it never ends before it starts.
- */
-export function detailsAfter(details, conflicts, moveMs) {
+/** A case with its start and end moved by some ms, as they are when the entries of the device that began it move. */
+export function movedCase(theCase, moveMs) {
   const moved = (instant) => instant && toIso(toMs(instant) + moveMs);
+  return {...theCase, startedAt: moved(theCase.startedAt), endedAt: moved(theCase.endedAt)};
+}
+
+/** Takes a case and its conflicts. Returns the case afterwards, which never ends before it starts. */
+export function detailsAfter(details, conflicts) {
   const taken = conflicts.filter(({chosen}) => chosen === 'incoming').map(({field, incoming}) => [field, incoming]);
-  if (taken.length === 0 && moveMs === 0) {
-    return details;
-  }
-  const next = {
-    ...details,
-    startedAt: moved(details.startedAt),
-    endedAt: moved(details.endedAt),
-    ...Object.fromEntries(taken),
-  };
-  return {...next, ...(next.endedAt ? closingAt(next, next.endedAt) : {status: 'active'})};
+  const next = {...details, ...Object.fromEntries(taken)};
+  return taken.length === 0 ? next : {...next, ...(next.endedAt ? closingAt(next, next.endedAt) : {status: 'active'})};
 }

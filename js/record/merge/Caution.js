@@ -1,15 +1,15 @@
 import {MINUTE} from '../../catalog/Limits';
-import {isLoggedHere} from '../Entries';
 import {toIso, toMs} from '../Instants';
 import {standingOf} from './Clocks';
 import {highest} from './Lists';
 import {memoryOf} from './Memory';
 import {countedTypes, findPairs} from './Pairs';
-import {hasSeveralRecorders, recorderOf} from './Recorders';
+import {hasSeveralRecorders, recorderOf, THIS_DEVICE} from './Recorders';
+
+const isFromElsewhere = (entry) => recorderOf(entry) !== THIS_DEVICE;
 
 /** The entries up to the last that came from elsewhere. What was logged here since is news to every other recorder. */
-export const broughtTogether = (entries) =>
-  entries.slice(0, entries.findLastIndex((entry) => !isLoggedHere(entry)) + 1);
+export const broughtTogether = (entries) => entries.slice(0, entries.findLastIndex(isFromElsewhere) + 1);
 
 // Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be one.
 function unaccountedIn(events, groupOf, loggedSince) {
@@ -33,17 +33,37 @@ export function cautionAbout(entries, confirmedCount, {unaccounted, pairs, stray
   return isConfirmed ? null : {reason: unaccounted.length > 0 ? 'clocks' : 'pairs', types};
 }
 
+const isSame = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
+
+// Returns `recall(inputs, work)`, which does the work only if the inputs differ from the last call's.
+function lastResult() {
+  let last;
+  return (inputs, work) => {
+    last = last && isSame(inputs, last.inputs) ? last : {inputs, result: work()};
+    return last.result;
+  };
+}
+
+const [lastAssessment, lastOfRecord] = [lastResult(), lastResult()];
+
 /**
- * Takes entries in the order of storing, how their recorders stand and the case's memory. Returns the results of
- * `findPairs`, with `unaccounted`, the shocks and doses that unsettled clocks leave in doubt, and the `caution`.
+ * Takes entries in the order of storing, their case, its memory and, if it is known, how their recorders stand. Returns
+ * the results of `findPairs`, with `unaccounted`, the shocks and doses that unsettled clocks leave in doubt, and the
+ * `caution`. A record that was stored as it was planned is not assessed again.
  */
-export function assess(entries, standing, {parted, confirmedCount}) {
-  const found = findPairs(entries, standing, parted);
-  const loggedSince = new Set(entries.slice(broughtTogether(entries).length));
-  const unaccounted = found.kinds
-    .filter(([event]) => countedTypes.includes(event.entries[0].type))
-    .flatMap((events) => unaccountedIn(events, standing.groupOf, loggedSince));
-  return {...found, unaccounted, caution: cautionAbout(entries, confirmedCount, {unaccounted, pairs: found.pairs})};
+export function assess(entries, details, memory, knownStanding) {
+  const {origins, links, parted, confirmedCount} = memory;
+  const known = JSON.stringify([details.startedAt, details.endedAt, origins, links, parted, confirmedCount]);
+  return lastAssessment([known].concat(entries), () => {
+    const together = broughtTogether(entries);
+    const standing = knownStanding ?? standingOf(together, details, memory);
+    const found = findPairs(entries, standing, parted);
+    const loggedSince = new Set(entries.slice(together.length));
+    const unaccounted = found.kinds
+      .filter(([event]) => countedTypes.includes(event.entries[0].type))
+      .flatMap((events) => unaccountedIn(events, standing.groupOf, loggedSince));
+    return {...found, unaccounted, caution: cautionAbout(entries, confirmedCount, {unaccounted, pairs: found.pairs})};
+  });
 }
 
 const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], caution: null};
@@ -51,29 +71,16 @@ const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], cauti
 // Leaves out what was logged here too late to pair with anything, so that a tap does not change the question.
 function withinReach(entries) {
   const together = broughtTogether(entries);
-  const lastAt = highest(together, (entry) => (isLoggedHere(entry) ? '' : entry.at))?.at;
+  const lastAt = highest(together, (entry) => (isFromElsewhere(entry) ? entry.at : ''))?.at;
   const reach = lastAt && toIso(toMs(lastAt) + MINUTE);
   return together.concat(entries.slice(together.length).filter(({at}) => at <= reach));
 }
 
-const isSame = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
-let last = {inputs: []};
-
 /** Takes a stored record. Returns what `assess` makes of it. Asking again costs next to nothing. */
-export function assessRecord({details, entries}) {
-  const question = [entries, details.merging, details.startedAt, details.endedAt];
-  if (!isSame(question, last.question ?? [])) {
-    const considered = hasSeveralRecorders(entries) ? withinReach(entries) : [];
-    const inputs = question.slice(1).concat(considered);
-    const work = () => {
-      const memory = memoryOf(details);
-      return assess(considered, standingOf(broughtTogether(entries), details, memory), memory);
-    };
-    const result = isSame(inputs, last.inputs) ? last.result : considered.length > 0 ? work() : nothingInDoubt;
-    last = {question, inputs, result};
-  }
-  return last.result;
-}
+export const assessRecord = ({details, entries}) =>
+  lastOfRecord([entries, details.merging, details.startedAt, details.endedAt], () =>
+    hasSeveralRecorders(entries) ? assess(withinReach(entries), details, memoryOf(details)) : nothingInDoubt,
+  );
 
 /**
  * Takes a stored record. Returns null if its counts can be taken as they stand, or else `{reason, types}`: why not

@@ -1,3 +1,4 @@
+import {isLoggedHere} from '../Entries';
 import {toMs} from '../Instants';
 import {groupBy} from './Lists';
 import {compareClocks, SAME_OFFSET_MS} from './matching/Offset';
@@ -18,8 +19,9 @@ export const spanOf = ({startedAt, endedAt, status}, plusMs) => ({
 });
 
 /**
- * Takes rows (see `matchVersions`) and the stored case. Returns a clock for each recorder: `{id, name, rows, ownsCase}`
- * and the results of `readShifts`. The first is the one that stays: the case's own, from which its start was read.
+ * Takes rows (see `matchVersions`) and the stored case. Returns a clock for each recorder: `{id, name, rows, ownsCase,
+ * isLive}` and the results of `readShifts`. The first is the one that stays: this device's while it is recording, since
+ * its later taps and running times are on that clock, or else the case's own, from which its start was read.
  */
 export function clocksOf(rows, details, {isOtherCase} = {}) {
   const clocks = Array.from(
@@ -28,8 +30,13 @@ export function clocksOf(rows, details, {isOtherCase} = {}) {
   );
   const isOwners = ({entry, stored}) => entry.source === details.createdOn && (stored || !isOtherCase);
   const owner = clocks.find(({rows: own}) => own.some(isOwners));
-  const rank = ({id, rows: own}) => (id === owner?.id ? Infinity : own.length + (own[0].stored ? rows.length : 0));
-  return clocks.map((clock) => ({...clock, ownsCase: clock === owner})).sort((a, b) => rank(b) - rank(a));
+  const isEventHere = ({entry}) => isLoggedHere(entry) && entry.type !== 'note';
+  const live = details.status === 'active' && clocks.find(({rows: own}) => own.some(isEventHere));
+  const ranked = clocks.sort(
+    (a, b) => Boolean(b.rows[0].stored) - Boolean(a.rows[0].stored) || b.rows.length - a.rows.length,
+  );
+  const ordered = new Set([live, owner, ...ranked].filter(Boolean));
+  return Array.from(ordered, (clock) => ({...clock, ownsCase: clock === owner, isLive: clock === live}));
 }
 
 /** Gives each clock its `timed` entries, `{entry, ms}` at its base shift, and the `telling` that they make. */

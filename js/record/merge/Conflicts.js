@@ -32,12 +32,12 @@ function causeOf(row, side) {
  * Takes rows (see `matchVersions`) and the results of `findLastOfPairs`. Returns
  * `[{id, stored, incoming, differences, later, preselected, chosen, warning, cause}]`: those with a warning first, and last
  * those whose `cause` is only a 'move' or the deletion of a 'copy'. The order follows the pre-selection, so that a
- * choice moves no row.
+ * choice moves no row. A copy that both sides have deleted leaves nothing to choose.
  */
 export function listConflicts(rows, lastOfPairs) {
   const events = new Map(lastOfPairs.flatMap((event) => event.rows.map((row) => [row, event])));
   const listed = rows
-    .filter((row) => row.conflict)
+    .filter((row) => row.conflict && (events.has(row) || ![row.stored, row.incoming].every(isDeletedCopy)))
     .map((row) => {
       const {stored, incoming} = row;
       const event = events.get(row);

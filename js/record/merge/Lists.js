@@ -22,3 +22,9 @@ export const highest = (items, rankOf) =>
 
 /** Takes numbers. Returns the middle one in order of size, or undefined if there is none. */
 export const middleOf = (numbers) => [...numbers].sort((a, b) => a - b)[Math.floor(numbers.length / 2)];
+
+/** Takes items with an `id`, and later versions of some. Returns the items with those in their places. */
+export function overlaid(items, changed) {
+  const byId = new Map(changed.map((item) => [item.id, item]));
+  return items.map((item) => byId.get(item.id) ?? item);
+}

@@ -51,12 +51,14 @@ function predecessorOf({rows, telling, baseMs, fileMs}, placed) {
 const isWorthMoving = (ms) => Math.abs(ms) > timings.duplicateMs;
 
 function suggestedShift(clock, aims, placed) {
-  const {link, against, baseMs, fileMs} = clock;
+  const {link, against, baseMs, fileMs, isLive} = clock;
   const before = predecessorOf(clock, placed);
   const carriedMs = before ? fileMs + aims.get(before.id) - before.fileMs : baseMs;
   const linkedMs = link && aims.get(against.id) + link.apartMs;
   const shiftMs = !link || (before && isSameOffset(linkedMs, carriedMs)) ? carriedMs : linkedMs;
-  return isWorthMoving(shiftMs - baseMs) ? shiftMs : baseMs;
+  // Two that are in step already move as one.
+  const inStepMs = link ? baseMs + aims.get(against.id) - against.baseMs : baseMs;
+  return isLive ? 0 : ([baseMs, inStepMs].find((ms) => !isWorthMoving(shiftMs - ms)) ?? shiftMs);
 }
 
 function offerFor(clock, shiftMs, aims) {
@@ -70,7 +72,7 @@ function offerFor(clock, shiftMs, aims) {
   return {
     moveMs: isWhole ? shiftMs - baseMs : moves[0],
     count: moves.length,
-    reason: isWhole ? (against ? 'found' : 'follows') : 'remembered',
+    reason: clock.isLive ? 'live' : isWhole ? (against ? 'found' : 'follows') : 'remembered',
     evidence: isWhole && against && {of: telling.size, ifMoved: pairedAt(shiftMs), unmoved: pairedAt(baseMs)},
   };
 }

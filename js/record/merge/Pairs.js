@@ -1,4 +1,6 @@
+import {compareEntries, inTimelineOrder} from '../Entries';
 import {compareText, toMs} from '../Instants';
+import {findRepeats} from '../Marks';
 import {closeEvents, eventsByKind} from './Events';
 import {groupBy} from './Lists';
 import {toleranceOf} from './matching/Match';
@@ -29,13 +31,30 @@ const differIn = (entries, read) => entries.some((a) => entries.some((b) => read
 const disagree = (entries) =>
   differIn(entries, ({energyJ}) => energyJ) || differIn(entries, ({text}) => text?.trim().toLowerCase());
 
-function pairOf(live, doubtOf) {
-  const entries = live.sort(survivorFirst);
+/** Takes entries. Returns the ms from the earliest to the latest. */
+export function gapOf(entries) {
   const times = entries.map(({at}) => toMs(at));
-  const gapMs = Math.max(...times) - Math.min(...times);
-  const ids = entries.map(({id}) => id).sort();
-  const doubt = disagree(entries) ? 'details' : doubtOf(gapMs);
-  return {key: ids.join(), type: entries[0].type, entries, ms: times[0], gapMs, doubt};
+  return Math.max(...times) - Math.min(...times);
+}
+
+const pairOf = (entries, doubt) => ({
+  key: entries
+    .map(({id}) => id)
+    .sort()
+    .join(),
+  type: entries[0].type,
+  entries,
+  doubt: disagree(entries) ? 'details' : doubt,
+});
+
+// Both taps of a double tap stay, or the one that is left would no longer show as a repeat, and yet count.
+function survivorOrderIn(events) {
+  const entries = countedTypes.includes(events[0].entries[0].type) ? events.flatMap((event) => event.entries) : [];
+  const repeats = findRepeats(inTimelineOrder(entries));
+  const doubled = new Set([...repeats.keys(), ...Array.from(repeats.values(), ({id}) => id)]);
+  const [isDoubled, doubler] = [({id}) => doubled.has(id), ({id}) => repeats.get(id)?.id ?? id];
+  return (a, b) =>
+    isDoubled(b) - isDoubled(a) || (isDoubled(a) ? compareText(doubler(a), doubler(b)) : survivorFirst(a, b));
 }
 
 // Where shocks come in stacks, a wide pair is as likely to be two shocks of which each recorder missed one.
@@ -46,7 +65,7 @@ function comesInStacks(events) {
 
 /**
  * Takes entries, how their recorders stand (see `standingOf`) and the parted lists of ids. Returns
- * - `pairs`: `{key, type, entries, ms, gapMs, doubt}` for each event that still counts more than once, in time order,
+ * - `pairs`: `{key, type, entries, doubt}` for each event that still counts more than once, in time order,
  *   with the entry to keep first. `doubt` is why it is put to the user ('details', 'clocks' or 'crowded'), or null;
  * - `strays`: entries in no pair that are within 3 s of another recorder's, as a second tap is;
  * - `flaggedIds`: the Set of possible duplicates, which is both of those;
@@ -56,8 +75,8 @@ export function findPairs(entries, {groupOf, isDoubtful}, parted) {
   const mayJoin = unlessParted(parted);
   const pairs = [];
   const [matchedIds, flaggedIds] = [new Set(), new Set()];
-  function addPair(live, doubtOf) {
-    pairs.push(pairOf(live, doubtOf));
+  function addPair(live, doubt) {
+    pairs.push(pairOf(live, doubt));
     live.forEach(({id}) => flaggedIds.add(id));
   }
   const onDoubtfulClocks = (live) => live.some((a) => live.some((b) => isDoubtful(recorderOf(a), recorderOf(b))));
@@ -65,11 +84,12 @@ export function findPairs(entries, {groupOf, isDoubtful}, parted) {
   const telling = entries.filter((entry) => isLive(entry) || isDeletedCopy(entry));
   const kinds = eventsByKind(telling, groupOf, mayJoin);
   for (const events of kinds) {
-    const widestMs = comesInStacks(events) ? SAME_OFFSET_MS : Infinity;
+    const [isStacked, order] = [comesInStacks(events), survivorOrderIn(events)];
     for (const event of events.filter((one) => one.entries.length > 1)) {
       const live = event.entries.filter(isLive);
       if (live.length > 1) {
-        addPair(live, (gapMs) => (onDoubtfulClocks(live) ? 'clocks' : gapMs > widestMs ? 'crowded' : null));
+        const isCrowded = isStacked && gapOf(live) > SAME_OFFSET_MS;
+        addPair(live.sort(order), onDoubtfulClocks(live) ? 'clocks' : isCrowded ? 'crowded' : null);
       } else if (live.length === 1) {
         matchedIds.add(live[0].id);
       }
@@ -81,16 +101,16 @@ export function findPairs(entries, {groupOf, isDoubtful}, parted) {
   const left = live.filter(({id}) => !flaggedIds.has(id) && close.has(id));
   const isUnexplained = (a, b) => mayJoin(a, b) && !(matchedIds.has(a.id) && matchedIds.has(b.id));
   for (const event of closeEvents(left, isUnexplained).filter((one) => one.entries.length > 1)) {
-    addPair(event.entries, () => 'crowded');
+    addPair(event.entries.sort(survivorFirst), 'crowded');
   }
   const partedIds = new Set(parted.flat());
   const strays = left.filter(({id}) => !flaggedIds.has(id) && !matchedIds.has(id) && !partedIds.has(id));
   strays.forEach(({id}) => flaggedIds.add(id));
-  return {pairs: pairs.sort((a, b) => a.ms - b.ms || compareText(a.key, b.key)), flaggedIds, strays, kinds};
+  return {pairs: pairs.sort((a, b) => compareEntries(a.entries[0], b.entries[0])), flaggedIds, strays, kinds};
 }
 
-/** Takes a pair and the id of the entry to keep. Returns the entries to write: the copies deleted, and it completed. */
-export function keepOne({entries}, keptId = entries[0].id) {
+/** Takes a pair with its `keptId`. Returns the entries to write: the copies deleted, and it completed. */
+export function keepOne({entries, keptId}) {
   const kept = entries.find(({id}) => id === keptId);
   const copies = entries.filter((entry) => entry !== kept);
   const completing = (field) => kept[field] ?? copies.find((copy) => copy[field] !== null)?.[field] ?? null;

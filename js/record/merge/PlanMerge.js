@@ -1,12 +1,11 @@
 import {compareEntries, stampOf} from '../Entries';
 import {toMs} from '../Instants';
-import {detailsAfter, listDetailConflicts} from './CaseDetails';
+import {detailsAfter, listDetailConflicts, movedCase} from './CaseDetails';
 import {assess, broughtTogether, cautionAbout} from './Caution';
 import {standingOf} from './Clocks';
 import {listConflicts} from './Conflicts';
 import {highest, middleOf} from './Lists';
 import {movedRows, planMoves} from './Moves';
-import {keepOne} from './Pairs';
 import {isDeletedCopy, nudged} from './Stamps';
 import {findLastOfPairs} from './Survivors';
 
@@ -15,16 +14,14 @@ function withMoves(rows, clocks) {
   return rows.map(({entry}) => moved.get(entry.id));
 }
 
-// How far the entries of the device that began the case move, whether that is decided here or comes with the file.
-function caseMoveOf(clocks, rows) {
+// How far the entries of the device that began the case end up from where one side, 'stored' or 'incoming', had them.
+function caseMoveOf(clocks, rows, side) {
   const owner = clocks.find(({ownsCase}) => ownsCase);
-  if (!owner || (owner.shiftMs ?? owner.baseMs) === owner.storedMs) {
+  if (!owner || (owner.shiftMs ?? owner.baseMs) === (side === 'stored' ? owner.storedMs : owner.fileMs)) {
     return 0;
   }
   const ids = new Set(owner.rows.map(({entry}) => entry.id));
-  const gaps = rows
-    .filter(({stored}) => ids.has(stored?.id))
-    .map(({entry, stored}) => toMs(entry.at) - toMs(stored.at));
+  const gaps = rows.filter((row) => ids.has(row[side]?.id)).map((row) => toMs(row.entry.at) - toMs(row[side].at));
   return middleOf(gaps.filter(Boolean)) ?? 0;
 }
 
@@ -56,12 +53,6 @@ function decidePair(pair, choice) {
   return {...pair, isParted, keptId: isParted ? null : (chosen?.id ?? null)};
 }
 
-/** Takes entries and later versions of some. Returns the entries with those in their places. */
-export function overlaid(entries, changed) {
-  const byId = new Map(changed.map((entry) => [entry.id, entry]));
-  return entries.map((entry) => byId.get(entry.id) ?? entry);
-}
-
 /**
  * Plans a merge and changes nothing. Takes the result of `compareRecords` and the user's decisions:
  * `{moves, pairs, details, mayReopen}`. `moves` is as `planMoves` takes it, `pairs` has 'both' or the id to keep by
@@ -70,16 +61,18 @@ export function overlaid(entries, changed) {
  * - `clocks` (see `planMoves`), `standing` (see `standingOf`) and `unanswered`, while the file `hasNews` and an
  *   offered move has no answer;
  * - `pairs` (see `findPairs`), each with `isParted` and `keptId`, `flaggedIds` and `unaccounted` (see `assess`);
- * - the case's `details`, its `entries` with both of each pair, and the `copies` that change if one is kept;
- * - `outcome`: the `entries` and `caution` (see `assess`) once those are written.
+ * - the case's `details`, and its `entries` with both of each pair;
+ * - `copyIds`, of the entries that go if one of each pair is kept, and the `caution` (see `assess`) that is then left.
  */
 export function planMerge(comparison, decisions = {}) {
   const {record, file, isOtherCase, findings, memory: known} = comparison;
   const {clocks, links} = planMoves(comparison.clocks, known.links, findings, decisions.moves ?? new Map());
   const rows = withMoves(comparison.rows, clocks);
-  const detailConflicts = file && !isOtherCase ? listDetailConflicts(record, file, known.outdated, decisions) : [];
-  const caseMoveMs = caseMoveOf(clocks, rows);
-  const details = detailsAfter(record.details, detailConflicts, caseMoveMs);
+  const caseMoveMs = caseMoveOf(clocks, rows, 'stored');
+  const ours = {...record, details: movedCase(record.details, caseMoveMs)};
+  const theirs = file && !isOtherCase && {...file, case: movedCase(file.case, caseMoveOf(clocks, rows, 'incoming'))};
+  const detailConflicts = theirs ? listDetailConflicts(ours, theirs, known.outdated, decisions) : [];
+  const details = detailsAfter(ours.details, detailConflicts);
 
   const standing = standingOf(broughtTogether(rows.map(({entry}) => entry)), details, {...known, links});
   const lastOfPairs = findLastOfPairs(rows, standing.groupOf, known.parted);
@@ -89,10 +82,11 @@ export function planMerge(comparison, decisions = {}) {
     ({stored}, index) => stored && (stored.at !== entries[index].at || stored.deleted > entries[index].deleted),
   );
   const confirmedCount = changesTheCounted ? 0 : known.confirmedCount;
-  const found = assess(entries, standing, {...known, confirmedCount});
+  const found = assess(entries, details, {...known, links, confirmedCount}, standing);
 
   const pairs = withDoubtsFrom(file, found.pairs).map((pair) => decidePair(pair, decisions.pairs?.[pair.key]));
-  const copies = pairs.flatMap((pair) => (pair.keptId ? keepOne(pair, pair.keptId) : []));
+  const copyIds = new Set();
+  pairs.forEach(({keptId, entries: some}) => some.forEach(({id}) => keptId && id !== keptId && copyIds.add(id)));
   const turnedDown = detailConflicts.filter(({chosen, isOutdated}) => chosen === 'stored' && !isOutdated);
   const memory = {
     ...known,
@@ -101,16 +95,13 @@ export function planMerge(comparison, decisions = {}) {
     parted: [...known.parted, ...pairs.filter(({isParted}) => isParted).map((pair) => pair.entries.map(({id}) => id))],
     outdated: [...known.outdated, ...turnedDown.map(({field, incoming}) => ({field, value: incoming}))],
   };
-  const kept = overlaid(entries, copies);
-  const copyIds = new Set(copies.filter(({deleted}) => deleted).map(({id}) => id));
-  // Deleting copies leaves every event as it was matched, which parting a pair does not.
-  const caution = pairs.some(({isParted}) => isParted)
-    ? assess(kept, standing, memory).caution
-    : cautionAbout(entries, confirmedCount, {
-        unaccounted: found.unaccounted.filter(({id}) => !copyIds.has(id)),
-        pairs: pairs.filter(({keptId}) => !keptId),
-        strays: found.strays.filter(({type}) => type !== 'note'),
-      });
+  // Deleting copies leaves every event as it was matched. Parting a pair can leave its entries unaccounted for.
+  const {unaccounted} = pairs.some(({isParted}) => isParted) ? assess(entries, details, memory, standing) : found;
+  const caution = cautionAbout(entries, confirmedCount, {
+    unaccounted: unaccounted.filter(({id}) => !copyIds.has(id)),
+    pairs: pairs.filter(({keptId, isParted}) => !keptId && !isParted),
+    strays: found.strays.filter(({type}) => type !== 'note'),
+  });
   const hasNews = rows.some(({arrives}) => arrives);
   return {
     comparison,
@@ -129,7 +120,7 @@ export function planMerge(comparison, decisions = {}) {
     details,
     memory,
     entries,
-    copies,
-    outcome: {entries: kept, caution},
+    copyIds,
+    caution,
   };
 }

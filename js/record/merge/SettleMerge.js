@@ -2,7 +2,9 @@ import {limits} from '../../catalog/Limits';
 import {createEntry, reviseEntry} from '../Entries';
 import {differencesBetween} from '../EntryFields';
 import {changeBetween} from '../History';
+import {overlaid} from './Lists';
 import {memoryOf} from './Memory';
+import {keepOne} from './Pairs';
 import {THIS_DEVICE} from './Recorders';
 import {shifted} from './Shifts';
 
@@ -38,7 +40,7 @@ function summaryOf(plan, entries, {keepsOne, moves, changedDetails}) {
     addedCount: arrived.length,
     changedCount: rows.filter(wasChanged).length,
     moves,
-    copyCount: keepsOne ? plan.copies.filter(({deleted}) => deleted).length : 0,
+    copyCount: keepsOne ? plan.copyIds.size : 0,
     partedCount: plan.pairs.filter(({isParted}) => isParted).length,
     fields,
     caseMoveMs: plan.caseMoveMs,
@@ -61,7 +63,8 @@ export function settleMerge(plan, context) {
   const overridden = new Set(
     plan.conflicts.filter(({chosen, preselected}) => chosen !== preselected).map(({id}) => id),
   );
-  const written = (keepsOne ? plan.outcome.entries : plan.entries)
+  const copies = keepsOne ? plan.pairs.filter(({keptId}) => keptId).flatMap(keepOne) : [];
+  const written = overlaid(plan.entries, copies)
     .map((entry, index) => ({
       stored: rows[index].stored,
       entry: overridden.has(entry.id) ? reviseEntry(entry, {}, now) : entry,

@@ -17,3 +17,6 @@ export const isOnlyNudged = ({createdAt, editedAt}) => editedAt !== null && foll
 
 /** Whether an entry was deleted as the copy of another, and so still tells of a real event. */
 export const isDeletedCopy = (entry) => entry.deleted && isOnlyNudged(entry);
+
+/** Whether an entry stands off its recorder's own clock, and no person has changed it. */
+export const isOnlyMoved = (entry) => Boolean(entry.movedMs) && isOnlyNudged(entry);

@@ -3,6 +3,7 @@ import {wasAddedLater} from '../../record/AddedLater';
 import {entryTimeLimits, entryTimeProblem} from '../../record/Cases';
 import {findRepeats} from '../../record/Marks';
 import {assessRecord} from '../../record/merge/Caution';
+import {isOnlyMoved} from '../../record/merge/Stamps';
 import {words} from '../../wording';
 
 /** The marks that an EntryLine can show, each as a Tag takes it. */
@@ -12,6 +13,7 @@ export const marks = {
   outOfRange: {text: words.marks.outOfRange, tone: 'caution'},
   repeat: {text: words.marks.repeat, tone: 'caution'},
   edited: {text: words.marks.edited},
+  moved: {text: words.marks.moved},
   addedLater: {text: words.marks.addedLater},
   deleted: {text: words.marks.deleted},
 };
@@ -30,7 +32,7 @@ export function marksIn(record, ordered) {
     [
       ...cautionsFor(entry),
       repeats.has(entry.id) && marks.repeat,
-      entry.editedAt && marks.edited,
+      entry.editedAt && (isOnlyMoved(entry) ? marks.moved : marks.edited),
       wasAddedLater(entry) && marks.addedLater,
     ].filter(Boolean);
 }

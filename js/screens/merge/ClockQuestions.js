@@ -21,7 +21,7 @@ function Question({clocks, isOptional, onAnswer}) {
   const title = words.clocks.headings[offer.reason]({names: clocks.map(clockName), moveMs: offer.moveMs});
   const body = offer.evidence
     ? words.clocks.evidence({...offer, against: clockName(against)})
-    : words.clocks.wouldMove(offer.count);
+    : words.clocks.reasons[offer.reason](offer.count);
   return (
     <Callout testID="clock-question" icon="clock-alert-outline" title={title} body={body}>
       <View role="radiogroup" aria-label={title} style={styles.answers}>

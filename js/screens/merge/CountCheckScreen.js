@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {Pill} from '../../controls/Pill';
 import {ask} from '../../controls/Questions';
+import {countsOf} from '../../record/merge/Counts';
 import {words} from '../../wording';
 import {leave} from '../common/InFront';
-import {countsAfter} from './Outcome';
 import {usePlanning} from './Planning';
 import {PlanScreen} from './PlanScreen';
 
@@ -13,13 +13,14 @@ export function CountCheckScreen({navigation, route}) {
   const planning = usePlanning(caseId, null, () => leave(navigation));
   const {plan, store, isHeldUp} = planning;
   const confirm = async () =>
-    (await ask(words.caution.confirmQuestion(countsAfter(plan)))) && store({keepsOne: true, confirms: true});
+    (await ask(words.caution.confirmQuestion(countsOf(plan.entries, plan.copyIds)))) &&
+    store({keepsOne: true, confirms: true});
   const decides =
-    plan.copies.length > 0 ||
+    plan.copyIds.size > 0 ||
     plan.pairs.some(({isParted}) => isParted) ||
     plan.clocks.some(({shiftMs}) => shiftMs !== null);
   const save = {
-    ...(plan.copies.length > 0 ? words.pairs.keepOne : {text: words.common.save}),
+    ...(plan.copyIds.size > 0 ? words.pairs.keepOne : {text: words.common.save}),
     icon: 'check',
     testID: 'counts-save',
     onTap: () => store({keepsOne: true}),

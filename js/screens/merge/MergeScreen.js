@@ -32,7 +32,7 @@ export function MergeScreen({navigation, route}) {
     onTap: () => store({keepsOne}),
   });
   const storeActions =
-    plan.copies.length > 0
+    plan.copyIds.size > 0
       ? [
           {...merge('merge-apply-paired', words.merge.keepOne, true), main: true},
           merge('merge-apply', words.merge.keepBoth, false),

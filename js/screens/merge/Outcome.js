@@ -1,25 +1,25 @@
 import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {StatusCard} from '../../controls/StatusCard';
+import {inTimelineOrder} from '../../record/Entries';
+import {isConfirmed} from '../../record/measures/Gaps';
 import {surplusOf} from '../../record/merge/Caution';
-import {countedTypes} from '../../record/merge/Pairs';
+import {countOf, countsOf} from '../../record/merge/Counts';
+import {repeatsIn} from '../../record/Summary';
 import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 
-const countOf = (entries, type) => entries.filter((entry) => entry.type === type && !entry.deleted).length;
+function hasRepeat({entries, details, copyIds}, type) {
+  const kept = entries.filter((entry) => entry.type === type && !copyIds.has(entry.id));
+  return repeatsIn(inTimelineOrder(kept)).some((gap) => !isConfirmed(gap, details));
+}
 
-/** The counts that a plan ends with, as `{type, count}` for shocks and each drug. Amiodarone is left out if unused. */
-export const countsAfter = ({outcome}) =>
-  countedTypes
-    .map((type) => ({type, count: countOf(outcome.entries, type)}))
-    .filter(({type, count}) => count > 0 || type !== 'amiodarone');
-
-function CountCard({type, count, plan: {comparison, outcome}, narrow}) {
-  const {record, file} = comparison;
-  const isInDoubt = outcome.caution?.types.includes(type);
+function CountCard({type, count, plan, narrow}) {
+  const {record, file} = plan.comparison;
+  const isInDoubt = plan.caution?.reason === 'clocks' || plan.caution?.types.includes(type) || hasRepeat(plan, type);
   const here = countOf(record.entries, type);
   return (
     <View accessible testID={`outcome-${type}`} style={[shapes.card, styles.outcome, isInDoubt && styles.inDoubt]}>
@@ -58,7 +58,7 @@ export function Outcome({plan}) {
         aria-label={words.merge.outcome}
         style={[styles.row, width >= widths.sideBySide && styles.wider]}
       >
-        {countsAfter(plan).map((counted) => (
+        {countsOf(plan.entries, plan.copyIds).map((counted) => (
           <CountCard key={counted.type} {...counted} plan={plan} narrow={narrow} />
         ))}
       </View>

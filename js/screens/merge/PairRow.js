@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {EventIcon} from '../../controls/EventIcon';
 import {compareText} from '../../record/Instants';
+import {gapOf} from '../../record/merge/Pairs';
 import {showClock} from '../../time/Display';
 import {words} from '../../wording';
 import {detailOf} from '../common/Naming';
@@ -9,7 +10,7 @@ import {Side, SideBySide} from './SideBySide';
 
 /** The entries that look like one event. A tap chooses the one to keep, or says that they are separate events. */
 export const PairRow = memo(function Row({item: pair, view: {clock24h}, onChoose}) {
-  const {key, type, entries, gapMs, doubt, keptId, isParted} = pair;
+  const {key, type, entries, doubt, keptId, isParted} = pair;
   const named = entries
     .map((entry) => ({entry, name: recorderName(entry)}))
     .sort((a, b) => compareText(b.name, a.name));
@@ -18,7 +19,7 @@ export const PairRow = memo(function Row({item: pair, view: {clock24h}, onChoose
       testID="pair-row"
       icon={<EventIcon type={type} size={24} />}
       title={words.events[type]}
-      remark={words.pairs.remark(gapMs, doubt)}
+      remark={words.pairs.remark(gapOf(entries), doubt)}
     >
       {named.map(({entry, name}) => (
         <Side

@@ -29,7 +29,7 @@ export function PlanScreen({planning, title, detail, storeActions, cancelTestID,
   const [asksForClocks, setAsksForClocks] = useState(false);
   const canSetClocks = settableClocks(plan).length > 0;
   const setsClocks = asksForClocks && canSetClocks;
-  const {caution} = plan.outcome;
+  const {caution} = plan;
 
   const clocks = {
     ...(setsClocks ? words.clocks.showEntries : words.clocks.byHand),

@@ -5,7 +5,9 @@ import {withProgress} from '../../controls/Progress';
 import {ask} from '../../controls/Questions';
 import {tell} from '../../controls/Toasts';
 import {assessRecord, surplusOf} from '../../record/merge/Caution';
-import {undoableMerge} from '../../record/merge/UndoMerge';
+import {countsOf} from '../../record/merge/Counts';
+import {overlaid} from '../../record/merge/Lists';
+import {undoableMerge, undoMerge} from '../../record/merge/UndoMerge';
 import {deleteCopies, undoLatestMerge} from '../../state/MergeActions';
 import {useSettings} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
@@ -36,10 +38,11 @@ export function MergeNotices({record}) {
   const merge = undoableMerge(record);
   const {caution, pairs} = assessRecord(record);
   const copies = <DeleteCopies record={record} />;
-  const undo = () =>
-    afterAsking(words.merge.undoQuestion, record, () =>
-      undoLatestMerge(record.details.id).then(() => words.merge.undone),
-    );
+  function undo() {
+    const {entries, removed} = undoMerge(record, {});
+    const question = words.merge.undoQuestion(countsOf(overlaid(record.entries, entries), new Set(removed)));
+    return afterAsking(question, record, () => undoLatestMerge(record.details.id).then(words.merge.undone));
+  }
   const offersCopies = !caution && pairs.some(({doubt}) => !doubt);
   return (
     <>

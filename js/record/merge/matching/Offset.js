@@ -8,8 +8,9 @@ export const SAME_OFFSET_MS = 10 * SECOND;
 
 const BIN_MS = 5 * SECOND;
 const MOST_CANDIDATES = 10;
-const MOST_VOTES_A_KIND = 20000;
+const MOST_SAMPLED = 40;
 const FEWEST_PAIRS = 3;
+const BEYOND_LUCK = 1.2;
 const SURE = 0.985;
 const MOST_ENTRIES = 0.6;
 
@@ -18,16 +19,18 @@ const sharedKinds = (first, second) =>
     .filter(([kind]) => second.kinds.has(kind))
     .map(([kind, {type, times}]) => ({type, ours: times, theirs: second.kinds.get(kind).times}));
 
+// No real arrest has more of one kind, and a longer record shows its offset as well in a sample.
+const sampleOf = (times) => times.filter((_, index) => index % Math.ceil(times.length / MOST_SAMPLED) === 0);
+
 // Every two entries of a kind vote for the move that would bring them together.
 function mostVotedMoves(kinds) {
   const votes = new Map();
   for (const {type, ours, theirs} of kinds) {
-    const stride = Math.ceil((ours.length * theirs.length) / MOST_VOTES_A_KIND);
-    const weight = stride * weights[`${roleOf(type, Math.max(ours.length, theirs.length))}Pairs`];
-    for (let a = 0; a < ours.length; a += stride) {
+    const weight = weights[`${roleOf(type, Math.max(ours.length, theirs.length))}Pairs`];
+    for (const ourMs of ours) {
       for (const ms of theirs) {
-        if (Math.abs(ours[a] - ms) <= timings.clockOffsetMaxMs + SAME_OFFSET_MS) {
-          const bin = Math.round((ours[a] - ms) / BIN_MS);
+        if (Math.abs(ourMs - ms) <= timings.clockOffsetMaxMs + SAME_OFFSET_MS) {
+          const bin = Math.round((ourMs - ms) / BIN_MS);
           votes.set(bin, (votes.get(bin) ?? 0) + weight);
         }
       }
@@ -52,7 +55,7 @@ function centred(kinds, moveMs) {
 
 // The moves of the second telling that are worth scoring. The first is no move, or one too small to tell from none.
 function candidateMoves(first, second) {
-  const kinds = sharedKinds(first, second);
+  const kinds = sharedKinds(first, second).map((kind) => ({...kind, ours: sampleOf(kind.ours)}));
   const moves = [];
   const isNew = (moveMs) => moves.every((other) => Math.abs(other - moveMs) > SAME_OFFSET_MS);
   for (const rough of [0, ...mostVotedMoves(kinds)]) {
@@ -85,9 +88,12 @@ export function compareClocks(first, second) {
   const best = highest(moves, ({score}) => score);
   const chance = 1 / sumOf(readings, ({score}) => Math.exp(score - best.score));
   const paired = countPairs(first, second, best.moveMs);
+  // Entries that are dense enough pair at any move, and one of those scores best by luck.
+  const worst = highest(moves, ({score}) => -score);
+  const pairedByLuck = worst === best ? 0 : countPairs(first, second, worst.moveMs);
   return {
     ...best,
-    clear: chance >= SURE && paired >= FEWEST_PAIRS,
+    clear: chance >= SURE && paired >= Math.max(FEWEST_PAIRS, BEYOND_LUCK * pairedByLuck),
     likelyInStep: best === moves[0] && paired >= MOST_ENTRIES * Math.max(first.size, second.size),
   };
 }
