@@ -1,4 +1,4 @@
-// Browsers differ in which of these counts as the user's permission, and the last two can miss a control that has gone.
+// Browsers differ in which of these counts as the user's permission, and a click can miss a control that has gone.
 const GESTURES = ['keydown', 'pointerup', 'touchend', 'click'];
 
 /** Calls `listener` within each touch, click and key press, more than once for some. Returns an unsubscribe. */

@@ -7,7 +7,7 @@ import {activeRecord, untilShownOrSlow, repository} from './Records';
 /** What the Live panel offers now (see record/Offers.js). */
 export const useOffers = create(() => noOffers);
 
-// Ahead of the store while the write that goes with an event is under way.
+// The offers that actions build on. They are ahead of the store while the write that goes with an event is under way.
 let latest = noOffers;
 
 function apply(event) {

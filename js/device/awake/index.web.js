@@ -14,7 +14,7 @@ function enqueue(step) {
 const isHeld = () => lock !== undefined && !lock.released;
 
 async function take(riskIfRefused) {
-  // The early home-screen app grants a lock that does nothing.
+  // Older iOS grants a home-screen app a lock that does nothing.
   if (!navigator.wakeLock || isEarlyHomeScreen) {
     useSleepRisk.setState('refused');
   } else if (!document.hidden && !isHeld()) {

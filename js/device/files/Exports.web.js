@@ -5,7 +5,7 @@ import {mediaTypeOf} from './MediaType';
 // Browsers drop downloads that start in the same instant, and fetch a download's address some time after the click.
 const DOWNLOAD_GAP_MS = 250;
 const ADDRESS_LIFE_MS = 60000;
-// The second answers a tap made while a sheet is still open.
+// InvalidStateError answers a tap made while a share sheet is still open.
 const nothingShared = ['AbortError', 'InvalidStateError'];
 
 async function download(files) {

@@ -1,7 +1,7 @@
 import {errorCodes, pick} from '@react-native-documents/picker';
 import {openPicked, pickOptions} from './PickedFile';
 
-// The second code answers a double tap, whose first half already has the picker open.
+// The picker reports that it is in progress after a double tap, whose first half has opened it.
 const nothingPicked = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 
 /**

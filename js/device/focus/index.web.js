@@ -14,7 +14,7 @@ export function useModalProps(onDismiss) {
     if (!ref.current.contains(document.activeElement)) {
       ref.current.focus({preventScroll: true});
     }
-    // The opener is inert until the page has repainted without this.
+    // The control that opened the dialog is inert until the page has repainted without the dialog.
     return () => requestAnimationFrame(() => document.activeElement === document.body && opener?.focus());
   }, [opener]);
   return {

@@ -20,7 +20,7 @@ function fillPaper() {
 }
 
 window.addEventListener('beforeprint', fillPaper);
-// Developer tools show the print styles without that event.
+// Developer tools show the print styles without firing beforeprint.
 window.matchMedia('print').addEventListener('change', ({matches}) => matches && !paper.isConnected && fillPaper());
 
 /**

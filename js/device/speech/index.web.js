@@ -1,4 +1,4 @@
-// In the same frame as a new entry, the change would make the browser lay out the whole page and not only the ticker.
+// An announcement waits, since in the frame of a new entry it would make the browser lay out the whole page.
 const AFTER_REPAINT_MS = 100;
 
 // A live region must be in the page before it changes. Each announcement is a new child, so a repeat is spoken too.

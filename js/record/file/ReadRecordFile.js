@@ -17,7 +17,7 @@ function attempt(work) {
   }
 }
 
-// The encoding is to blame only for what is whole JSON but for it: not for a picture, nor for a file that was cut short.
+// The encoding is blamed only if the file is otherwise whole JSON, so not for a picture or a file that was cut short.
 function whyUnreadable(bytes, text) {
   const isOtherEncoding = text === undefined || text.includes('\0');
   const legible = (text ?? new TextDecoder().decode(bytes)).replace(/[\s\0\ufffd]/g, '');

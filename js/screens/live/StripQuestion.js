@@ -13,7 +13,7 @@ import {words} from '../../wording';
 
 function Question({text, no, yes, narrow, testID}) {
   useSpokenAlert(text);
-  // The dialog's answers have the same ids.
+  // A dialog's answers have the same test ids, so these give theirs up while one is open.
   const idOf = useQuestion((question) => question !== null) ? () => undefined : (id) => id;
   const answer = {size: narrow ? 14 : 16, style: narrow && styles.narrowAnswer};
   return (

@@ -70,7 +70,7 @@ export function TimelineScreen({navigation, route}) {
       testID: 'reopen-case',
       onTap: reopen,
     },
-    // A phone's bar has no room for it.
+    // A phone's bar has no room for Next drill, which stands under the summary there.
     !phone && nextDrill,
   ];
   const back = useBackAction(
