@@ -3,6 +3,7 @@ import {useLayoutEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {SECOND} from '../catalog/Limits';
 import {onClockCorrected, present} from '../device/clock';
+import {betweenTaps} from './Records';
 
 /**
  * Returns the present in ms, and repaints the caller on each whole second since `origin` (ms), so that a clock counting
@@ -21,7 +22,7 @@ export function useTickingNow(origin) {
       timeout = setTimeout(tick, SECOND - intoSecond);
     };
     const tick = () => {
-      setTick((count) => count + 1);
+      betweenTaps(() => setTick((count) => count + 1));
       schedule();
     };
     // Timeouts stop in the background. Waking can come as a burst of changes, which need only one repaint.

@@ -60,8 +60,13 @@ export function connectRepository(options) {
   useRecords.setState({...current.latest(), troubled: false, unsavedIds: none});
 }
 
+let tapShown = Promise.resolve();
+
 /** What else a tap changes on screen waits for this: a repaint during the write would make its result a frame late. */
-export const untilShownOrSlow = (written) => settleWithin(written, timings.repaintWaitMs);
+export const untilShownOrSlow = (written) => (tapShown = settleWithin(written, timings.repaintWaitMs));
+
+/** Calls `repaint` as soon as it would not make a tap's result late. */
+export const betweenTaps = (repaint) => tapShown.then(repaint, repaint);
 
 const altersExport = (record, {details, added = [], entries = [], removed = []}) =>
   added.length + entries.length + removed.length > 0 ||
