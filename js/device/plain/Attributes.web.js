@@ -15,10 +15,10 @@ function compile(style) {
   return (node.result ??= StyleSheet(style));
 }
 
-/**
- * The DOM attributes for React Native props, on an element of a class from web/index.html. Only ARIA
- * passes through.
- */
+// These mean nothing in a browser, and react-native-web drops them too.
+const nativeOnly = new Set(['accessible', 'allowFontScaling']);
+
+/** The DOM attributes for React Native props, on an element of a class from web/Page.css. Throws at any other prop. */
 export function attributesFor(baseClass, {style, testID, children, role, ...props}) {
   const [className, inlineStyle] = compile(style);
   const attributes = {
@@ -31,6 +31,8 @@ export function attributesFor(baseClass, {style, testID, children, role, ...prop
   for (const name in props) {
     if (name.startsWith('aria-')) {
       attributes[name] = props[name];
+    } else if (props[name] !== undefined && !nativeOnly.has(name)) {
+      throw new Error(`A plain element cannot honour "${name}". Use React Native's View or Text.`);
     }
   }
   return attributes;
