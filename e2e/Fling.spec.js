@@ -17,7 +17,7 @@ test('a touch that stops a fling does nothing else, and the next one is a tap', 
   await pass(page, 5);
 
   const list = control(page, 'timeline-list');
-  const scrolled = () => list.evaluate(({firstChild}) => firstChild.scrollTop);
+  const scrolled = () => list.evaluate(({scrollTop}) => scrollTop);
   await list.evaluate((element) => element.addEventListener('scrollend', () => (window.stopped = true), true));
   const fingers = await touchScreen(page);
   const at = Date.now();

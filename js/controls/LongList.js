@@ -1,16 +1,17 @@
 import {LegendList} from '@legendapp/list/react-native';
 import {useDeferredValue, useImperativeHandle, useRef, useState} from 'react';
+import {testIdProps} from '../device/plain';
 import {shapes} from '../theme/Shapes';
 
 // How far rows are drawn beyond the window, in points. Drawing further ahead left more blanks in a fling.
 const DRAWN_AHEAD = 800;
-const USUAL_ROW_HEIGHT = 60;
+const USUAL_ROW_HEIGHT = 64;
 
 const keyOf = (row) => row.key;
 const kindOf = (row) => row.kind;
 
 /** RowList's form for many rows: it draws only those near the window. */
-export function LongList({rows, renderRow, header, opensAtEnd, tabIndex, ref}) {
+export function LongList({rows, renderRow, header, opensAtEnd, tabIndex, testID, ref}) {
   const list = useRef(null);
   const [atEnd] = useState(opensAtEnd);
   useImperativeHandle(ref, () => ({showRow: (index) => list.current.scrollToIndex({index, animated: false})}));
@@ -30,6 +31,7 @@ export function LongList({rows, renderRow, header, opensAtEnd, tabIndex, ref}) {
       showImmediately
       style={shapes.fill}
       {...{drawDistance, tabIndex}}
+      {...testIdProps(testID)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import {Fragment, useDeferredValue, useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {selfContained} from '../device/plain';
 import {shapes} from '../theme/Shapes';
 
 // A list of up to this many rows is drawn whole, so that a screen reader or the browser's search can reach all of it.
@@ -43,12 +44,14 @@ function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) 
  * list reuses a row's components for other rows, so they keep no state. `header` scrolls with the rows, `empty` stands
  * in for them, and `ref` gets `showRow(index)`.
  */
-export function RowList({testID, focusable, ...props}) {
+export function RowList({focusable, ...props}) {
   // Legend List's modules run when a long list is first shown, which keeps them out of the launch.
   const List = props.rows.length > SHORT_LIST ? require('./LongList').LongList : ShortList;
   return (
-    <View testID={testID} style={shapes.fill}>
-      <List {...props} tabIndex={focusable ? 0 : undefined} />
+    <View style={shapes.fill}>
+      <View style={[StyleSheet.absoluteFill, selfContained]}>
+        <List {...props} tabIndex={focusable ? 0 : undefined} />
+      </View>
     </View>
   );
 }

@@ -11,11 +11,11 @@ export function findRepeats(ordered) {
   const lastTaps = new Map();
   for (const entry of ordered) {
     const tap = `${entry.type}/${recorderOf(entry)}/${entry.type === 'note' ? entry.text : ''}`;
-    const last = lastTaps.get(tap);
-    if (last && toMs(entry.at) - toMs(last.at) <= timings.repeatMs) {
-      repeats.set(entry.id, last);
+    const [last, at] = [lastTaps.get(tap), toMs(entry.at)];
+    if (last && at - last.at <= timings.repeatMs) {
+      repeats.set(entry.id, last.entry);
     }
-    lastTaps.set(tap, entry);
+    lastTaps.set(tap, {entry, at});
   }
   return repeats;
 }

@@ -19,7 +19,9 @@ export function repeatsIn(ordered) {
     .map(({id, type, at}) => ({kind: 'repeat', type, at: wholeSecondOf(at), confirmKey: id, fix: {entryId: id}}));
 }
 
-function gapsInRecord({details, faults}, ordered, caution, end) {
+function gapsInRecord(record, ordered) {
+  const {details, faults} = record;
+  const caution = cautionOf(record);
   const early = eventBeforeStart(details, ordered);
   const afterEnd = countAfterEnd(details, ordered);
   return [
@@ -27,7 +29,7 @@ function gapsInRecord({details, faults}, ordered, caution, end) {
     details.rebuilt && {kind: 'rebuilt', fix: {details: true}},
     caution && {kind: 'caution', caution},
     early && {kind: 'beforeStart', type: early.type, at: wholeSecondOf(early.at), fix: {details: true}},
-    afterEnd > 0 && {kind: 'afterEnd', at: end, count: afterEnd, fix: {details: true}},
+    afterEnd > 0 && {kind: 'afterEnd', at: wholeSecondOf(details.endedAt), count: afterEnd, fix: {details: true}},
     ...repeatsIn(ordered),
   ].filter(Boolean);
 }
@@ -46,27 +48,37 @@ const leavesInDoubt = (type) => (gap) =>
  * - `doubts(type)`: whether a merge, a repeated tap or an unreadable entry leaves the count of a type in doubt;
  * - the `gaps` that bear on the whole story, confirmed or not, and `arrestTime`, or null if they spoil it.
  */
-export function summarise(record, ordered, now) {
+export const summarise = (record, ordered, now) => summariserOf(record, ordered)(now);
+
+/** As `summarise`, for a summary that ticks: goes through the entries once, and returns a function of the present. */
+export function summariserOf(record, ordered) {
   const {details} = record;
-  const [start, end] = [details.startedAt, endOf(details, now)].map(wholeSecondOf);
+  const start = wholeSecondOf(details.startedAt);
   const moments = momentsOf(ordered);
-  const {phases, gaps: phaseGaps} = findPhases(moments, start);
-  const last = Object.assign(phases.at(-1), {to: Math.max(end, moments.at(-1)?.at ?? end)});
-  const caution = cautionOf(record);
-  const gaps = [...gapsInRecord(record, ordered, caution, end), ...phaseGaps];
-  if (details.status === 'closed' && isEpisode(last)) {
-    const afterLastEvent = (last.moments.at(-1)?.at ?? last.to) + SECOND;
-    gaps.push({kind: 'noEnding', at: last.to, fix: {at: Math.min(last.to, afterLastEvent)}});
-  }
-  const inArrest = sumOf(phases.filter(isEpisode), ({from, to}) => to - from);
-  return {
-    start,
-    end,
-    phases,
-    events: (type) => moments.filter((moment) => moment.type === type),
-    ending: endingEntry(phases),
-    doubts: (type) => gaps.filter(leavesInDoubt(type)).some((gap) => !isConfirmed(gap, details)),
-    gaps,
-    arrestTime: withheldFor(gaps).has('arrestTime') ? null : inArrest,
+  const story = findPhases(moments, start);
+  const lasting = [...gapsInRecord(record, ordered), ...story.gaps];
+  const byType = {};
+  moments.forEach((moment) => (byType[moment.type] ??= []).push(moment));
+
+  return (now) => {
+    const end = wholeSecondOf(endOf(details, now));
+    const last = {...story.phases.at(-1), to: Math.max(end, moments.at(-1)?.at ?? end)};
+    const phases = [...story.phases.slice(0, -1), last];
+    const gaps = [...lasting];
+    if (details.status === 'closed' && isEpisode(last)) {
+      const afterLastEvent = (last.moments.at(-1)?.at ?? last.to) + SECOND;
+      gaps.push({kind: 'noEnding', at: last.to, fix: {at: Math.min(last.to, afterLastEvent)}});
+    }
+    const inArrest = sumOf(phases.filter(isEpisode), ({from, to}) => to - from);
+    return {
+      start,
+      end,
+      phases,
+      events: (type) => [...(byType[type] ?? [])],
+      ending: endingEntry(phases),
+      doubts: (type) => gaps.filter(leavesInDoubt(type)).some((gap) => !isConfirmed(gap, details)),
+      gaps,
+      arrestTime: withheldFor(gaps).has('arrestTime') ? null : inArrest,
+    };
   };
 }

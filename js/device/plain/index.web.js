@@ -18,3 +18,5 @@ export function PlainText({numberOfLines: lines, ...props}) {
 }
 
 export const {selfContained} = StyleSheet.create({selfContained: {contain: 'strict'}});
+
+export const testIdProps = (testID) => ({'data-testid': testID});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Label} from '../../controls/Label';
@@ -31,7 +32,7 @@ function placeIcons(moments, xOf, width) {
 }
 
 /** The case from start to end, in which the time with a pulse shows as a gap in the arrest. */
-export function PhaseBar({summary: {start, end, phases, events, arrestTime}, width}) {
+export const PhaseBar = memo(function Bar({summary: {start, end, phases, events, arrestTime}, width}) {
   const xOf = (instant) => ((instant - start) / (end - start)) * width;
   const drawn = phases
     .map((phase) => ({...phase, to: Math.min(phase.to, end)}))
@@ -67,7 +68,7 @@ export function PhaseBar({summary: {start, end, phases, events, arrestTime}, wid
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   icon: {position: 'absolute', top: 0},

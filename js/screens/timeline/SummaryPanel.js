@@ -1,8 +1,8 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {Panel} from '../../controls/Panel';
-import {summarise} from '../../record/Summary';
+import {summariserOf} from '../../record/Summary';
 import {useTickingNow} from '../../state/Clock';
 import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
@@ -44,7 +44,10 @@ export function SummaryPanel({record, ordered, view: {width, clock24h}}) {
   const active = record.details.status === 'active';
   const ticking = useTickingNow(active ? wholeSecondOf(record.details.startedAt) : null);
   const now = active ? wholeSecondOf(ticking) : null;
-  const summary = useMemo(() => summarise(record, ordered, now), [record, ordered, now]);
+  const summaryAt = useMemo(() => summariserOf(record, ordered), [record, ordered]);
+  const summary = useMemo(() => summaryAt(now), [summaryAt, now]);
+  // The bar follows the first paint, in a place that is kept for it.
+  const charted = useDeferredValue(summary, null);
   const {start, end, events, doubts, arrestTime} = summary;
   const size = width < widths.sideBySide ? 22 : 28;
   const showEdge = dayOf(start) === dayOf(end) ? showClock : showDayAndClock;
@@ -82,7 +85,7 @@ export function SummaryPanel({record, ordered, view: {width, clock24h}}) {
         ))}
       </View>
       <View style={styles.bar}>
-        <PhaseBar summary={summary} width={width - 2 * (MARGIN + PADDING + 1)} />
+        {charted && <PhaseBar summary={charted} width={width - 2 * (MARGIN + PADDING + 1)} />}
       </View>
       <View style={styles.edges}>
         <Hint testID="summary-start" style={styles.start}>
