@@ -46,7 +46,7 @@ const scenes = {
   'Case details': ['open-timeline', 'edit-case', 'case-save'],
   'the Report': [openClosedCase, 'open-report', 'report'],
   'the merge preview': [previewMerge, 'merge-cancel'],
-  'Check counts': [previewMerge, 'merge-apply', 'check-counts', 'confirm-counts'],
+  'Check counts': [previewMerge, 'merge-apply', 'check-counts', 'pair-row'],
 };
 
 // The part of a scene that no earlier one has.

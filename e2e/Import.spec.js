@@ -157,9 +157,10 @@ test.describe('large files', () => {
     await tap(page, 'case-row');
     await expect(control(page, 'timeline-row').first()).toContainText(record.entries[0].text);
     await expect(async () => {
-      await control(page, 'timeline-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+      await control(page, 'timeline-list').hover();
+      await page.mouse.wheel(0, 1e7);
       await expect(showing(page, 'timeline-row', record.entries[4999].text)).toBeInViewport({timeout: 2000});
-    }).toPass();
+    }).toPass({timeout: 40_000});
     expect(await exportedEntries(page)).toEqual(record.entries);
     await mergeFile(page, fileOf(record));
     await expect(control(page, 'merge-skipped')).toHaveText(/^5,?000$/);

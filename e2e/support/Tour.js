@@ -77,7 +77,7 @@ export const tours = {
     await applyMerge(page);
     await visit('possible duplicates', 'delete-copies');
     await tap(page, 'check-counts');
-    await visit('Check counts', 'confirm-counts');
+    await visit('Check counts', 'pair-row');
     await tap(page, 'go-back', 'go-back');
     await importFile(page, reference('pea-tablet.json'));
     await control(page, 'case-row').filter({hasText: 'PEA'}).tap();
