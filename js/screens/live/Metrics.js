@@ -10,14 +10,16 @@ import {headerMetrics} from '../common/header/HeaderMetrics';
 const TICKER_TITLE = 38;
 const TICKER_EDGES = 6;
 
+const tightLine = ({smallText}) => Math.round(smallText * leadings.tight);
+
 /** The lines of a long note or phrase that fit a height. */
-const linesIn = (height, {smallText}) => Math.floor(height / Math.round(smallText * leadings.tight));
+const linesIn = (height, room) => Math.floor(height / tightLine(room));
 
 function phoneMetrics(room) {
   const {width, landscape, gap, smallText} = room;
   const dockWidth = landscape ? clamp(width * 0.45, 336, 400) : width;
   const tileWidth = ((landscape ? width - dockWidth : width) - 3 * gap) / 2;
-  const tickerRowHeight = landscape ? TARGET : 56;
+  const tickerRowHeight = Math.max(landscape ? TARGET : 56, 3 * tightLine(room));
   return {
     tileWidth,
     tileHeight: 40 + 2 * Math.round(smallText * leadings.usual),

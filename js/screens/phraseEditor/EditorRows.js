@@ -26,8 +26,20 @@ const Still = ({handle, style, children}) => (
 
 const Arrows = ({kind, name, onStep}) => (
   <>
-    <IconButton testID={`${kind}-up`} icon="arrow-up" name={words.phrases.moveUp(name)} onTap={() => onStep(-1)} />
-    <IconButton testID={`${kind}-down`} icon="arrow-down" name={words.phrases.moveDown(name)} onTap={() => onStep(1)} />
+    <IconButton
+      single
+      testID={`${kind}-up`}
+      icon="arrow-up"
+      name={words.phrases.moveUp(name)}
+      onTap={() => onStep(-1)}
+    />
+    <IconButton
+      single
+      testID={`${kind}-down`}
+      icon="arrow-down"
+      name={words.phrases.moveDown(name)}
+      onTap={() => onStep(1)}
+    />
   </>
 );
 
