@@ -50,8 +50,10 @@ export function eventBeforeStart({startedAt}, ordered) {
 }
 
 /** How many events fall after a Closed case's end. */
-export const countAfterEnd = ({status, endedAt}, entries) =>
-  status === 'closed' ? entries.filter((entry) => isEvent(entry) && spanBetween(endedAt, entry.at) > 0).length : 0;
+export function countAfterEnd({status, endedAt}, entries) {
+  const isAfter = ({at}) => at > endedAt && spanBetween(endedAt, at) > 0;
+  return status === 'closed' ? entries.filter((entry) => isEvent(entry) && isAfter(entry)).length : 0;
+}
 
 /**
  * What is surprising about correcting a case's `{start, end}` from `before` to `after`. Returns `[{doubt, ms}]`, where

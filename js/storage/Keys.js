@@ -10,8 +10,12 @@ export const caseKey = (caseId) => `case:${caseId}`;
 export const timerKey = (caseId) => `timer:${caseId}`;
 export const pageKey = (kind, caseId, page) => (page === 0 ? `${kind}:${caseId}` : `${kind}:${caseId}:${page}`);
 
+const keyOfCase = /^(case|timer|entries|history):([^:~]+)(?::(\d+))?/;
+
+export const caseIdOf = (key) => keyOfCase.exec(key)?.[2];
+
 /** Returns `{kind, caseId, page}` for a key that belongs to a case, else null. */
 export function parseKey(key) {
-  const [, kind, caseId, page = 0] = /^(case|timer|entries|history):([^:~]+)(?::(\d+))?/.exec(key) ?? [];
+  const [, kind, caseId, page = 0] = keyOfCase.exec(key) ?? [];
   return kind ? {kind, caseId, page: Number(page)} : null;
 }

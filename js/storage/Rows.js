@@ -1,5 +1,5 @@
 import {inChunksOf} from '../record/Chunks';
-import {parseKey} from './Keys';
+import {caseIdOf} from './Keys';
 
 // Older Android versions bind at most 999 keys to one statement.
 const BATCH = 800;
@@ -23,9 +23,9 @@ export function createRows(driver) {
   const damaged = new Set();
 
   function noteStored(slot) {
-    const caseId = !stored.has(slot) && parseKey(slot)?.caseId;
+    const caseId = !stored.has(slot) && caseIdOf(slot);
     if (caseId) {
-      slotsByCase.set(caseId, [...(slotsByCase.get(caseId) ?? []), slot]);
+      slotsByCase.set(caseId, slotsByCase.get(caseId)?.concat(slot) ?? [slot]);
     }
     stored.add(slot);
   }
