@@ -211,6 +211,18 @@ describe('a phone whose clock is 40 s ahead', () => {
       }
     });
 
+    test('taps after a reopening are in doubt until entries that were moved meanwhile are on their clock', () => {
+      phone.correct({status: 'closed', endedAt: original.case.endedAt});
+      phone.mergeByMainButtons({...tablets, case: phone.export().case});
+      phone.correct({status: 'active', endedAt: null});
+      expect([ownMoves(phone, original.entries), phone.caution]).toEqual([[move], null]);
+      const at = toIso(toMs(original.case.endedAt) + 600000);
+      phone.log({...original.entries[0], id: numberedId(999), type: 'rearrest', at, createdAt: at});
+      expect(phone.caution).toMatchObject({reason: 'reopened'});
+      phone.mergeMoving(null);
+      expect([ownMoves(phone, original.entries), phone.caution]).toEqual([[0], null]);
+    });
+
     test('an aligned file is offered one move, onto the clock that the Live panel runs on', () => {
       tablet.mergeByMainButtons(phone.export());
       expect(offers(phone, tablet.export())).toMatchObject([{reason: 'live', moveMs: -move}, {moveMs: -move}]);

@@ -140,7 +140,10 @@ export const clocks = {
 };
 
 export const caution = {
-  title({types}) {
+  title({reason, types}) {
+    if (reason === 'reopened') {
+      return 'The times are not final';
+    }
     const names = Object.keys(countNames).flatMap((type) => (types.includes(type) ? `${countNames[type]}s` : []));
     return names.length > 0 ? `The count of ${listed(names)} is not final` : 'The counts are not final';
   },
@@ -149,6 +152,7 @@ export const caution = {
       pairs: 'Some events seem to have been logged on two devices, and count twice until one of each pair is kept.',
       clocks:
         'The devices’ clocks could not be compared, or are not set alike. An event that both logged may count twice.',
+      reopened: 'A merge moved this device’s entries onto another clock, and what was logged since is not on it.',
     })[reason],
   notFinal: 'not final',
   tag: 'Counts not final',

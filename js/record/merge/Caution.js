@@ -1,4 +1,5 @@
-import {MINUTE} from '../../catalog/Limits';
+import {MINUTE, timings} from '../../catalog/Limits';
+import {isLoggedHere} from '../Entries';
 import {toIso, toMs} from '../Instants';
 import {standingOf} from './Clocks';
 import {highest} from './Lists';
@@ -82,11 +83,18 @@ export const assessRecord = ({details, entries}) =>
     hasSeveralRecorders(entries) ? assess(withinReach(entries), details, memoryOf(details)) : nothingInDoubt,
   );
 
+// A case is reopened on the device's clock, which a merge may have moved this device's earlier entries away from.
+function isOnTwoClocks(entries) {
+  const taps = entries.filter((entry) => isLoggedHere(entry) && !entry.addedLater && entry.type !== 'note');
+  return Math.abs(taps[0]?.movedMs) > timings.duplicateMs && taps.some(({movedMs, deleted}) => !movedMs && !deleted);
+}
+
 /**
  * Takes a stored record. Returns null if its counts can be taken as they stand, or else `{reason, types}`: why not
- * ('clocks' or 'pairs'), and the event types whose counts are in doubt.
+ * ('clocks', 'pairs' or 'reopened'), and the event types whose counts are in doubt.
  */
-export const cautionOf = (record) => assessRecord(record).caution;
+export const cautionOf = (record) =>
+  assessRecord(record).caution ?? (isOnTwoClocks(record.entries) ? {reason: 'reopened', types: []} : null);
 
 /** Takes pairs. Returns how many entries are surplus if each is one event. */
 export const surplusOf = (pairs) => pairs.reduce((count, {entries}) => count + entries.length - 1, 0);
