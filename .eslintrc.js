@@ -11,8 +11,9 @@ const layers = {
   device: [],
   state: ['catalog', 'device', 'record', 'storage'],
   theme: ['device'],
-  controls: ['catalog', 'device', 'theme', 'time', 'wording'],
-  screens: ['catalog', 'controls', 'device', 'record', 'state', 'theme', 'time', 'wording'],
+  prompts: [],
+  controls: ['catalog', 'device', 'prompts', 'theme', 'time', 'wording'],
+  screens: ['catalog', 'controls', 'device', 'prompts', 'record', 'state', 'theme', 'time', 'wording'],
 };
 
 const zone = (target, from, allowed) => ({
@@ -49,7 +50,7 @@ module.exports = {
       rules: {'no-restricted-imports': ['error', {patterns: ['react', 'react-native', 'zustand']}]},
     },
     {
-      files: ['js/{state,theme,controls,screens,shell}/**'],
+      files: ['js/{state,theme,prompts,controls,screens,shell}/**'],
       rules: {'no-restricted-imports': ['error', {paths: [{name: 'react-native', importNames: ['Platform']}]}]},
     },
     {files: ['*.web.js', 'web/**', 'e2e/**', 'bench/**'], env: {browser: true}},

@@ -9,7 +9,7 @@ jest.mock('../device/random', () => ({randomBytes: (count) => require('node:cryp
 const {AppState} = require('react-native');
 const {present} = require('../device/clock');
 const {beginPress} = require('../device/touch/Presses');
-const {lastLogged} = require('../record/Ticker');
+const {lastLogged} = require('../record/LastLogged');
 const {runActiveCase} = require('../state/ActiveCase');
 const {startCase} = require('../state/CaseActions');
 const {chooseDetail, logEvent, setUndone} = require('../state/EntryActions');

@@ -1,8 +1,8 @@
 import {firstLogged} from '../record/History';
 import {toIso, toMs} from '../record/Instants';
+import {lastLogged} from '../record/LastLogged';
 import {surplusOf} from '../record/merge/Caution';
 import {noOffers} from '../record/Offers';
-import {lastLogged} from '../record/Ticker';
 import {denseEvents, recordedBy, START} from './support/GeneratedArrests';
 import {deviceWith, expectSameEntries, fileWith, holding, MergingDevice, offersOf} from './support/MergingDevice';
 import {numberedId, tapped} from './support/RecordFiles';

@@ -1,5 +1,6 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {RevealingScroller} from '../device/reveal';
+import {ask} from '../prompts/Questions';
 import {colours} from '../theme/Colours';
 import {useLayout} from '../theme/Layout';
 import {shapes} from '../theme/Shapes';
@@ -8,7 +9,6 @@ import {Banner} from './Banner';
 import {useDismissal} from './Dismissal';
 import {Label} from './Label';
 import {IconButton} from './Pill';
-import {ask} from './Questions';
 import {Scrim} from './Scrim';
 
 const discardQuestion = {

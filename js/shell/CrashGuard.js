@@ -2,7 +2,7 @@ import {Component, useEffect} from 'react';
 import {SECOND} from '../catalog/Limits';
 import {Message} from '../controls/Message';
 import {Pill} from '../controls/Pill';
-import {tellClearOfTiles} from '../controls/Toasts';
+import {tellClearOfTiles} from '../prompts/Toasts';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {words} from '../wording';

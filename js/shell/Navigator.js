@@ -2,7 +2,7 @@ import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@rea
 import {memo, useEffect} from 'react';
 import {interceptBack} from '../device/back';
 import {createStackNavigator} from '../device/stack';
-import {sheetNames, showCases, showLive} from '../screens/common/Routes';
+import {sheetNames, showCases, showLive} from '../screens/common/frame/Routes';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {CrashGuard} from './CrashGuard';

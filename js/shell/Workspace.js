@@ -1,22 +1,31 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Progress, useProgress} from '../controls/Progress';
-import {useQuestion} from '../controls/Questions';
-import {Toasts} from '../controls/Toasts';
+import {useProgress} from '../prompts/Progress';
+import {useQuestion} from '../prompts/Questions';
+import {useMessage} from '../prompts/Toasts';
 import {shapes} from '../theme/Shapes';
+import {backgroundTasks} from './BackgroundTasks';
 import {PartGuard} from './CrashGuard';
-import {duties} from './Duties';
-import {Flash} from './Flash';
 import {Navigator} from './Navigator';
+import {Flash} from './overlays/Flash';
+import {ProgressCard} from './overlays/ProgressCard';
 
 // Paper's modules run when the first question is asked, which keeps them out of the launch.
 function Question(props) {
-  const {QuestionDialog} = require('../controls/QuestionDialog');
+  const {QuestionDialog} = require('./overlays/QuestionDialog');
   return <QuestionDialog {...props} />;
 }
 
-function Duty({useDuty}) {
-  useDuty();
+function Toasts() {
+  const message = useMessage();
+  useEffect(() => () => useMessage.setState(null, true), []);
+  // The toast library's modules run at the first message, for the same reason.
+  const Host = message && require('./overlays/ToastHost').ToastHost;
+  return message && <Host message={message} />;
+}
+
+function BackgroundTask({useTask}) {
+  useTask();
   return null;
 }
 
@@ -38,7 +47,7 @@ export function Workspace() {
       </PartGuard>
       {working && (
         <PartGuard>
-          <Progress text={working} />
+          <ProgressCard text={working} />
         </PartGuard>
       )}
       {question && (
@@ -49,9 +58,9 @@ export function Workspace() {
       <PartGuard>
         <Flash />
       </PartGuard>
-      {duties.map((useDuty, index) => (
+      {backgroundTasks.map((useTask, index) => (
         <PartGuard key={index}>
-          <Duty useDuty={useDuty} />
+          <BackgroundTask useTask={useTask} />
         </PartGuard>
       ))}
     </>

@@ -9,10 +9,10 @@ import {toIso, toMs} from '../../record/Instants';
 import {correctCase} from '../../state/CaseActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {words} from '../../wording';
-import {CaseFields, readLabel} from '../common/CaseFields';
-import {confirmDespite} from '../common/Doubts';
-import {leave, whileInFront} from '../common/InFront';
-import {RouteSheet} from '../common/RouteSheet';
+import {confirmDespite} from '../common/flows/Doubts';
+import {leave, unlessLeft} from '../common/frame/Leaving';
+import {RouteSheet} from '../common/frame/RouteSheet';
+import {CaseFields, readLabel} from '../common/parts/CaseFields';
 
 export function CaseDetailsSheet({navigation, route}) {
   const record = useRecords((data) => data.records[route.params.caseId]);
@@ -26,7 +26,7 @@ export function CaseDetailsSheet({navigation, route}) {
   const start = useTimeDraft({at: before.start, clock24h, limits: () => startLimits(now())});
   const end = useTimeDraft({at: before.end, around, clock24h, limits: () => endLimits(start.instant, now())});
 
-  const save = whileInFront(navigation, async () => {
+  const save = unlessLeft(navigation, async () => {
     const label = readLabel(values.label);
     const passesEnd = closed && !end.changed && start.instant > before.end;
     const after = {start: start.accept(passesEnd ? 'startAfterEnd' : null), end: end.accept()};

@@ -3,7 +3,7 @@ import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
-import {useAlertStatus} from '../common/AlertStatus';
+import {useAlertStatus} from '../common/notices/AlertStatus';
 
 /** Offers background alerts here, between cases, because no prompt may appear during one. */
 export function AlertOffer() {

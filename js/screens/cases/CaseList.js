@@ -1,12 +1,12 @@
 import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {RowList} from '../../controls/RowList';
-import {tellUntilDismissed} from '../../controls/Toasts';
+import {tellUntilDismissed} from '../../prompts/Toasts';
 import {openCase} from '../../state/CaseActions';
 import {useSettings} from '../../state/Records';
 import {widths} from '../../theme/Breakpoints';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
-import {showLive} from '../common/Routes';
+import {showLive} from '../common/frame/Routes';
 import {CaseRow} from './CaseRow';
 import {deleteAfterAsking} from './Deletion';
 

@@ -5,8 +5,8 @@ import {Hint, Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Tag, TrainingTag} from '../../controls/Tag';
 import {Target} from '../../controls/Target';
-import {Swipe} from '../../device/swipe';
 import {Box} from '../../device/plain';
+import {Swipe} from '../../device/swipe';
 import {durationOf} from '../../record/Cases';
 import {toMs} from '../../record/Instants';
 import {useTickingNow} from '../../state/Clock';
@@ -14,7 +14,7 @@ import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {showDateAndTime, showSpan} from '../../time/Display';
 import {words} from '../../wording';
-import {nameCase} from '../common/Naming';
+import {nameCase} from '../common/parts/Naming';
 
 const REACH = 120;
 

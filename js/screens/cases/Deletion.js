@@ -1,5 +1,5 @@
-import {ask} from '../../controls/Questions';
-import {tellUntilDismissed} from '../../controls/Toasts';
+import {ask} from '../../prompts/Questions';
+import {tellUntilDismissed} from '../../prompts/Toasts';
 import {deleteCase} from '../../state/CaseActions';
 import {useRecords} from '../../state/Records';
 import {showDateAndTime} from '../../time/Display';

@@ -4,7 +4,7 @@ import {Tile} from '../../controls/Tile';
 import {shapes} from '../../theme/Shapes';
 import {showMonth} from '../../time/Display';
 import {words} from '../../wording';
-import {RouteSheet} from '../common/RouteSheet';
+import {RouteSheet} from '../common/frame/RouteSheet';
 
 /** Chooses the case list's month among `months` (see `monthsOf`). `chosen` is the present one, or null for any. */
 export function MonthSheet({navigation, route}) {

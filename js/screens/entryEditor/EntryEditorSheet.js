@@ -3,10 +3,10 @@ import {limits} from '../../catalog/Limits';
 import {Field, showProblems} from '../../controls/Field';
 import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
-import {ask} from '../../controls/Questions';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
-import {dropMessage, tell} from '../../controls/Toasts';
 import {present} from '../../device/clock';
+import {ask} from '../../prompts/Questions';
+import {dropMessage, tell} from '../../prompts/Toasts';
 import {doubtsAboutEntryTime, eventTimesOf} from '../../record/CaseEnds';
 import {endOf, entryTimeLimits, presentFor} from '../../record/Cases';
 import {toIso, toMs} from '../../record/Instants';
@@ -14,9 +14,9 @@ import {readEnergy, readText} from '../../record/TypedInput';
 import {addEntry, editEntry} from '../../state/EntryActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {words} from '../../wording';
-import {confirmDespite} from '../common/Doubts';
-import {leave, whileInFront} from '../common/InFront';
-import {RouteSheet} from '../common/RouteSheet';
+import {confirmDespite} from '../common/flows/Doubts';
+import {leave, unlessLeft} from '../common/frame/Leaving';
+import {RouteSheet} from '../common/frame/RouteSheet';
 import {DetailChoice, EnergyChoice, EventChoice, PhraseChoice} from './Choices';
 import {FirstVersion, Making} from './Origin';
 
@@ -44,7 +44,7 @@ export function EntryEditorSheet({navigation, route}) {
   const energy = takesEnergy && typed.energy.trim() ? readEnergy(typed.energy) : {value: null};
   const note = readText(typed.note, limits.noteLength, {required: isNote});
 
-  const save = whileInFront(navigation, async () => {
+  const save = unlessLeft(navigation, async () => {
     setTried(true);
     const at = time.accept();
     const problem = time.problem() ?? event.problem ?? energy.problem ?? note.problem;

@@ -7,7 +7,7 @@ import {shapes} from '../../theme/Shapes';
 import {showClockBeside, showDayAndClock} from '../../time/Display';
 import {words} from '../../wording';
 import {isolated} from '../../wording/Isolation';
-import {detailOf} from '../common/Naming';
+import {detailOf} from '../common/parts/Naming';
 
 /** What a corrected entry said at first, as far as this device knows. */
 export function FirstVersion({record, entry, clock24h}) {

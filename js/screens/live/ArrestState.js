@@ -5,7 +5,7 @@ import {useActive} from '../../state/Records';
 import {colours} from '../../theme/Colours';
 import {showSpan} from '../../time/Display';
 import {words} from '../../wording';
-import {useAge} from '../common/Age';
+import {useAge} from '../common/parts/Age';
 
 const inks = {cpr_start: colours.teal, cpr_pause: colours.brown, rosc: colours.green};
 

@@ -1,13 +1,13 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useShallow} from 'zustand/react/shallow';
-import {dropMessage} from '../../controls/Toasts';
+import {dropMessage} from '../../prompts/Toasts';
 import {closeChoices} from '../../state/Offers';
 import {activeRecord, useRecords} from '../../state/Records';
 import {words} from '../../wording';
-import {endCaseAfterAsking} from '../common/EndCase';
-import {showCases} from '../common/Routes';
-import {Screen} from '../common/Screen';
+import {endCaseAfterAsking} from '../common/flows/EndCase';
+import {showCases} from '../common/frame/Routes';
+import {Screen} from '../common/frame/Screen';
 import {useMetrics} from './Metrics';
 import {PhonePanel} from './PhonePanel';
 import {TabletPanel} from './TabletPanel';

@@ -9,7 +9,7 @@ import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {Header} from '../common/header/Header';
-import {StorageNotice} from '../common/StorageNotice';
+import {StorageNotice} from '../common/notices/StorageNotice';
 import {EventTile} from './EventTile';
 import {QuickPhrases} from './QuickPhrases';
 import {PhoneStrip} from './Strip';

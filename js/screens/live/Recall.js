@@ -10,8 +10,8 @@ import {useActive} from '../../state/Records';
 import {enlarged, useTextScale} from '../../theme/TextScale';
 import {showSpan} from '../../time/Display';
 import {words} from '../../wording';
-import {useAge} from '../common/Age';
-import {detailOf} from '../common/Naming';
+import {useAge} from '../common/parts/Age';
+import {detailOf} from '../common/parts/Naming';
 
 const LINES = 2;
 // The mean width of a character, for the font's size.

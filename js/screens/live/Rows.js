@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
-import {lastLogged, tickerRows} from '../../record/Ticker';
+import {lastLogged, tickerRows} from '../../record/LastLogged';
 import {useOffers} from '../../state/Offers';
 import {useActive, useRecords} from '../../state/Records';
 import {words} from '../../wording';

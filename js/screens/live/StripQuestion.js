@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
-import {useQuestion} from '../../controls/Questions';
 import {Box} from '../../device/plain';
 import {useSpokenAlert} from '../../device/speech';
+import {useQuestion} from '../../prompts/Questions';
 import {totalJump} from '../../record/ClockJumps';
 import {keepCaseClock, takeDeviceClock} from '../../state/ClockActions';
 import {useActive} from '../../state/Records';

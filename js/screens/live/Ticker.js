@@ -2,7 +2,7 @@ import {useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {tickerLength} from '../../catalog/Defaults';
 import {Hint} from '../../controls/Label';
-import {Panel} from '../../controls/Panel';
+import {OutlinedSection} from '../../controls/OutlinedSection';
 import {selfContained} from '../../device/plain';
 import {announce} from '../../device/speech';
 import {colours} from '../../theme/Colours';
@@ -62,7 +62,7 @@ function TabletRows({metrics: {noteLines, tickerTitled}}) {
 
 /** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
 export const Ticker = ({metrics, style}) => (
-  <Panel
+  <OutlinedSection
     role="group"
     aria-label={words.live.lastEntries}
     title={metrics.tickerTitled && words.live.lastEntries}
@@ -73,7 +73,7 @@ export const Ticker = ({metrics, style}) => (
         <TabletRows metrics={metrics} />
       </View>
     </View>
-  </Panel>
+  </OutlinedSection>
 );
 
 /** The newest entry, which a phone keeps in view, with the children beside it. A correction takes their place. */

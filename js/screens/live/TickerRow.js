@@ -10,7 +10,7 @@ import {colours} from '../../theme/Colours';
 import {shapes, TARGET} from '../../theme/Shapes';
 import {showElapsed} from '../../time/Display';
 import {words} from '../../wording';
-import {detailOf} from '../common/Naming';
+import {detailOf} from '../common/parts/Naming';
 import {nameRow} from './Rows';
 
 function remarksOn({entry, repeat, unsaved}) {

@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {Pill} from '../../controls/Pill';
-import {ask} from '../../controls/Questions';
+import {ask} from '../../prompts/Questions';
 import {countsOf} from '../../record/merge/Counts';
 import {words} from '../../wording';
-import {leave} from '../common/InFront';
+import {leave} from '../common/frame/Leaving';
 import {usePlanning} from './Planning';
 import {PlanScreen} from './PlanScreen';
 

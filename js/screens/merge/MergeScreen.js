@@ -3,7 +3,7 @@ import {Callout} from '../../controls/Callout';
 import {useRecords} from '../../state/Records';
 import {words} from '../../wording';
 import {isolated} from '../../wording/Isolation';
-import {showEndedCase} from '../common/Routes';
+import {showEndedCase} from '../common/frame/Routes';
 import {usePlanning} from './Planning';
 import {PlanScreen} from './PlanScreen';
 

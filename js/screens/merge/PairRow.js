@@ -4,7 +4,7 @@ import {compareText} from '../../record/Instants';
 import {gapOf} from '../../record/merge/Pairs';
 import {showClock} from '../../time/Display';
 import {words} from '../../wording';
-import {detailOf} from '../common/Naming';
+import {detailOf} from '../common/parts/Naming';
 import {recorderName} from './RecorderNames';
 import {Side, SideBySide} from './SideBySide';
 

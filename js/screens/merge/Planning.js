@@ -1,15 +1,15 @@
 import {useCallback, useMemo, useState} from 'react';
 import {SECOND, timings} from '../../catalog/Limits';
-import {withProgress} from '../../controls/Progress';
-import {tell} from '../../controls/Toasts';
+import {withProgress} from '../../prompts/Progress';
+import {tell} from '../../prompts/Toasts';
 import {compareRecords} from '../../record/merge/Comparison';
 import {planMerge} from '../../record/merge/PlanMerge';
 import {readSeconds} from '../../record/TypedInput';
 import {applyPlan, mayBeActive} from '../../state/MergeActions';
 import {useRecords} from '../../state/Records';
 import {words} from '../../wording';
-import {isLarge, refuse} from '../common/FileFlows';
-import {useOneAtATime} from '../common/OneAtATime';
+import {isLarge, refuse} from '../common/flows/FileFlows';
+import {useOneAtATime} from '../common/flows/OneAtATime';
 
 const amountRange = {min: 0, max: timings.clockOffsetMaxMs / SECOND};
 

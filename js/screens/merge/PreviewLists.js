@@ -1,7 +1,7 @@
 import {createElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Message} from '../../controls/Message';
-import {Panel} from '../../controls/Panel';
+import {OutlinedSection} from '../../controls/OutlinedSection';
 import {RowList} from '../../controls/RowList';
 import {Target} from '../../controls/Target';
 import {compareEntries} from '../../record/Entries';
@@ -10,8 +10,8 @@ import {useSettings} from '../../state/Records';
 import {heights, widths} from '../../theme/Breakpoints';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
-import {EntryLine, ListBand} from '../common/EntryLine';
-import {cautionsIn, marks} from '../common/EntryMarks';
+import {EntryLine, ListBand} from '../common/parts/EntryLine';
+import {cautionsIn, marks} from '../common/parts/EntryMarks';
 import {clockQuestionsOf} from './ClockQuestions';
 import {ConflictRow} from './ConflictRow';
 import {DetailRow} from './DetailRow';
@@ -121,9 +121,9 @@ export function PreviewLists({plan, overview, emptyText, ...handlers}) {
       {overview}
       <View style={styles.panels}>
         {columns.map(({title, rows}) => (
-          <Panel key={title} title={title} style={styles.panel}>
+          <OutlinedSection key={title} title={title} style={styles.panel}>
             <Rows {...handlers} {...{plan, rows}} width={(width - GAP) / columns.length - GAP - 2} />
-          </Panel>
+          </OutlinedSection>
         ))}
       </View>
     </>

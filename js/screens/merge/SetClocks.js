@@ -9,7 +9,7 @@ import {useSettings} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
 import {showClock} from '../../time/Display';
 import {words} from '../../wording';
-import {detailOf} from '../common/Naming';
+import {detailOf} from '../common/parts/Naming';
 import {readMove} from './Planning';
 import {clockName} from './RecorderNames';
 

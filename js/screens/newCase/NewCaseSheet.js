@@ -10,10 +10,10 @@ import {useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
-import {CaseFields, readLabel} from '../common/CaseFields';
-import {useOneAtATime} from '../common/OneAtATime';
-import {showLive} from '../common/Routes';
-import {RouteSheet} from '../common/RouteSheet';
+import {useOneAtATime} from '../common/flows/OneAtATime';
+import {showLive} from '../common/frame/Routes';
+import {RouteSheet} from '../common/frame/RouteSheet';
+import {CaseFields, readLabel} from '../common/parts/CaseFields';
 
 /**
  * `touchedAt` is the touch-down on New case, which is the start unless the user moves it. A new case runs on the

@@ -7,8 +7,8 @@ import {readText} from '../../record/TypedInput';
 import {renameGroup} from '../../state/PhraseActions';
 import {useRecords} from '../../state/Records';
 import {words} from '../../wording';
-import {leave, whileInFront} from '../common/InFront';
-import {RouteSheet} from '../common/RouteSheet';
+import {leave, unlessLeft} from '../common/frame/Leaving';
+import {RouteSheet} from '../common/frame/RouteSheet';
 
 /** Renames the phrases' `group`. */
 export function GroupFormSheet({navigation, route}) {
@@ -18,7 +18,7 @@ export function GroupFormSheet({navigation, route}) {
   const isTaken = useRecords(({phrases}) => phrases.some((phrase) => isSameGroup(phrase.group, value ?? '')));
   const joins = isTaken && !isSameGroup(group, value);
 
-  const save = whileInFront(navigation, () => {
+  const save = unlessLeft(navigation, () => {
     if (value) {
       renameGroup(group, value);
       leave(navigation);

@@ -7,10 +7,10 @@ import {RevealingScroller} from '../../device/reveal';
 import {withHeadings} from '../../record/Phrases';
 import {useRecords} from '../../state/Records';
 import {words} from '../../wording';
-import {useBackAction} from '../common/BackAction';
-import {leave} from '../common/InFront';
-import {Screen} from '../common/Screen';
-import {Title} from '../common/Title';
+import {useBackAction} from '../common/frame/BackAction';
+import {leave} from '../common/frame/Leaving';
+import {Screen} from '../common/frame/Screen';
+import {Title} from '../common/frame/Title';
 import {GroupRow, PhraseRow} from './EditorRows';
 
 /** Dragging needs Reanimated, which a browser loads only here. The arrows work without it. */

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {limits} from '../../catalog/Limits';
 import {Field, showProblems} from '../../controls/Field';
 import {Pill} from '../../controls/Pill';
-import {ask} from '../../controls/Questions';
 import {Tile} from '../../controls/Tile';
+import {ask} from '../../prompts/Questions';
 import {groupPhrases, isSameGroup} from '../../record/Phrases';
 import {readText} from '../../record/TypedInput';
 import {newId} from '../../state/Ids';
@@ -12,8 +12,8 @@ import {deletePhrase, savePhrase} from '../../state/PhraseActions';
 import {useRecords} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
-import {leave, whileInFront} from '../common/InFront';
-import {RouteSheet} from '../common/RouteSheet';
+import {leave, unlessLeft} from '../common/frame/Leaving';
+import {RouteSheet} from '../common/frame/RouteSheet';
 
 /** Adds a phrase, or renames, regroups or deletes the one named by `phraseId`. */
 export function PhraseFormSheet({navigation, route}) {
@@ -26,7 +26,7 @@ export function PhraseFormSheet({navigation, route}) {
   const text = readText(typed.text, limits.phraseLength, {required});
   const group = readText(typed.group, limits.groupLength, {required});
 
-  const save = whileInFront(navigation, () => {
+  const save = unlessLeft(navigation, () => {
     setRequired(true);
     if (text.value && group.value) {
       const id = original.id ?? newId();

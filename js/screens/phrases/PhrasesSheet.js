@@ -1,7 +1,7 @@
 import {memo, useCallback, useDeferredValue, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Hint} from '../../controls/Label';
-import {Heading} from '../../controls/Panel';
+import {Heading} from '../../controls/OutlinedSection';
 import {Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
 import {Box} from '../../device/plain';
@@ -13,8 +13,8 @@ import {useLayout} from '../../theme/Layout';
 import {clamp, shapes} from '../../theme/Shapes';
 import {useTextScale} from '../../theme/TextScale';
 import {words} from '../../wording';
-import {leave, whileInFront} from '../common/InFront';
-import {LiveSheet} from '../common/LiveSheet';
+import {leave, unlessLeft} from '../common/frame/Leaving';
+import {LiveSheet} from '../common/frame/LiveSheet';
 import {TypedNote} from './TypedNote';
 
 const SCREENFUL = 30;
@@ -61,7 +61,7 @@ export function PhrasesSheet({navigation}) {
     keepDraftNote(changed?.text.trim() ? {at: changed.at, text: changed.text} : null);
   }
 
-  const logTyped = whileInFront(navigation, (text, at) => {
+  const logTyped = unlessLeft(navigation, (text, at) => {
     logTypedNote(text, at);
     leave(navigation);
   });

@@ -5,7 +5,7 @@ import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {confirmGap} from '../../state/ReportActions';
 import {words} from '../../wording';
-import {CountCaution} from '../common/CountCaution';
+import {CountCaution} from '../common/notices/CountCaution';
 
 const text = words.gaps;
 const MOST_SHOWN = 20;

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
-import {Heading} from '../../controls/Panel';
+import {Heading} from '../../controls/OutlinedSection';
 import {Tag} from '../../controls/Tag';
 import {Drawing} from '../../device/drawing';
 import {Box} from '../../device/plain';

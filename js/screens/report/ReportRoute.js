@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {Message} from '../../controls/Message';
-import {withProgress} from '../../controls/Progress';
+import {withProgress} from '../../prompts/Progress';
 import {useRecords} from '../../state/Records';
 import {words} from '../../wording';
-import {useBackAction} from '../common/BackAction';
-import {isLarge} from '../common/FileFlows';
-import {leave} from '../common/InFront';
-import {Screen} from '../common/Screen';
+import {isLarge} from '../common/flows/FileFlows';
+import {useBackAction} from '../common/frame/BackAction';
+import {leave} from '../common/frame/Leaving';
+import {Screen} from '../common/frame/Screen';
 
 const loadScreen = () => import(/* webpackChunkName: "report" */ './ReportScreen').catch(() => ({failed: true}));
 

@@ -3,7 +3,7 @@ import {Label} from '../../controls/Label';
 import {Box} from '../../device/plain';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
-import {ListBand} from '../common/EntryLine';
+import {ListBand} from '../common/parts/EntryLine';
 
 /** The space at each side of the report. */
 export const MARGIN = 16;

@@ -1,20 +1,20 @@
 import {useCallback, useMemo} from 'react';
-import {withProgress} from '../../controls/Progress';
 import {RowList} from '../../controls/RowList';
-import {tell, tellUntilDismissed} from '../../controls/Toasts';
 import {copyText} from '../../device/clipboard';
 import {present} from '../../device/clock';
 import {printDocument} from '../../device/print';
+import {withProgress} from '../../prompts/Progress';
+import {tell, tellUntilDismissed} from '../../prompts/Toasts';
 import {useRecords, useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
 import {describeCase} from '../common/document/Content';
 import {paperOf, textOf} from '../common/document/Current';
-import {isLarge} from '../common/FileFlows';
-import {useOneAtATime} from '../common/OneAtATime';
-import {useBrowserPrint} from '../common/Reporting';
-import {Screen} from '../common/Screen';
-import {Title} from '../common/Title';
+import {isLarge} from '../common/flows/FileFlows';
+import {useOneAtATime} from '../common/flows/OneAtATime';
+import {useBrowserPrint} from '../common/flows/Reporting';
+import {Screen} from '../common/frame/Screen';
+import {Title} from '../common/frame/Title';
 import {Overview} from './Overview';
 import {ReportRow} from './ReportRow';
 

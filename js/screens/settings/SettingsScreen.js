@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {limits} from '../../catalog/Limits';
 import {FormScroller} from '../../controls/FormScroller';
 import {Hint, Label} from '../../controls/Label';
-import {Panel} from '../../controls/Panel';
+import {OutlinedSection} from '../../controls/OutlinedSection';
 import {Pill} from '../../controls/Pill';
 import {Toggle} from '../../controls/Toggle';
 import {playTone, prepareTone} from '../../device/tone';
@@ -11,19 +11,19 @@ import {readText} from '../../record/TypedInput';
 import {changeSettings} from '../../state/PreferenceActions';
 import {useSettings} from '../../state/Records';
 import {words} from '../../wording';
-import {useAlertStatus} from '../common/AlertStatus';
-import {useBackAction} from '../common/BackAction';
-import {leave} from '../common/InFront';
-import {Screen} from '../common/Screen';
-import {Title} from '../common/Title';
+import {useBackAction} from '../common/frame/BackAction';
+import {leave} from '../common/frame/Leaving';
+import {Screen} from '../common/frame/Screen';
+import {Title} from '../common/frame/Title';
+import {useAlertStatus} from '../common/notices/AlertStatus';
 import {AdrenalineInterval} from './AdrenalineInterval';
 import {EnergyPresets} from './EnergyPresets';
 import {SettingField} from './SettingField';
 
-const Section = ({title, children}) => (
-  <Panel title={title} style={styles.section}>
+const SettingsGroup = ({title, children}) => (
+  <OutlinedSection title={title} style={styles.section}>
     <View style={styles.fields}>{children}</View>
-  </Panel>
+  </OutlinedSection>
 );
 
 function SettingToggle({setting, ...props}) {
@@ -60,13 +60,13 @@ export function SettingsScreen({navigation}) {
     <Screen actions={[phrases]} lastActions={[back]}>
       <Title text={words.settings.title} />
       <FormScroller contentStyle={styles.sections}>
-        <Section title={words.settings.presets}>
+        <SettingsGroup title={words.settings.presets}>
           <EnergyPresets />
-        </Section>
-        <Section title={words.settings.interval}>
+        </SettingsGroup>
+        <SettingsGroup title={words.settings.interval}>
           <AdrenalineInterval />
-        </Section>
-        <Section title={words.settings.timer}>
+        </SettingsGroup>
+        <SettingsGroup title={words.settings.timer}>
           <SettingToggle setting="soundOn" testID="sound-on" label={words.settings.sound} />
           <Pill
             testID="play-tone"
@@ -77,8 +77,8 @@ export function SettingsScreen({navigation}) {
           />
           <SettingToggle setting="logTimerEnd" testID="log-timer-end" label={words.settings.logTimerEnd} />
           <BackgroundAlerts />
-        </Section>
-        <Section title={words.settings.device}>
+        </SettingsGroup>
+        <SettingsGroup title={words.settings.device}>
           <SettingField
             testID="device-name"
             setting="deviceName"
@@ -87,7 +87,7 @@ export function SettingsScreen({navigation}) {
             read={(text) => readText(text, limits.deviceNameLength, {required: true})}
           />
           <SettingToggle setting="clock24h" testID="clock-24h" label={words.settings.clock24h} />
-        </Section>
+        </SettingsGroup>
       </FormScroller>
     </Screen>
   );

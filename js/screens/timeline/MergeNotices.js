@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
-import {withProgress} from '../../controls/Progress';
-import {ask} from '../../controls/Questions';
-import {tell} from '../../controls/Toasts';
+import {withProgress} from '../../prompts/Progress';
+import {ask} from '../../prompts/Questions';
+import {tell} from '../../prompts/Toasts';
 import {assessRecord, surplusOf} from '../../record/merge/Caution';
 import {countsOf} from '../../record/merge/Counts';
 import {overlaid} from '../../record/merge/Lists';
@@ -13,8 +13,8 @@ import {useSettings} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
 import {showDateAndTime} from '../../time/Display';
 import {words} from '../../wording';
-import {CountCaution} from '../common/CountCaution';
-import {isLarge, refuse} from '../common/FileFlows';
+import {isLarge, refuse} from '../common/flows/FileFlows';
+import {CountCaution} from '../common/notices/CountCaution';
 
 /** Asks, then does `work`, which resolves with what to tell the user. */
 async function afterAsking(question, record, work) {

@@ -9,10 +9,10 @@ import {useRecords, useSettings} from '../../state/Records';
 import {heights} from '../../theme/Breakpoints';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
-import {AfterEndNotice} from '../common/AfterEndNotice';
-import {EntryLine, ListBand} from '../common/EntryLine';
+import {AfterEndNotice} from '../common/notices/AfterEndNotice';
+import {EntryLine, ListBand} from '../common/parts/EntryLine';
+import {CaseSummary} from './CaseSummary';
 import {MergeNotices} from './MergeNotices';
-import {SummaryPanel} from './SummaryPanel';
 import {describeEntries, timelineRows} from './TimelineRows';
 
 const Row = memo(function TimelineRow({row: {band, entry}, describe, view, onEdit}) {
@@ -43,7 +43,7 @@ export const TimelineList = memo(function List({record, onEdit, onEditCase, chil
 
   const overview = (
     <>
-      <SummaryPanel {...{record, ordered, view}} />
+      <CaseSummary {...{record, ordered, view}} />
       <AfterEndNotice details={details} entries={ordered}>
         <Pill testID="correct-end" text={words.timeline.correctEnd} onTap={onEditCase} />
       </AfterEndNotice>

@@ -1,8 +1,8 @@
 import {isLoggedHere} from '../../record/Entries';
 import {toIso} from '../../record/Instants';
 import {dayOf, nextDayAfter, showDay} from '../../time/Display';
-import {marks, marksIn} from '../common/EntryMarks';
-import {namesIn} from '../common/Naming';
+import {marks, marksIn} from '../common/parts/EntryMarks';
+import {namesIn} from '../common/parts/Naming';
 
 /** The list's rows: `{key, entry}` for each entry, and `{key, kind, band}` where the day is not the one before it. */
 export function timelineRows(startedAt, ordered) {

@@ -15,8 +15,8 @@ import {useActive, useSettings} from '../../state/Records';
 import {holdTimerEnd, pauseTimer, resetTimer, setTimerDuration, startTimer} from '../../state/TimerActions';
 import {showPreset} from '../../time/Display';
 import {words} from '../../wording';
-import {leave} from '../common/InFront';
-import {LiveSheet} from '../common/LiveSheet';
+import {leave} from '../common/frame/Leaving';
+import {LiveSheet} from '../common/frame/LiveSheet';
 
 function captionOf(seconds, intervalS) {
   if (seconds === cycleS) {

@@ -2,8 +2,8 @@ import {firstLogged} from '../../../record/History';
 import {toMs} from '../../../record/Instants';
 import {dayOf, nextDayAfter, showDate, showDay, showElapsed} from '../../../time/Display';
 import {words} from '../../../wording';
-import {marksIn} from '../EntryMarks';
-import {namesIn} from '../Naming';
+import {marksIn} from '../parts/EntryMarks';
+import {namesIn} from '../parts/Naming';
 import {detailIn, quoted} from './Facts';
 
 /** What a corrected entry said at first, as far as this device knows, or ''. */

@@ -12,8 +12,8 @@ import {holdTimerEnd, restartTimer} from '../../../state/TimerActions';
 import {colours} from '../../../theme/Colours';
 import {showClock, showPreset, showSpan} from '../../../time/Display';
 import {words} from '../../../wording';
-import {useAge} from '../Age';
-import {useTimerReading} from '../TimerReading';
+import {useAge} from '../parts/Age';
+import {useTimerReading} from '../parts/TimerReading';
 
 // Each card follows only its own part of the record, so that a tap repaints only what it changed.
 

@@ -5,7 +5,7 @@ import {Target} from '../../../controls/Target';
 import {useActive} from '../../../state/Records';
 import {shapes} from '../../../theme/Shapes';
 import {words} from '../../../wording';
-import {useCautionedCaseId} from '../CountCaution';
+import {useCautionedCaseId} from '../notices/CountCaution';
 
 function Count({title, type, cautioned, size, phone}) {
   const count = useActive(({counts}) => counts.numbers[type] ?? 0);

@@ -1,0 +1,20 @@
+import {showDateAndTime} from '../../../time/Display';
+import {words} from '../../../wording';
+import {isolated} from '../../../wording/Isolation';
+
+/** A case in one line: its label, its start and whether it is Training. */
+export const nameCase = ({label, startedAt, training}, clock24h) =>
+  [label && isolated(label), showDateAndTime(startedAt, clock24h), training && words.common.training]
+    .filter(Boolean)
+    .join(' · ');
+
+/** Takes entries in timeline order. Returns a function from one of them to its name, in which shocks are numbered. */
+export function namesIn(ordered) {
+  const shocks = ordered.filter(({type}) => type === 'shock');
+  const numbers = new Map(shocks.map(({id}, index) => [id, index + 1]));
+  return ({id, type}) => (numbers.has(id) ? words.live.shock(numbers.get(id)) : words.events[type]);
+}
+
+/** An entry's energy and text in one line, or ''. */
+export const detailOf = ({energyJ, text}) =>
+  [energyJ && words.common.joules(energyJ), text && isolated(text)].filter(Boolean).join(' · ');
