@@ -16,7 +16,7 @@ export function ReportRoute({navigation, route}) {
   const [{ReportScreen, failed}, setLoaded] = useState({});
   useEffect(() => {
     const large = isLarge(useRecords.getState().records[caseId].entries);
-    withProgress(words.report.preparing, large, loadScreen).then(setLoaded);
+    withProgress(words.report.preparing, large, () => loadScreen().then(setLoaded));
   }, [caseId]);
   const back = useBackAction(() => leave(navigation));
   return ReportScreen ? (
