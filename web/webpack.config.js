@@ -120,9 +120,7 @@ module.exports = (env, {mode}) => {
       copyFiles,
       production && serviceWorker(),
     ],
-    // Chromium parses every function on the stack again when it takes a stack trace, as it does at launch under
-    // developer tools. So each module stays a function of its own, and each entry is a small script.
-    optimization: {concatenateModules: false, splitChunks: {cacheGroups: firstLoad}},
+    optimization: {splitChunks: {cacheGroups: firstLoad}},
     performance: false,
     stats: {preset: 'errors-warnings', assets: true, assetsSpace: 40, cachedAssets: true, timings: true},
     devServer: {host: '127.0.0.1', static: false},
