@@ -33,7 +33,7 @@ const activities = {
     return async () => {
       ledger.begin(goingBackTo(file.entries));
       await tap(page, 'confirm');
-      await expectMessage(page, mergeWords.undone);
+      await expectMessage(page, mergeWords.undone(0));
       ledger.shownAsSaved();
     };
   },

@@ -1,5 +1,7 @@
+import {setTimeout} from 'node:timers/promises';
 import {startingSettings} from '../../js/catalog/Defaults';
 import {tileRows} from '../../js/catalog/EventTypes';
+import {timings} from '../../js/catalog/Limits';
 import {common, events, marks} from '../../js/wording/General';
 import {live} from '../../js/wording/Recording';
 import {expect} from '../support/Fixtures';
@@ -26,6 +28,9 @@ export async function seeOnTicker({page, ledger}, has, lacks = []) {
   }
 }
 
+// Undoing a repeated shock hands its energy to the first, which the ledger does not follow, so shocks are kept apart.
+let nextShockAt = 0;
+
 /** Taps up to three tiles without a pause. None is on the ticker yet, so that no older row can pass for a new one. */
 async function logBurst(run) {
   const {page, ledger, random} = run;
@@ -35,9 +40,13 @@ async function logBurst(run) {
   const others = free.filter((type) => type !== last);
   const types = [...Array.from({length: random.pick([0, 0, 1, 2])}, () => random.pick(others)), last];
   const boxes = await Promise.all(types.map((type) => control(page, `log-${type}`).boundingBox()));
+  if (types.includes('shock')) {
+    await setTimeout(Math.max(0, nextShockAt - Date.now()));
+  }
   for (const [index, {x, y, width, height}] of boxes.entries()) {
     ledger.begin(logging(types[index]));
     await page.touchscreen.tap(x + width / 2, y + height / 2);
+    nextShockAt = types[index] === 'shock' ? Date.now() + 1.2 * timings.repeatMs : nextShockAt;
   }
   await seeOnTicker(run, [events[last]]);
   return last;
