@@ -203,6 +203,16 @@ test.describe('two records of one arrest, with clocks 40 s apart', () => {
     await expectCounts(page, {'outcome-adrenaline': 3});
   });
 
+  test('an amount that goes against the records is questioned', async ({page}) => {
+    await previewPhone(page);
+    await tap(page, 'clock-by-hand');
+    await enter(page, 'clock-amount', '41');
+    await tap(page, 'clock-later', 'merge-apply');
+    await expect(control(page, 'dialog')).toContainText('The records suggest 41 s earlier');
+    await tap(page, 'cancel', 'clock-earlier', 'merge-apply-paired');
+    await expectCounts(page, {'summary-doses': 3});
+  });
+
   test('a device that merges the aligned record back moves its start with its entries', async ({page}) => {
     await previewPhone(page);
     await tap(page, 'clock-move', 'merge-apply-paired');
@@ -265,6 +275,20 @@ test('a handover is offered no move, and its caution ends when the counts are co
   await expect(control(page, 'count-caution')).toBeHidden();
   await tap(page, 'go-back');
   await expect(control(page, 'case-row')).not.toContainText('not final');
+});
+
+test('confirmed counts leave a handover’s spans withheld until its clocks are set', async ({page}) => {
+  await previewPair(page, 'handover');
+  await tap(page, 'merge-apply', 'check-counts', 'confirm-counts', 'confirm', 'open-report');
+  await expect(control(page, 'measure-arrest-time')).toContainText('Withheld');
+  await tapShowing(page, 'close-gap', 'Set clocks');
+  await tap(page, 'shared-adrenaline');
+  await expectCounts(page, {'outcome-adrenaline': 2});
+  await enter(page, 'clock-amount', '247');
+  await tap(page, 'clock-later', 'counts-save');
+  await expect(control(page, 'report')).toBeVisible();
+  await expect(showing(page, 'close-gap', 'Set clocks')).toBeHidden();
+  await expect(control(page, 'measure-dose-intervals')).toContainText('04:22');
 });
 
 test('a case that was imported while Active is closed by its final file, and takes its label', async ({page}) => {

@@ -288,3 +288,11 @@ describe('one of a pair always survives', () => {
     expect(standing(b)).toEqual([]);
   });
 });
+
+test('a dose that is tapped just after another recorder’s was merged in, on an unsettled clock, is in doubt', () => {
+  const device = new MergingDevice('A', fileWith([tapped(1, 'A', 'cpr_start', 0)], {status: 'active', endedAt: null}));
+  device.merge(fileWith([tapped(2, 'B', 'adrenaline', 105)]));
+  expect(device.caution).toBeNull();
+  device.log(tapped(3, 'A', 'adrenaline', 120));
+  expect(device.caution).toEqual({reason: 'clocks', types: ['adrenaline']});
+});

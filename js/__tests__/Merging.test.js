@@ -245,6 +245,15 @@ describe('Undo merge', () => {
     expect([tablet.count('adrenaline'), tablet.find(own.id).deleted]).toEqual([3, false]);
   });
 
+  test('does not bring back a dose whose survivor the user deleted', () => {
+    const phone = deviceWith('pea-phone');
+    phone.mergeByMainButtons(tablet.export());
+    const survivor = phone.entries.find(({id, type, deleted}) => type === 'adrenaline' && !deleted && tablet.find(id));
+    phone.revise(survivor.id, {deleted: true});
+    phone.undoMerge();
+    expect(phone.count('adrenaline')).toBe(2);
+  });
+
   test('leaves a copy deleted if its survivor was corrected and so stays, and still knows that recorder', () => {
     const [phone, tablets] = [deviceWith('pea-phone'), tablet.export()];
     phone.mergeByMainButtons(tablets);

@@ -6,18 +6,22 @@ import {findRepeats} from './Marks';
 import {isConfirmed, withheldFor} from './measures/Gaps';
 import {momentsOf} from './measures/Moments';
 import {endingEntry, findPhases, isEpisode} from './measures/Phases';
-import {cautionOf} from './merge/Caution';
+import {assessRecord, cautionOf} from './merge/Caution';
 import {sumOf} from './merge/Lists';
 import {countedTypes} from './merge/Pairs';
 
-/** Takes entries in timeline order. Returns a gap for each shock or dose that repeats a tap. */
-export function repeatsIn(ordered) {
-  const counted = ordered.filter(({type}) => countedTypes.includes(type));
-  const repeats = findRepeats(counted);
-  return counted
-    .filter(({id}) => repeats.has(id))
-    .map(({id, type, at}) => ({kind: 'repeat', type, at: wholeSecondOf(at), confirmKey: id, fix: {entryId: id}}));
-}
+// Two of these are seldom given so close together.
+const suspectWithinMs = {shock: 2 * SECOND, adrenaline: 10 * SECOND, amiodarone: 10 * SECOND};
+
+/** Takes entries in timeline order. Returns a gap for each shock or dose that seems to repeat a tap. */
+export const repeatsIn = (ordered) =>
+  countedTypes.flatMap((type) => {
+    const some = ordered.filter((entry) => entry.type === type);
+    const repeats = findRepeats(some, suspectWithinMs[type]);
+    return some
+      .filter(({id}) => repeats.has(id))
+      .map(({id, at}) => ({kind: 'repeat', type, at: wholeSecondOf(at), confirmKey: id, fix: {entryId: id}}));
+  });
 
 function gapsInRecord(record, ordered) {
   const {details, faults} = record;
@@ -28,6 +32,7 @@ function gapsInRecord(record, ordered) {
     faults?.entries > 0 && {kind: 'unreadable'},
     details.rebuilt && {kind: 'rebuilt', fix: {details: true}},
     caution && {kind: 'caution', caution},
+    !caution && assessRecord(record).unaccounted.length > 0 && {kind: 'unsettledClocks', fix: {clocks: true}},
     early && {kind: 'beforeStart', type: early.type, at: wholeSecondOf(early.at), fix: {details: true}},
     afterEnd > 0 && {kind: 'afterEnd', at: wholeSecondOf(details.endedAt), count: afterEnd, fix: {details: true}},
     ...repeatsIn(ordered),

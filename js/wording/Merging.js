@@ -136,6 +136,15 @@ export const clocks = {
   earlier: 'Earlier',
   later: 'Later',
   sharedEvent: 'Or pick one event that both logged',
+  sharedHint:
+    'Then tap its entry on each side. If one recorder took over from the other, they share no event: type the difference.',
+  contradiction: ({name, byHandMs, foundMs, evidence}) => ({
+    title:
+      byHandMs === 0 ? `Leave the times from ${name} as they are?` : `Move the times from ${name} ${shift(byHandMs)}?`,
+    body: `The records suggest ${shift(foundMs)}. ${evidence} On a wrong clock, what both devices logged counts twice.`,
+    confirm: 'Use my amount',
+    danger: true,
+  }),
   note: ({name, moveMs, count}) => `Clocks aligned: ${entries(count)} from ${isolated(name)} moved ${shift(moveMs)}`,
 };
 
@@ -163,7 +172,7 @@ export const caution = {
   confirm: 'The counts are right',
   confirmQuestion: (counts) => ({
     title: 'Confirm the counts?',
-    body: `The record will show ${listedCounts(counts)}, with no caution.`,
+    body: `The record will show ${listedCounts(counts)} as final.`,
     confirm: 'Confirm',
   }),
 };

@@ -12,6 +12,7 @@ export const summary = {
   withheld: 'Withheld',
   seeReport: 'See Report',
   notFinal: 'Not final',
+  repeated: 'Not final: see Report',
   soFar: 'so far',
   start: (time) => `Start ${time}`,
   end: (time) => `End ${time}`,

@@ -13,9 +13,9 @@ const isFromElsewhere = (entry) => recorderOf(entry) !== THIS_DEVICE;
 export const broughtTogether = (entries) => entries.slice(0, entries.findLastIndex(isFromElsewhere) + 1);
 
 // Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be one.
-function unaccountedIn(events, groupOf, loggedSince) {
+function unaccountedIn(events, groupOf) {
   const groupsIn = (entries) => new Set(entries.map((entry) => groupOf(recorderOf(entry)))).size;
-  const standing = events.filter(({entries}) => entries.some((entry) => !entry.deleted && !loggedSince.has(entry)));
+  const standing = events.filter(({entries}) => entries.some(({deleted}) => !deleted));
   const everyEntry = standing.flatMap(({entries}) => entries);
   const groupCount = groupsIn(everyEntry);
   const partlyLogged = standing.filter(({entries}) => groupsIn(entries) < groupCount);
@@ -56,13 +56,11 @@ export function assess(entries, details, memory, knownStanding) {
   const {origins, links, parted, confirmedCount} = memory;
   const known = JSON.stringify([details.startedAt, details.endedAt, origins, links, parted, confirmedCount]);
   return lastAssessment([known].concat(entries), () => {
-    const together = broughtTogether(entries);
-    const standing = knownStanding ?? standingOf(together, details, memory);
+    const standing = knownStanding ?? standingOf(broughtTogether(entries), details, memory);
     const found = findPairs(entries, standing, parted);
-    const loggedSince = new Set(entries.slice(together.length));
     const unaccounted = found.kinds
       .filter(([event]) => countedTypes.includes(event.entries[0].type))
-      .flatMap((events) => unaccountedIn(events, standing.groupOf, loggedSince));
+      .flatMap((events) => unaccountedIn(events, standing.groupOf));
     return {...found, unaccounted, caution: cautionAbout(entries, confirmedCount, {unaccounted, pairs: found.pairs})};
   });
 }

@@ -39,7 +39,7 @@ function entryBefore(entry, change) {
   return putBack(entry, change, [['at', 'movedMs']]);
 }
 
-// A pair that the user worked on since must still count once. Takes the user's steps, the ids that the merge brought and
+// A pair that the user worked on since must still count as they left it. Takes the user's steps, the ids that the merge brought and
 // each entry as undoing would leave it, by id. Returns the entries that are to be deleted or live after all.
 function keepingEventsSingle({entries, details}, usersSteps, broughtIds, undone) {
   const changes = usersSteps.flatMap((step) => step.changes).filter(({before}) => before);
@@ -55,7 +55,7 @@ function keepingEventsSingle({entries, details}, usersSteps, broughtIds, undone)
   const isLiveAfter = ({id}) => undone.get(id)?.deleted === false;
   return events.flatMap((event) => {
     const [brought, own] = [true, false].map((is) => event.entries.filter(({id}) => broughtIds.has(id) === is));
-    if (brought.some(isLiveAfter)) {
+    if (brought.some((entry) => isLiveAfter(entry) || deletedIds.has(entry.id))) {
       return own.filter(isDeletedCopy).map(({id}) => nudged(undone.get(id), {deleted: true}));
     }
     const isLost = brought.some(({deleted}) => !deleted) && !own.some(isLiveAfter);

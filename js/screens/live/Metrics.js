@@ -23,6 +23,7 @@ function phoneMetrics(room) {
   return {
     tileWidth,
     tileHeight: 40 + 2 * Math.round(smallText * leadings.usual),
+    plainTileHeight: 56,
     tileIcon: tileWidth < 138 ? 0 : 24,
     tileText: tileWidth < 160 ? 16 : 18,
     recallText: 14,

@@ -12,6 +12,7 @@ import {Header} from '../common/header/Header';
 import {StorageNotice} from '../common/notices/StorageNotice';
 import {EventTile} from './EventTile';
 import {QuickPhrases} from './QuickPhrases';
+import {recalls} from './Recall';
 import {PhoneStrip} from './Strip';
 import {EarlierEntries, NewestEntry} from './Ticker';
 
@@ -29,7 +30,7 @@ const Jump = ({toTiles, onTap}) => (
  * newest entry stay pinned.
  */
 export function PhonePanel({metrics, caseId}) {
-  const {gap, landscape, dockWidth, tileHeight, tickerHeight} = metrics;
+  const {gap, landscape, dockWidth, tileHeight, plainTileHeight, tickerHeight} = metrics;
   const scroller = useRef(null);
   const [atEntries, setAtEntries] = useState(false);
   const onScroll = ({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) =>
@@ -61,7 +62,10 @@ export function PhonePanel({metrics, caseId}) {
           contentContainerStyle={{gap, paddingHorizontal: gap, paddingTop: gap}}
         >
           {inChunksOf(2, tileRows.flat()).map((types) => (
-            <View key={types[0]} style={[styles.tiles, {gap, minHeight: tileHeight}]}>
+            <View
+              key={types[0]}
+              style={[styles.tiles, {gap, minHeight: types.some(recalls) ? tileHeight : plainTileHeight}]}
+            >
               {types.map((type) => (
                 <EventTile key={type} type={type} metrics={metrics} style={shapes.fill} />
               ))}

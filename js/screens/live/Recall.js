@@ -17,7 +17,7 @@ const LINES = 2;
 // The mean width of a character, for the font's size.
 const CHARACTER_WIDTH = 0.5;
 
-const recalls = (type) => hasChoices(type) || type === 'cpr_pause';
+export const recalls = (type) => hasChoices(type) || type === 'cpr_pause';
 
 // A tile with nothing to recall keeps the room if its row has any, so that their names line up.
 const typesWithRoom = tileRows.filter((row) => row.some(recalls)).flat();

@@ -9,7 +9,7 @@ import {PlanScreen} from './PlanScreen';
 
 /** The entries that put the counts of the case named by `caseId` in doubt, and the ways to settle them. */
 export function CountCheckScreen({navigation, route}) {
-  const {caseId} = route.params;
+  const {caseId, setsClocks} = route.params;
   const planning = usePlanning(caseId, null, () => leave(navigation));
   const {plan, store, isHeldUp} = planning;
   const confirm = async () =>
@@ -30,6 +30,7 @@ export function CountCheckScreen({navigation, route}) {
   return (
     <PlanScreen
       planning={planning}
+      opensAtClocks={setsClocks}
       title={words.caution.check}
       detail={words.caution.detail}
       storeActions={[save]}

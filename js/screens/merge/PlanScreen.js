@@ -23,10 +23,20 @@ function isUncompared(plan) {
  * Shows a `usePlanning` result, and the ways to change it. `storeActions` go in the menu, `notice` leads the callouts,
  * and `cautionAction` stands in the caution.
  */
-export function PlanScreen({planning, title, detail, storeActions, cancelTestID, notice, cautionAction, ...lists}) {
+export function PlanScreen({
+  planning,
+  title,
+  detail,
+  storeActions,
+  cancelTestID,
+  notice,
+  cautionAction,
+  opensAtClocks,
+  ...lists
+}) {
   const navigation = useNavigation();
   const {plan, answers, answer, choose, isStoring, isHeldUp} = planning;
-  const [asksForClocks, setAsksForClocks] = useState(false);
+  const [asksForClocks, setAsksForClocks] = useState(opensAtClocks);
   const canSetClocks = settableClocks(plan).length > 0;
   const setsClocks = asksForClocks && canSetClocks;
   const {caution} = plan;

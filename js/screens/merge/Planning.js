@@ -1,7 +1,9 @@
 import {useCallback, useMemo, useState} from 'react';
 import {SECOND, timings} from '../../catalog/Limits';
 import {withProgress} from '../../prompts/Progress';
+import {ask} from '../../prompts/Questions';
 import {tell} from '../../prompts/Toasts';
+import {isSameOffset} from '../../record/merge/Clocks';
 import {compareRecords} from '../../record/merge/Comparison';
 import {planMerge} from '../../record/merge/PlanMerge';
 import {readSeconds} from '../../record/TypedInput';
@@ -10,6 +12,7 @@ import {useRecords} from '../../state/Records';
 import {words} from '../../wording';
 import {isLarge, refuse} from '../common/flows/FileFlows';
 import {useOneAtATime} from '../common/flows/OneAtATime';
+import {clockName} from './RecorderNames';
 
 const amountRange = {min: 0, max: timings.clockOffsetMaxMs / SECOND};
 
@@ -17,6 +20,20 @@ const amountRange = {min: 0, max: timings.clockOffsetMaxMs / SECOND};
 export function readMove({text, sign}) {
   const {value, problem} = text.trim() === '' ? {} : readSeconds(text, amountRange);
   return {problem, moveMs: value === undefined || problem ? undefined : sign * value * SECOND || 0};
+}
+
+/** Resolves with whether to go on, after a question about any amount that was set against what the records show. */
+async function confirmAmounts({clocks}) {
+  for (const {answer, offer, against, ...clock} of clocks) {
+    if (Number.isFinite(answer) && offer?.evidence && !isSameOffset(answer, offer.moveMs)) {
+      const evidence = words.clocks.evidence({...offer, against: clockName(against)});
+      const amounts = {byHandMs: answer, foundMs: offer.moveMs};
+      if (!(await ask(words.clocks.contradiction({name: clockName(clock), ...amounts, evidence})))) {
+        return false;
+      }
+    }
+  }
+  return true;
 }
 
 /**
@@ -56,6 +73,9 @@ export function usePlanning(caseId, file, onStored) {
     );
 
   const store = useOneAtATime(async (options) => {
+    if (!(await confirmAmounts(plan))) {
+      return;
+    }
     setStoring(record);
     try {
       const apply = () => applyPlan(plan, decisions, {...options, describeMove: words.clocks.note});

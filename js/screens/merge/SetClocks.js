@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SECOND} from '../../catalog/Limits';
 import {Field, Labelled} from '../../controls/Field';
+import {Hint} from '../../controls/Label';
 import {RowList} from '../../controls/RowList';
 import {Tile} from '../../controls/Tile';
 import {sharedEvents} from '../../record/merge/SharedEvents';
@@ -59,8 +60,6 @@ function asTyped(moveMs) {
   const seconds = Math.round(moveMs / SECOND);
   return {text: String(Math.abs(seconds)), sign: seconds > 0 ? 1 : -1};
 }
-
-const onlyOne = (timed) => (timed.length === 1 ? timed[0] : undefined);
 
 /** Sets a recorder's clock against the one that stays: by an amount, or by one event that both logged. */
 export function SetClocks({plan, answers, onAnswer, overview}) {
@@ -127,18 +126,19 @@ export function SetClocks({plan, answers, onAnswer, overview}) {
         <Amount clock={clock} typed={answer?.sign ? answer : untyped} onType={onType} />
         {shared.size > 0 && (
           <Choices label={words.clocks.sharedEvent}>
-            {Array.from(shared, ([option, both]) => (
+            {Array.from(shared.keys(), (option) => (
               <Tile
                 key={option}
                 testID={`shared-${option}`}
                 text={words.events[option]}
                 selected={option === type}
-                onTap={() => pick(option, both.map(onlyOne))}
+                onTap={() => pick(option, [])}
                 style={styles.chip}
               />
             ))}
           </Choices>
         )}
+        {shared.size > 0 && <Hint>{words.clocks.sharedHint}</Hint>}
       </View>
     </>
   );

@@ -11,7 +11,10 @@ const text = words.gaps;
 const MOST_SHOWN = 20;
 
 /** The words and the route of the correction that would close a gap. */
-function correctionFor({entryId, details, type, at}, entries) {
+function correctionFor({entryId, details, clocks, type, at}, entries) {
+  if (clocks) {
+    return {name: words.clocks.byHand.text, route: 'CountCheck', params: {setsClocks: true}};
+  }
   if (details) {
     return {name: text.correctCase, route: 'CaseDetails'};
   }

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {OutlinedSection} from '../../controls/OutlinedSection';
 import {summariserOf} from '../../record/Summary';
+import {areClose} from '../../record/measures/Moments';
 import {useTickingNow} from '../../state/Clock';
 import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
@@ -48,7 +49,7 @@ export function CaseSummary({record, ordered, view: {width, clock24h}}) {
   const summary = useMemo(() => summaryAt(now), [summaryAt, now]);
   // The bar follows the first paint, in a place that is kept for it.
   const charted = useDeferredValue(summary, null);
-  const {start, end, events, doubts, arrestTime} = summary;
+  const {start, end, events, doubts, gaps, arrestTime} = summary;
   const size = width < widths.sideBySide ? 22 : 28;
   const showEdge = dayOf(start) === dayOf(end) ? showClock : showDayAndClock;
 
@@ -62,9 +63,11 @@ export function CaseSummary({record, ordered, view: {width, clock24h}}) {
   function count(type) {
     const value = events(type).length;
     const flagged = doubts(type);
-    return {value, flagged, caption: flagged ? text.notFinal : value === 0 && text.none};
+    const doubt = gaps.some((gap) => gap.kind === 'repeat' && gap.type === type) ? text.repeated : text.notFinal;
+    return {value, flagged, caption: flagged ? doubt : value === 0 && text.none};
   }
 
+  const roscs = events('rosc').filter(({at}, index, all) => index === 0 || !areClose(all[index - 1].at, at));
   const inArrest =
     arrestTime === null
       ? {value: null, absent: text.withheld, caption: text.seeReport, flagged: true}
@@ -73,7 +76,7 @@ export function CaseSummary({record, ordered, view: {width, clock24h}}) {
     'first-shock': {title: text.firstShock, ...times(events('shock').slice(0, 1)), style: styles.clock},
     shocks: {title: text.shocks, ...count('shock')},
     doses: {title: text.doses, ...count('adrenaline'), width: 114},
-    rosc: {title: text.rosc, ...times(events('rosc')), style: events('rosc').length > 1 ? styles.clocks : styles.clock},
+    rosc: {title: text.rosc, ...times(roscs), style: roscs.length > 1 ? styles.clocks : styles.clock},
     'arrest-time': {title: text.arrestTime, ...inArrest, width: 96},
     total: {title: text.total, value: showSpan(end - start), caption: active && text.soFar, width: 96},
   };

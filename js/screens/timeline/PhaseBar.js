@@ -55,7 +55,7 @@ export const PhaseBar = memo(function Bar({summary: {start, end, phases, events,
       ))}
       {drawn.map((phase) => {
         const place = {left: xOf(phase.from), width: xOf(phase.to) - xOf(phase.from)};
-        const text = labelsOf(phase, arrestTime).find((name) => name.length * LETTER <= place.width);
+        const text = labelsOf(phase, arrestTime).find((name) => (name.length + 1) * LETTER <= place.width);
         return (
           <Box key={phase.from} style={[styles.phase, place, {backgroundColor: fills[phase.kind]}]}>
             {text && (

@@ -53,8 +53,8 @@ export function TimerSheet({navigation}) {
     }
   }
 
-  // A typed length starts afresh, even from a pause.
-  const resumes = timer.status === 'paused' && !custom.text.trim();
+  // A typed length starts afresh, even from a pause. Otherwise a running timer is left as it is.
+  const untypedAction = {paused: words.timer.resume, running: words.common.close}[timer.status];
   const control = {whileHeld: holdTimerEnd, style: styles.control};
   const footer = (
     <>
@@ -70,7 +70,7 @@ export function TimerSheet({navigation}) {
         {...control}
         testID="timer-start"
         kind="filled"
-        text={resumes ? words.timer.resume : words.timer.start}
+        text={(!custom.text.trim() && untypedAction) || words.timer.start}
         onTap={start}
       />
     </>

@@ -48,8 +48,12 @@ export function describeCase(record, now, clock24h) {
   const ordered = inTimelineOrder(record.entries);
   const course = measure(record, ordered, now);
   const listed = ordered.filter(({type}) => type !== 'timer_end');
-  const sources = [...new Set(listed.map(({source}) => source))];
-  const devices = (sources.length > 0 ? sources : [createdOn]).slice(0, MOST_DEVICES).map(quoted);
+  const sourcesOf = (entries) => [...new Set(entries.map(({source}) => source))];
+  const sources = sourcesOf(listed);
+  // A device that only merged the files leaves a note, and recorded nothing.
+  const recorders = [sourcesOf(listed.filter(({type}) => type !== 'note')), sources, [createdOn]].find(
+    ({length}) => length,
+  );
   const view = {
     active: status === 'active',
     start: course.start,
@@ -68,7 +72,7 @@ export function describeCase(record, now, clock24h) {
     training: training ? text.training : '',
     label: label ? quoted(label) : '',
     span: describeSpan(course, view),
-    origin: `${text.recordedOn(devices, sources.length - MOST_DEVICES)} ${checks}`,
+    origin: `${text.recordedOn(recorders.slice(0, MOST_DEVICES).map(quoted), recorders.length - MOST_DEVICES)} ${checks}`,
     identity: [showDateAndTime(course.start, clock24h), training && words.common.training].filter(Boolean),
     ...describeGaps(course, view),
     handover: describeHandover(course, view),
