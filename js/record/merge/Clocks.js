@@ -86,8 +86,10 @@ export function compareAll(clocks, isKnown = () => false) {
  */
 export function standingOf(entries, details, {origins, links}) {
   const rows = entries.map((entry) => ({entry, stored: entry}));
-  const clocks = withTellings(clocksOf(rows, details), details, origins);
-  const findings = compareAll(clocks, (from, to) => linkBetween(links, from, to));
+  const clocks = clocksOf(rows, details);
+  const isKnown = (from, to) => linkBetween(links, from, to);
+  const areAllKnown = clocks.every((a, index) => clocks.slice(index + 1).every((b) => isKnown(a.id, b.id)));
+  const findings = areAllKnown ? [] : compareAll(withTellings(clocks, details, origins), isKnown);
   // A recorder with only some of its entries moved is on no one clock.
   const isWhole = ({rows: own, shifts, baseMs}) =>
     own.every(({entry}, index) => entry.deleted || isSameOffset(shifts[index], baseMs));

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {StatusCard} from '../../controls/StatusCard';
@@ -42,7 +43,7 @@ function CountCard({type, count, plan, narrow}) {
 }
 
 /** The shocks and doses after the main button, beside those in each record, and then what the file holds. */
-export function Outcome({plan}) {
+export const Outcome = memo(function Counts({plan}) {
   const {width} = useLayout();
   const narrow = width < widths.textBesideControls;
   const tallies = [
@@ -76,7 +77,7 @@ export function Outcome({plan}) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   whole: {gap: 10, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 12},
