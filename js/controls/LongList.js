@@ -6,6 +6,8 @@ import {shapes} from '../theme/Shapes';
 // How far rows are drawn beyond the window, in points. Drawing further ahead left more blanks in a fling.
 const DRAWN_AHEAD = 800;
 const USUAL_ROW_HEIGHT = 64;
+// The rows that fill this are drawn and measured first, which tells how many more the list has room for.
+const FIRST_DRAWN = {width: 1000, height: 250};
 
 const keyOf = (row) => row.key;
 const kindOf = (row) => row.kind;
@@ -15,7 +17,8 @@ export function LongList({rows, renderRow, header, opensAtEnd, tabIndex, testID,
   const list = useRef(null);
   const [atEnd] = useState(opensAtEnd);
   useImperativeHandle(ref, () => ({showRow: (index) => list.current.scrollToIndex({index, animated: false})}));
-  const drawDistance = useDeferredValue(DRAWN_AHEAD, 0);
+  // New rows fill the window first.
+  const drawDistance = useDeferredValue(rows, null) === rows ? DRAWN_AHEAD : 0;
   return (
     <LegendList
       ref={list}
@@ -26,6 +29,7 @@ export function LongList({rows, renderRow, header, opensAtEnd, tabIndex, testID,
       extraData={renderRow}
       ListHeaderComponent={header || null}
       estimatedItemSize={USUAL_ROW_HEIGHT}
+      estimatedListSize={FIRST_DRAWN}
       initialScrollAtEnd={atEnd}
       recycleItems
       showImmediately
