@@ -21,7 +21,8 @@ const kills = Number(process.env.FAULT_KILLS ?? 6);
 const KILLS_A_CASE = 10;
 
 test.skip(process.platform === 'win32', 'The browser is killed by its process group.');
-test.describe.configure({timeout: 5 * MINUTE});
+// A fault that loses data only now and then must not pass on a second try.
+test.describe.configure({timeout: 5 * MINUTE, retries: 0});
 
 /** Ends the Active case and starts another. Returns the export of the ended one. */
 async function nextCase(run) {

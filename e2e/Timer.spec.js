@@ -19,7 +19,7 @@ import {
   restartTimer,
   startTimer,
 } from './support/Steps';
-import {expectStored, expectStoredTypes, setWrites} from './support/StoredRows';
+import {expectStored, expectStoredTypes, setWrites, storedRows} from './support/StoredRows';
 
 const expectCountdown = (page, reading) => expect(control(page, 'countdown')).toHaveText(reading);
 
@@ -85,6 +85,7 @@ test.describe('the controls', () => {
     await restartTimer(page);
     await tap(page, 'open-phrases', 'type-note');
     await enter(page, 'note-input', 'Family at');
+    await expect.poll(async () => JSON.stringify(await storedRows(page))).toContain('Family at');
     await pass(page, 125);
     await expectCountdown(page, 'Done');
     await tap(page, 'timer-restart');
