@@ -58,9 +58,10 @@ export async function runOnIpad(page) {
   await page.addInitScript(becomeIpad);
   return {
     /** `sheetAnswer` is 'shared' or the name of the sheet's error. `lockPolicy` is 'afterTouch' or 'never'. */
-    set: (choices) => page.evaluate((values) => {
-Object.assign(window.ipad, values);
-}, choices),
+    set: (choices) =>
+      page.evaluate((values) => {
+        Object.assign(window.ipad, values);
+      }, choices),
     lockAndUnlock: () => page.evaluate(() => [true, false].forEach(window.ipad.setLocked)),
     offers: () => page.evaluate(() => window.ipad.offers),
     wakeLocks: () => page.evaluate(() => window.ipad.locks.size),
