@@ -148,3 +148,10 @@ export async function launchNativeApp(os, store, size = TABLET) {
     kill,
   };
 }
+
+/** Exports the case whose Timeline an app shows. Resolves with the file's content. */
+export async function exportCase(app) {
+  await app.tap('export-json');
+  await app.pass(1000);
+  return JSON.parse(app.device.sheet.offers.at(-1)[0].text);
+}
