@@ -10,7 +10,7 @@ module.exports = defineConfig({
   outputDir: path.join('test-results', path.basename(distDir)),
   fullyParallel: true,
   workers: 2,
-  // Moving a held clock can race a write. A test that passes only the second time is listed as flaky.
+  // A shared machine can stall. A test that passes only the second time is listed as flaky.
   retries: 1,
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
