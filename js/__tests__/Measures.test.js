@@ -206,3 +206,13 @@ it.each([
 ])('says how %s ended', (taps, ending) => {
   expect(endingOf(told(taps).entries.reverse())).toBe(ending);
 });
+
+it.each([
+  ['start 0, rosc 100, rosc 101', [100], false],
+  ['start 0, rosc 100, rearrest 102, rosc 104', [100, 104], false],
+  ['start 0, rosc 100, start 200, rosc 330', [100, 330], false],
+  ['start 0, rosc 100, rosc 330', [100, 330], true],
+])('lists the ROSCs of %s', (taps, times, isInDoubt) => {
+  const {roscs, doubts} = measured(told(taps, 900));
+  expect([roscs.map(({at}) => secondsOf(at)), doubts('rosc')]).toEqual([times, isInDoubt]);
+});

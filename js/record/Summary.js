@@ -4,7 +4,7 @@ import {countAfterEnd, eventBeforeStart} from './CaseEnds';
 import {endOf} from './Cases';
 import {findRepeats} from './Marks';
 import {isConfirmed, withheldFor} from './measures/Gaps';
-import {momentsOf} from './measures/Moments';
+import {areClose, momentsOf} from './measures/Moments';
 import {endingEntry, findPhases, isEpisode} from './measures/Phases';
 import {assessRecord, cautionOf} from './merge/Caution';
 import {sumOf} from './merge/Lists';
@@ -50,7 +50,9 @@ const leavesInDoubt = (type) => (gap) =>
  * second in ms, so that spans add up as they are shown. Returns:
  * - `start`, `end`, and the `phases` (see `findPhases`) from the start to the end or the last event;
  * - `events(type)`: the moments of a type; `ending`: the entry that the case ended with, or null;
- * - `doubts(type)`: whether a merge, a repeated tap or an unreadable entry leaves the count of a type in doubt;
+ * - `roscs`: the moments of ROSC, in which a double tap is one;
+ * - `doubts(type)`: whether a merge, a repeated tap or an unreadable entry leaves the count of a type in doubt. So
+ *   does, for ROSC, a second one with no arrest before it;
  * - the `gaps` that bear on the whole story, confirmed or not, and `arrestTime`, or null if they spoil it.
  */
 export const summarise = (record, ordered, now) => summariserOf(record, ordered)(now);
@@ -64,6 +66,8 @@ export function summariserOf(record, ordered) {
   const lasting = [...gapsInRecord(record, ordered), ...story.gaps];
   const byType = {};
   moments.forEach((moment) => (byType[moment.type] ??= []).push(moment));
+  const openers = new Set(story.phases.map(({opener}) => opener));
+  const roscs = (byType.rosc ?? []).filter((rosc, n, all) => openers.has(rosc) || !areClose(all[n - 1].at, rosc.at));
 
   return (now) => {
     const end = wholeSecondOf(endOf(details, now));
@@ -81,7 +85,10 @@ export function summariserOf(record, ordered) {
       phases,
       events: (type) => [...(byType[type] ?? [])],
       ending: endingEntry(phases),
-      doubts: (type) => gaps.filter(leavesInDoubt(type)).some((gap) => !isConfirmed(gap, details)),
+      roscs,
+      doubts: (type) =>
+        (type === 'rosc' && !roscs.every((rosc) => openers.has(rosc))) ||
+        gaps.filter(leavesInDoubt(type)).some((gap) => !isConfirmed(gap, details)),
       gaps,
       arrestTime: withheldFor(gaps).has('arrestTime') ? null : inArrest,
     };

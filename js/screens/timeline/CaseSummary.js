@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {OutlinedSection} from '../../controls/OutlinedSection';
 import {summariserOf} from '../../record/Summary';
-import {areClose} from '../../record/measures/Moments';
 import {useTickingNow} from '../../state/Clock';
 import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
@@ -49,7 +48,7 @@ export function CaseSummary({record, ordered, view: {width, clock24h}}) {
   const summary = useMemo(() => summaryAt(now), [summaryAt, now]);
   // The bar follows the first paint, in a place that is kept for it.
   const charted = useDeferredValue(summary, null);
-  const {start, end, events, doubts, gaps, arrestTime} = summary;
+  const {start, end, events, roscs, doubts, gaps, arrestTime} = summary;
   const size = width < widths.sideBySide ? 22 : 28;
   const showEdge = dayOf(start) === dayOf(end) ? showClock : showDayAndClock;
 
@@ -67,7 +66,6 @@ export function CaseSummary({record, ordered, view: {width, clock24h}}) {
     return {value, flagged, caption: flagged ? doubt : value === 0 && text.none};
   }
 
-  const roscs = events('rosc').filter(({at}, index, all) => index === 0 || !areClose(all[index - 1].at, at));
   const inArrest =
     arrestTime === null
       ? {value: null, absent: text.withheld, caption: text.seeReport, flagged: true}

@@ -36,7 +36,7 @@ const columns = [
   [text.shocks, countOf('shock')],
   [text.doses, countOf('adrenaline')],
   [text.amiodarone, countOf('amiodarone')],
-  [text.roscs, ({doubts, phases}) => (doubts('rosc') ? null : phases.filter(({kind}) => kind === 'rosc').length)],
+  [text.roscs, ({doubts, roscs}) => (doubts('rosc') ? null : roscs.length)],
   [text.ending, ({ending}, {status}) => (status === 'active' ? words.common.active : words.events[ending?.type])],
   [text.gaps, ({gaps}) => gaps.length],
 ];
