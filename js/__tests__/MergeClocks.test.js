@@ -4,7 +4,15 @@ import {lastLogged} from '../record/LastLogged';
 import {surplusOf} from '../record/merge/Caution';
 import {noOffers} from '../record/Offers';
 import {denseEvents, recordedBy, START} from './support/GeneratedArrests';
-import {deviceWith, expectSameEntries, fileWith, holding, MergingDevice, offersOf} from './support/MergingDevice';
+import {
+  answering,
+  deviceWith,
+  expectSameEntries,
+  fileWith,
+  holding,
+  MergingDevice,
+  offersOf,
+} from './support/MergingDevice';
 import {numberedId, tapped} from './support/RecordFiles';
 import {seededRandom} from './support/SeededRandom';
 
@@ -218,7 +226,8 @@ describe('a phone whose clock is 40 s ahead', () => {
       expect([ownMoves(phone, original.entries), phone.caution]).toEqual([[move], null]);
       const at = toIso(toMs(original.case.endedAt) + 600000);
       phone.log({...original.entries[0], id: numberedId(999), type: 'rearrest', at, createdAt: at});
-      expect(phone.caution).toMatchObject({reason: 'reopened'});
+      expect([phone.caution, phone.plan(null).caution]).toEqual(Array(2).fill({reason: 'reopened', types: []}));
+      expect(phone.plan(null, answering(phone.plan(null))).caution).toBeNull();
       phone.mergeMoving(null);
       expect([ownMoves(phone, original.entries), phone.caution]).toEqual([[0], null]);
     });

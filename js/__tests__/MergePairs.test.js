@@ -1,6 +1,6 @@
 import {inTimelineOrder} from '../record/Entries';
 import {findRepeats} from '../record/Marks';
-import {assessRecord, cautionOf, surplusOf} from '../record/merge/Caution';
+import {assessRecord, surplusOf} from '../record/merge/Caution';
 import {matchTimes, pairsOf} from '../record/merge/matching/Match';
 import {deviceWith, expectSameEntries, fileWith, holding, MergingDevice, offersOf} from './support/MergingDevice';
 import {fixtureRecord, numberedId, tapped} from './support/RecordFiles';
@@ -90,7 +90,7 @@ describe('within 3 s, whatever the clocks', () => {
       deletedIds([note(1, 'A', 0, 'VF'), note(2, 'B', 1, 'Swap'), note(3, 'A', 2, 'Swap'), note(4, 'B', 3, 'VF')]),
     ).toEqual(ids(3, 4));
     const {record} = holding([note(1, 'A', 0, 'VF'), note(2, 'B', 1, 'Swap')]);
-    expect([duplicatesOf(record).count, cautionOf(record)]).toEqual([1, null]);
+    expect([duplicatesOf(record).count, assessRecord(record).caution]).toEqual([1, null]);
   });
 
   test('an event on three devices keeps one entry', () => {

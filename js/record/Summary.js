@@ -6,7 +6,7 @@ import {findRepeats} from './Marks';
 import {isConfirmed, withheldFor} from './measures/Gaps';
 import {areClose, momentsOf} from './measures/Moments';
 import {endingEntry, findPhases, isEpisode} from './measures/Phases';
-import {assessRecord, cautionOf} from './merge/Caution';
+import {assessRecord} from './merge/Caution';
 import {sumOf} from './merge/Lists';
 import {countedTypes} from './merge/Pairs';
 
@@ -25,14 +25,14 @@ export const repeatsIn = (ordered) =>
 
 function gapsInRecord(record, ordered) {
   const {details, faults} = record;
-  const caution = cautionOf(record);
+  const {caution, unaccounted} = assessRecord(record);
   const early = eventBeforeStart(details, ordered);
   const afterEnd = countAfterEnd(details, ordered);
   return [
     faults?.entries > 0 && {kind: 'unreadable'},
     details.rebuilt && {kind: 'rebuilt', fix: {details: true}},
     caution && {kind: 'caution', caution},
-    !caution && assessRecord(record).unaccounted.length > 0 && {kind: 'unsettledClocks', fix: {clocks: true}},
+    !caution && unaccounted.length > 0 && {kind: 'unsettledClocks', fix: {clocks: true}},
     early && {kind: 'beforeStart', type: early.type, at: wholeSecondOf(early.at), fix: {details: true}},
     afterEnd > 0 && {kind: 'afterEnd', at: wholeSecondOf(details.endedAt), count: afterEnd, fix: {details: true}},
     ...repeatsIn(ordered),

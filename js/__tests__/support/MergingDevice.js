@@ -2,7 +2,7 @@
 import {reviseEntry} from '../../record/Entries';
 import {writeRecordFiles} from '../../record/file/WriteRecordFiles';
 import {compareText, toIso} from '../../record/Instants';
-import {cautionOf} from '../../record/merge/Caution';
+import {assessRecord} from '../../record/merge/Caution';
 import {compareRecords} from '../../record/merge/Comparison';
 import {planMerge} from '../../record/merge/PlanMerge';
 import {settleMerge} from '../../record/merge/SettleMerge';
@@ -50,7 +50,7 @@ export class MergingDevice {
   }
 
   get caution() {
-    return cautionOf(this.record);
+    return assessRecord(this.record).caution;
   }
 
   find(id) {

@@ -25,13 +25,24 @@ function unaccountedIn(events, groupOf) {
 // Two notes in different words are flagged, but neither repeats the other.
 const isOpen = ({type, doubt}) => type !== 'note' || doubt !== 'details';
 
-/** Takes entries in the order of storing, how many the user confirmed, and what is in doubt. Returns their caution. */
+// A case is reopened on the device's clock, which a merge may have moved this device's earlier entries away from.
+function isOnTwoClocks(entries) {
+  const taps = entries.filter((entry) => isLoggedHere(entry) && !entry.addedLater && entry.type !== 'note');
+  return Math.abs(taps[0]?.movedMs) > timings.duplicateMs && taps.some(({movedMs, deleted}) => !movedMs && !deleted);
+}
+
+/**
+ * Takes entries in the order of storing, how many the user confirmed, and what is in doubt. Returns null if their counts
+ * can be taken as they stand, or else `{reason, types}`: why not ('clocks', 'pairs' or 'reopened'), and the event types
+ * whose counts are in doubt.
+ */
 export function cautionAbout(entries, confirmedCount, {unaccounted, pairs, strays = []}) {
   const inQuestion = [...unaccounted, ...strays, ...pairs.filter(isOpen).flatMap((pair) => pair.entries)];
   const confirmed = new Set(entries.slice(0, confirmedCount));
-  const types = [...new Set(inQuestion.map(({type}) => type))];
-  const isConfirmed = inQuestion.every((entry) => confirmed.has(entry));
-  return isConfirmed ? null : {reason: unaccounted.length > 0 ? 'clocks' : 'pairs', types};
+  if (inQuestion.every((entry) => confirmed.has(entry))) {
+    return isOnTwoClocks(entries) ? {reason: 'reopened', types: []} : null;
+  }
+  return {reason: unaccounted.length > 0 ? 'clocks' : 'pairs', types: [...new Set(inQuestion.map(({type}) => type))]};
 }
 
 const isSame = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
@@ -45,27 +56,7 @@ function lastResult() {
   };
 }
 
-const [lastAssessment, lastOfRecord] = [lastResult(), lastResult()];
-
-/**
- * Takes entries in the order of storing, their case, its memory and, if it is known, how their recorders stand. Returns
- * the results of `findPairs`, with `unaccounted`, the shocks and doses that unsettled clocks leave in doubt, and the
- * `caution`. A record that was stored as it was planned is not assessed again.
- */
-export function assess(entries, details, memory, knownStanding) {
-  const {origins, links, parted, confirmedCount} = memory;
-  const known = JSON.stringify([details.startedAt, details.endedAt, origins, links, parted, confirmedCount]);
-  return lastAssessment([known].concat(entries), () => {
-    const standing = knownStanding ?? standingOf(broughtTogether(entries), details, memory);
-    const found = findPairs(entries, standing, parted);
-    const unaccounted = found.kinds
-      .filter(([event]) => countedTypes.includes(event.entries[0].type))
-      .flatMap((events) => unaccountedIn(events, standing.groupOf));
-    return {...found, unaccounted, caution: cautionAbout(entries, confirmedCount, {unaccounted, pairs: found.pairs})};
-  });
-}
-
-const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], caution: null};
+const [lastPairing, lastOfRecord] = [lastResult(), lastResult()];
 
 // Leaves out what was logged here too late to pair with anything, so that a tap does not change the question.
 function withinReach(entries) {
@@ -75,24 +66,31 @@ function withinReach(entries) {
   return together.concat(entries.slice(together.length).filter(({at}) => at <= reach));
 }
 
+/**
+ * Takes entries in the order of storing, their case, its memory and, if it is known, how their recorders stand. Returns
+ * the results of `findPairs`, with `unaccounted`, the shocks and doses that unsettled clocks leave in doubt, and the
+ * `caution`. A record that was stored as it was planned is not paired again.
+ */
+export function assess(entries, details, memory, knownStanding) {
+  const {origins, links, parted, confirmedCount} = memory;
+  const known = JSON.stringify([details.startedAt, details.endedAt, origins, links, parted]);
+  const reached = withinReach(entries);
+  const {unaccounted, ...found} = lastPairing([known].concat(reached), () => {
+    const standing = knownStanding ?? standingOf(broughtTogether(reached), details, memory);
+    const {kinds, ...paired} = findPairs(reached, standing, parted);
+    const counted = kinds.filter(([event]) => countedTypes.includes(event.entries[0].type));
+    return {...paired, unaccounted: counted.flatMap((events) => unaccountedIn(events, standing.groupOf))};
+  });
+  return {...found, unaccounted, caution: cautionAbout(entries, confirmedCount, {unaccounted, pairs: found.pairs})};
+}
+
+const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], caution: null};
+
 /** Takes a stored record. Returns what `assess` makes of it. Asking again costs next to nothing. */
 export const assessRecord = ({details, entries}) =>
   lastOfRecord([entries, details.merging, details.startedAt, details.endedAt], () =>
-    hasSeveralRecorders(entries) ? assess(withinReach(entries), details, memoryOf(details)) : nothingInDoubt,
+    hasSeveralRecorders(entries) ? assess(entries, details, memoryOf(details)) : nothingInDoubt,
   );
-
-// A case is reopened on the device's clock, which a merge may have moved this device's earlier entries away from.
-function isOnTwoClocks(entries) {
-  const taps = entries.filter((entry) => isLoggedHere(entry) && !entry.addedLater && entry.type !== 'note');
-  return Math.abs(taps[0]?.movedMs) > timings.duplicateMs && taps.some(({movedMs, deleted}) => !movedMs && !deleted);
-}
-
-/**
- * Takes a stored record. Returns null if its counts can be taken as they stand, or else `{reason, types}`: why not
- * ('clocks', 'pairs' or 'reopened'), and the event types whose counts are in doubt.
- */
-export const cautionOf = (record) =>
-  assessRecord(record).caution ?? (isOnTwoClocks(record.entries) ? {reason: 'reopened', types: []} : null);
 
 /** Takes pairs. Returns how many entries are surplus if each is one event. */
 export const surplusOf = (pairs) => pairs.reduce((count, {entries}) => count + entries.length - 1, 0);

@@ -35,7 +35,11 @@ export function CountCheckScreen({navigation, route}) {
       detail={words.caution.detail}
       storeActions={[save]}
       cancelTestID={useIsFocused() ? 'go-back' : undefined}
-      cautionAction={<Pill testID="confirm-counts" text={words.caution.confirm} disabled={isHeldUp} onTap={confirm} />}
+      cautionAction={
+        plan.caution?.types.length > 0 && (
+          <Pill testID="confirm-counts" text={words.caution.confirm} disabled={isHeldUp} onTap={confirm} />
+        )
+      }
       emptyText={words.caution.nothing}
       onEdit={(entryId) => navigation.navigate('EntryEditor', {caseId, entryId})}
     />

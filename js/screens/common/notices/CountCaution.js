@@ -9,7 +9,7 @@ import {words} from '../../../wording';
 // Long enough for a tap to be painted before the records are compared again.
 const AFTER_TAP_MS = 250;
 
-/** States a caution (see `cautionOf`). The children are the ways to end it. */
+/** States a caution (see `cautionAbout`). The children are the ways to end it. */
 export const CautionCallout = ({caution, children}) => (
   <Callout testID="count-caution" icon="alert" title={words.caution.title(caution)} body={words.caution.why(caution)}>
     {children}
