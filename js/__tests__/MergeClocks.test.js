@@ -77,7 +77,8 @@ describe('a phone whose clock is 40 s ahead', () => {
     tablet.merge(original, answer('keep'));
     expect(tablet.merge(original, answer(-15000)).result.moves).toMatchObject([{count: 20, moveMs: -15000}]);
     expect(offers(tablet, original)).toEqual([]);
-    expect(new Set(tablet.plan(original).conflicts.map(({cause}) => cause))).toEqual(new Set(['move']));
+    expect(tablet.plan(original).conflicts).toEqual([]);
+    expect(new Set(phone.plan(tablet.export()).conflicts.map(({cause}) => cause))).toEqual(new Set(['move']));
     tablet.merge(null, {...answer(-25000), keepsOne: true});
     expect([...outcome(tablet), movesOf(original.entries)]).toEqual([3, null, [-40000]]);
   });

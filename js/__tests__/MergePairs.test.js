@@ -195,6 +195,16 @@ describe('the reference records', () => {
     expectSameEntries(a, b);
   });
 
+  test.each([
+    ['late-taps-a', 'late-taps-b'],
+    ['pea-tablet', 'pea-phone'],
+  ])('on %s, %s reads as nothing new once its copies are deleted and its times moved', (own, other) => {
+    const [device, file] = [deviceWith(own), fixtureRecord(`${other}.json`)];
+    expect(device.mergeByMainButtons(file).result.copyCount).toBeGreaterThan(0);
+    const {added, conflicts, pairs, skipped} = device.plan(file);
+    expect([added, conflicts, pairs, skipped.length]).toEqual([[], [], [], file.entries.length]);
+  });
+
   test('keeping both of each pair keeps the caution until the copies are deleted', () => {
     const device = deviceWith('late-taps-a');
     device.merge(fixtureRecord('late-taps-b.json'));

@@ -20,9 +20,13 @@ const copy = (name) => deviceWith(`copy-${name}`, {logged: false});
 describe('two copies of one case', () => {
   test('the preview sorts the file into new, skipped and conflicting', () => {
     const plan = copy('a').plan(copy('b').export());
-    expect([plan.added.length, plan.skippedCount, surplusOf(plan.pairs), offersOf(plan), plan.detailConflicts]).toEqual(
-      [3, 6, 1, [], []],
-    );
+    expect([
+      plan.added.length,
+      plan.skipped.length,
+      surplusOf(plan.pairs),
+      offersOf(plan),
+      plan.detailConflicts,
+    ]).toEqual([3, 6, 1, [], []]);
     expect(plan.conflicts.map(({stored, differences, preselected}) => [stored.type, differences, preselected])).toEqual(
       [
         ['shock', ['energyJ'], 'incoming'],
@@ -75,7 +79,7 @@ describe('versions', () => {
   test('a difference of stamps alone is skipped, keeping the later stamp', () => {
     const device = holding([shock()]);
     const file = fileWith([shock({editedAt: LATER})]);
-    expect(device.plan(file)).toMatchObject({skippedCount: 1, conflicts: []});
+    expect(device.plan(file)).toMatchObject({skipped: [{}], conflicts: []});
     expect(device.merge(file).entries).toEqual([shock({editedAt: LATER})]);
     expect(device.merge(fileWith([shock()])).entries).toEqual([]);
   });

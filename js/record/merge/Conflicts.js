@@ -1,5 +1,5 @@
 import {compareEntries, stampOf} from '../Entries';
-import {isDeletedCopy, isOnlyNudged} from './Stamps';
+import {followsFrom, isDeletedCopy, isOnlyNudged} from './Stamps';
 
 const otherSide = {stored: 'incoming', incoming: 'stored'};
 
@@ -28,16 +28,25 @@ function causeOf(row, side) {
   return later.deleted ? 'copy' : differences.join() === 'at' ? 'move' : null;
 }
 
+// Whether the stored version is the incoming one as the merge rules left it: moved, completed or deleted as a copy.
+function isMergedAlready({stored, incoming, conflict: {differences, preselected}}) {
+  const isByRule = (field) => field === 'at' || incoming[field] === null || incoming[field] === false;
+  const [stamp, earlier] = [stampOf(stored), stampOf(incoming)];
+  return preselected === 'stored' && stamp > earlier && followsFrom(stamp, earlier) && differences.every(isByRule);
+}
+
+const bringsNothing = (row) => isMergedAlready(row) || [row.stored, row.incoming].every(isDeletedCopy);
+
 /**
  * Takes rows (see `matchVersions`) and the results of `findLastOfPairs`. Returns
  * `[{id, stored, incoming, differences, later, preselected, chosen, warning, cause}]`: those with a warning first, and last
  * those whose `cause` is only a 'move' or the deletion of a 'copy'. The order follows the pre-selection, so that a
- * choice moves no row. A copy that both sides have deleted leaves nothing to choose.
+ * choice moves no row. An entry that was merged already, or a copy that both sides have deleted, is no conflict.
  */
 export function listConflicts(rows, lastOfPairs) {
   const events = new Map(lastOfPairs.flatMap((event) => event.rows.map((row) => [row, event])));
   const listed = rows
-    .filter((row) => row.conflict && (events.has(row) || ![row.stored, row.incoming].every(isDeletedCopy)))
+    .filter((row) => row.conflict && (events.has(row) || !bringsNothing(row)))
     .map((row) => {
       const {stored, incoming} = row;
       const event = events.get(row);

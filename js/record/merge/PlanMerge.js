@@ -57,7 +57,7 @@ function decidePair(pair, choice) {
  * Plans a merge and changes nothing. Takes the result of `compareRecords` and the user's decisions:
  * `{moves, pairs, details, mayReopen}`. `moves` is as `planMoves` takes it, `pairs` has 'both' or the id to keep by
  * each pair's key, and `details` the side by field. Returns
- * - `added`, in timeline order, `skippedCount`, `conflicts` (see `listConflicts`) and `detailConflicts`;
+ * - `added` and `skipped`, in timeline order, `conflicts` (see `listConflicts`) and `detailConflicts`;
  * - `clocks` (see `planMoves`), `standing` (see `standingOf`) and `unanswered`, while the file `hasNews` and an
  *   offered move has no answer;
  * - `pairs` (see `findPairs`), each with `isParted` and `keptId`, `flaggedIds` and `unaccounted` (see `assess`);
@@ -103,11 +103,14 @@ export function planMerge(comparison, decisions = {}) {
     strays: found.strays.filter(({type}) => type !== 'note'),
   });
   const hasNews = rows.some(({arrives}) => arrives);
+  const conflicts = listConflicts(rows, lastOfPairs);
+  const conflictIds = new Set(conflicts.map(({id}) => id));
+  const isSkipped = ({id}, index) => rows[index].stored && rows[index].incoming && !conflictIds.has(id);
   return {
     comparison,
     added: entries.slice(record.entries.length).sort(compareEntries),
-    skippedCount: rows.filter(({stored, incoming, conflict}) => stored && incoming && !conflict).length,
-    conflicts: listConflicts(rows, lastOfPairs),
+    skipped: entries.filter(isSkipped).sort(compareEntries),
+    conflicts,
     detailConflicts,
     clocks,
     standing,

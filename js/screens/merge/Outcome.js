@@ -48,7 +48,7 @@ export const Outcome = memo(function Counts({plan}) {
   const narrow = width < widths.textBesideControls;
   const tallies = [
     ['merge-new', words.merge.added, plan.added.length],
-    ['merge-skipped', words.merge.skipped, plan.skippedCount],
+    ['merge-skipped', words.merge.skipped, plan.skipped.length],
     ['merge-conflicts', words.merge.conflicting, plan.conflicts.length + plan.detailConflicts.length],
     ['merge-flagged', words.merge.flagged, surplusOf(plan.pairs.filter(({isParted}) => !isParted))],
   ];

@@ -40,13 +40,11 @@ function sectionsToCheck({detailConflicts, conflicts, pairs, unaccounted}) {
   ]);
 }
 
-function sectionsOfFile({added, comparison}) {
-  const skipped = comparison.rows.filter(({stored, incoming, conflict}) => stored && incoming && !conflict);
-  return withRows([
+const sectionsOfFile = ({added, skipped}) =>
+  withRows([
     {title: words.merge.added, rows: entryRows('incoming', added)},
-    {title: words.merge.skipped, rows: entryRows('incoming', skipped.map(({entry}) => entry).sort(compareEntries))},
+    {title: words.merge.skipped, rows: entryRows('incoming', skipped)},
   ]);
-}
 
 const banded = (sections) => sections.flatMap(({title, rows}) => [{key: title, kind: 'band', item: title}, ...rows]);
 
