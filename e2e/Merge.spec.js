@@ -264,6 +264,13 @@ test('two devices of one name pair, and Both happened keeps a pair with no cauti
   await expect(control(page, 'count-caution')).toBeHidden();
 });
 
+test('the export of two devices of one name says if its counts are not final', async ({page}) => {
+  await previewPair(page, 'one-name');
+  await tap(page, 'merge-apply');
+  await exportFile(page);
+  await expectMessage(page, 'two devices have one name');
+});
+
 test('a handover is offered no move, and its caution ends when the counts are confirmed', async ({page}) => {
   await previewPair(page, 'handover');
   await expect(control(page, 'count-caution')).toContainText('clocks could not be compared');

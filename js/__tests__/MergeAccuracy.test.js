@@ -15,6 +15,7 @@ test.each([
   ['three', 92, 15],
   ['farApart', 90, 15],
   ['swapping', 92, 15],
+  ['relayed', 92, 15],
   ['handover', 99.5, 100],
 ])('%s: at least %d%% are right, and at most %d%% cautioned', (team, right, cautioned) => {
   expect(rows[team].right).toBeGreaterThanOrEqual(right);

@@ -158,8 +158,7 @@ test('deleting copies on every device leaves at least one of each pair', () => {
   const idsOf = ({entries}) => entries.map(({id}) => id);
   let pairCount = 0;
   holds(6, (given) => {
-    // A third device cannot tell two of one name apart in a merged file, and so sees other pairs.
-    const devices = play({...withoutParting(given), oneName: false});
+    const devices = play(withoutParting(given));
     gatherAndShare(devices, given.order);
     const pairs = devices.flatMap((one) => one.plan(null).pairs);
     devices.forEach((one) => one.deleteCopies());

@@ -227,6 +227,51 @@ describe('the reference records', () => {
   });
 });
 
+describe('a file that was merged from two devices of one name', () => {
+  function third() {
+    const {case: theCase, entries} = fixtureRecord('one-name-a.json');
+    const own = entries.map((entry, n) => ({...entry, id: numberedId(n), source: 'Phone'}));
+    return new MergingDevice('Phone', {case: {...theCase, id: numberedId(999), createdOn: 'Phone'}, entries: own});
+  }
+  function merged(keepsOne) {
+    const relay = deviceWith('one-name-a');
+    relay.merge(fixtureRecord('one-name-b.json'), {keepsOne});
+    return relay.export();
+  }
+  const decideAll = (device) => {
+    const pairs = Object.fromEntries(device.plan(null).pairs.map(({key, entries}) => [key, entries[0].id]));
+    device.merge(null, {keepsOne: true, pairs});
+  };
+
+  test('with both copies is cautioned where it is imported, until its pairs are decided', () => {
+    const desk = new MergingDevice('Desk', merged(false), {logged: false});
+    expect(desk.caution.types).toEqual(expect.arrayContaining(['shock', 'adrenaline']));
+    expect(deletedBy(desk.deleteCopies())).toEqual([]);
+    decideAll(desk);
+    expect([...counts(desk), desk.caution]).toEqual([8, 4, null]);
+  });
+
+  test('with both copies is cautioned where it is merged', () => {
+    const device = third();
+    device.mergeByMainButtons(merged(false));
+    expect(device.caution.types).toEqual(expect.arrayContaining(['shock', 'adrenaline']));
+    decideAll(device);
+    expect([...counts(device), device.caution]).toEqual([8, 4, null]);
+  });
+
+  test('with one of each gives the right counts', () => {
+    const device = third();
+    device.mergeByMainButtons(merged(true));
+    expect([...counts(device), device.caution]).toEqual([8, 4, null]);
+  });
+
+  test('is not seen in one device’s double taps and stacked shocks', () => {
+    const taps = ['cpr_start', 'airway', 'access'].flatMap((type, n) => [0, 0.5].map((s) => [type, 60 * n + s]));
+    const shocks = [200, 209, 218, 227].map((s) => ['shock', s]);
+    expect(holding([...taps, ...shocks].map(([type, s], n) => tapped(n, 'A', type, s))).caution).toBeNull();
+  });
+});
+
 describe('the caution', () => {
   test('a second device with one shock and one dose, 40 s ahead, is not passed as final', () => {
     const device = deviceWith('late-taps-a');

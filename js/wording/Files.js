@@ -14,5 +14,7 @@ export const files = {
   exportFailed: 'The file could not be written. Try again.',
   exportedInParts: (count) =>
     `This case is too large for one file, so it went out in ${count} parts. Import each of them.`,
+  exportedNamesakes:
+    'The counts are not final, and two devices have one name, so a third device may not say so. Check the counts here and export again.',
   exportedDamaged: 'The export lacks the entries that could not be read.',
 };

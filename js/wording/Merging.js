@@ -180,6 +180,7 @@ export const caution = {
 const doubts = {
   details: 'they disagree',
   clocks: 'the clocks may differ',
+  oneName: 'two devices may have this name',
   crowded: 'some came in quick succession',
   leftOpen: 'the other device kept both',
 };

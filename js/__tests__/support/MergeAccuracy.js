@@ -32,11 +32,23 @@ function swappedThroughout(random, records, events) {
   return random.pick(devices);
 }
 
+// The first device merges the second's file, and the third is given only the result.
+const relayed =
+  (keepsOne) =>
+  (random, [first, second, third]) => {
+    const [relay, device] = [first, third].map((record) => new MergingDevice(record.case.createdOn, record));
+    relay.mergeMoving(second, {keepsOne});
+    device.mergeByMainButtons(relay.export());
+    return device;
+  };
+
+const waysOfMerging = {swapping: swappedThroughout, relayed: relayed(true), relayedWhole: relayed(false)};
+
 // An event that every recorder missed is in no record, so the true count is of those that someone logged.
 function mergeOne(random, arrest, team) {
   const events = arrest(random);
   const records = teams[team](random, events).map((recorder) => recordOf(random, events, recorder));
-  const device = (team === 'swapping' ? swappedThroughout : mergedAfterwards)(random, records, events);
+  const device = (waysOfMerging[team] ?? mergedAfterwards)(random, records, events);
   const logged = [...new Set(records.flatMap(({seen}) => seen))];
   const errors = ['shock', 'adrenaline'].map(
     (type) => device.count(type) - logged.filter((event) => event.type === type).length,

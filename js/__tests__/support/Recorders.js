@@ -75,4 +75,6 @@ export const teams = {
   overlap: (random, events) => handingOver(random, events, 120),
   few: fewEntries,
   swapping: (random, events) => together(random, events, ['Tablet', 'Phone'], 300),
+  relayed: (random, events) => together(random, events, ['Tablet', 'Tablet', 'Phone'], 300),
+  relayedWhole: (random, events) => together(random, events, ['Tablet', 'Tablet', 'Phone'], 300),
 };

@@ -4,6 +4,7 @@ import {toIso, toMs} from '../Instants';
 import {standingOf} from './Clocks';
 import {highest} from './Lists';
 import {memoryOf} from './Memory';
+import {sharedRecordersIn} from './Namesakes';
 import {countedTypes, findPairs} from './Pairs';
 import {hasSeveralRecorders, recorderOf, THIS_DEVICE} from './Recorders';
 
@@ -89,7 +90,9 @@ const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], cauti
 /** Takes a stored record. Returns what `assess` makes of it. Asking again costs next to nothing. */
 export const assessRecord = ({details, entries}) =>
   lastOfRecord([entries, details.merging, details.startedAt, details.endedAt], () =>
-    hasSeveralRecorders(entries) ? assess(entries, details, memoryOf(details)) : nothingInDoubt,
+    hasSeveralRecorders(entries) || sharedRecordersIn(entries).size > 0
+      ? assess(entries, details, memoryOf(details))
+      : nothingInDoubt,
   );
 
 /** Takes pairs. Returns how many entries are surplus if each is one event. */

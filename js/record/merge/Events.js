@@ -1,8 +1,9 @@
-// An event is what one or more recorders logged of one happening: `{entries, ms}`, with one entry a recorder.
+// An event is what one or more recorders logged of one happening: `{entries, ms}`, with one entry a device.
 import {timings} from '../../catalog/Limits';
 import {compareText, toMs} from '../Instants';
 import {groupBy} from './Lists';
 import {kindOf, matchTimes, pairsOf, toleranceOf} from './matching/Match';
+import {byDevice} from './Namesakes';
 import {recorderOf} from './Recorders';
 
 // Beyond this many recorders, which only a machine-made file has, possible duplicates are flagged but not paired.
@@ -31,22 +32,25 @@ function joinAll(lists, toleranceMs, mayJoin) {
 }
 
 const listsBy = (items, keyOf) => [...groupBy(items, keyOf).values()];
-const eventsByRecorder = (entries) =>
-  listsBy(entries, recorderOf).map((own) => own.map((entry) => ({entries: [entry], ms: toMs(entry.at)})));
+const eventsOf = (own) => own.map((entry) => ({entries: [entry], ms: toMs(entry.at)})).sort(byTime);
+const eventsByDevice = (entries, shared) =>
+  listsBy(entries, recorderOf).flatMap((own) =>
+    shared.has(recorderOf(own[0])) ? byDevice(eventsOf(own)) : [eventsOf(own)],
+  );
 
 /**
- * Takes entries, `groupOf` (see `standingOf`) and `mayJoin(a, b)` for two entries. Returns a list of events for each
+ * Takes entries, how their recorders stand (see `standingOf`) and `mayJoin(a, b)` for two entries. Returns a list of events for each
  * kind. Entries pair widely between settled clocks, and within 3 s otherwise.
  */
-export const eventsByKind = (entries, groupOf, mayJoin) =>
+export const eventsByKind = (entries, {groupOf, shared}, mayJoin) =>
   listsBy(entries, kindOf).map((ofKind) => {
     const settled = listsBy(ofKind, (entry) => groupOf(recorderOf(entry)));
-    const within = settled.map((some) => joinAll(eventsByRecorder(some), toleranceOf(some[0].type), mayJoin));
+    const within = settled.map((some) => joinAll(eventsByDevice(some, shared), toleranceOf(some[0].type), mayJoin));
     return joinAll(within, timings.duplicateMs, mayJoin);
   });
 
 /** Takes entries and `mayJoin`. Returns the events that they make by type alone, within 3 s. */
 export const closeEvents = (entries, mayJoin) =>
   listsBy(entries, ({type}) => type).flatMap((ofType) =>
-    joinAll(eventsByRecorder(ofType), timings.duplicateMs, mayJoin),
+    joinAll(listsBy(ofType, recorderOf).map(eventsOf), timings.duplicateMs, mayJoin),
   );

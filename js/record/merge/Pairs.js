@@ -66,12 +66,12 @@ function comesInStacks(events) {
 /**
  * Takes entries, how their recorders stand (see `standingOf`) and the parted lists of ids. Returns
  * - `pairs`: `{key, type, entries, doubt}` for each event that still counts more than once, in time order,
- *   with the entry to keep first. `doubt` is why it is put to the user ('details', 'clocks' or 'crowded'), or null;
+ *   with the entry to keep first. `doubt` is why it is put to the user ('details', 'clocks', 'oneName' or 'crowded'), or null;
  * - `strays`: entries in no pair that are within 3 s of another recorder's, as a second tap is;
  * - `flaggedIds`: the Set of possible duplicates, which is both of those;
  * - `kinds`: the events of each kind (see Events.js), with the deleted copies.
  */
-export function findPairs(entries, {groupOf, isDoubtful}, parted) {
+export function findPairs(entries, standing, parted) {
   const mayJoin = unlessParted(parted);
   const pairs = [];
   const [matchedIds, flaggedIds] = [new Set(), new Set()];
@@ -79,17 +79,20 @@ export function findPairs(entries, {groupOf, isDoubtful}, parted) {
     pairs.push(pairOf(live, doubt));
     live.forEach(({id}) => flaggedIds.add(id));
   }
-  const onDoubtfulClocks = (live) => live.some((a) => live.some((b) => isDoubtful(recorderOf(a), recorderOf(b))));
+  const onDoubtfulClocks = (live) =>
+    live.some((a) => live.some((b) => standing.isDoubtful(recorderOf(a), recorderOf(b))));
+  const doubtAbout = (live) =>
+    new Set(live.map(recorderOf)).size < live.length ? 'oneName' : onDoubtfulClocks(live) ? 'clocks' : null;
   // A deleted copy keeps its place, or its survivor would pair again with the next entry of that recorder.
   const telling = entries.filter((entry) => isLive(entry) || isDeletedCopy(entry));
-  const kinds = eventsByKind(telling, groupOf, mayJoin);
+  const kinds = eventsByKind(telling, standing, mayJoin);
   for (const events of kinds) {
     const [isStacked, order] = [comesInStacks(events), survivorOrderIn(events)];
     for (const event of events.filter((one) => one.entries.length > 1)) {
       const live = event.entries.filter(isLive);
       if (live.length > 1) {
         const isCrowded = isStacked && gapOf(live) > SAME_OFFSET_MS;
-        addPair(live.sort(order), onDoubtfulClocks(live) ? 'clocks' : isCrowded ? 'crowded' : null);
+        addPair(live.sort(order), doubtAbout(live) ?? (isCrowded ? 'crowded' : null));
       } else if (live.length === 1) {
         matchedIds.add(live[0].id);
       }

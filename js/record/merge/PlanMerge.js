@@ -75,7 +75,7 @@ export function planMerge(comparison, decisions = {}) {
   const details = detailsAfter(ours.details, detailConflicts);
 
   const standing = standingOf(broughtTogether(rows.map(({entry}) => entry)), details, {...known, links});
-  const lastOfPairs = findLastOfPairs(rows, standing.groupOf, known.parted);
+  const lastOfPairs = findLastOfPairs(rows, standing, known.parted);
   const lastRows = new Set(lastOfPairs.map(({last}) => last));
   const entries = rows.map((row) => standingEntry(row, lastRows));
   const changesTheCounted = rows.some(

@@ -13,6 +13,9 @@ export function hasSeveralRecorders(entries) {
   return entries.some((entry) => recorderOf(entry) !== first);
 }
 
+/** Whether two of some entries' recorders have one name, which a file cannot show. */
+export const hasNamesakes = (entries) => [...groupBy(entries, ({source}) => source).values()].some(hasSeveralRecorders);
+
 const latest = (entries, field) => entries.reduce((last, entry) => (entry[field] > last ? entry[field] : last), '');
 const allAfter = (entries, others, field) => {
   const last = latest(others, field);

@@ -20,10 +20,10 @@ function lastOf(rows) {
 
 /**
  * Finds the events that a merge would leave with no entry, as when each device deleted the other's copy. Takes the rows
- * (see `matchVersions`) with their moves made, `groupOf` and the parted lists of ids. Returns `{last, rows}` for each,
+ * (see `matchVersions`) with their moves made, how their recorders stand and the parted lists of ids. Returns `{last, rows}` for each,
  * where `last` is the row to keep. An entry that the user parted from its pair is kept likewise.
  */
-export function findLastOfPairs(rows, groupOf, parted) {
+export function findLastOfPairs(rows, standing, parted) {
   const deletedTypes = new Set(
     rows.filter((row) => row.conflict && wasLive(row) && isDeletedByDefault(row)).map(({entry}) => entry.type),
   );
@@ -31,7 +31,7 @@ export function findLastOfPairs(rows, groupOf, parted) {
   const entries = Array.from(byId.values(), ({entry, leftBehindMs}) =>
     leftBehindMs ? shifted(entry, 0, leftBehindMs) : entry,
   );
-  const lost = eventsByKind(entries, groupOf, unlessParted(parted))
+  const lost = eventsByKind(entries, standing, unlessParted(parted))
     .flatMap((events) => events.map((event) => event.entries.map(({id}) => byId.get(id))))
     .filter((some) => isLostByMerging(some) && some.some(wasLive));
   const isTakenForCopy = (row) =>

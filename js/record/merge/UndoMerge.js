@@ -1,6 +1,7 @@
 import {stepsOf} from '../History';
 import {eventsByKind} from './Events';
 import {memoryOf} from './Memory';
+import {sharedRecordersIn} from './Namesakes';
 import {unlessParted} from './Pairs';
 import {isDeletedCopy, nudged} from './Stamps';
 
@@ -51,7 +52,8 @@ function keepingEventsSingle({entries, details}, usersSteps, broughtIds, undone)
   );
   const deletedIds = new Set(changes.filter(({before}) => before.deleted === false).map(({id}) => id));
   const asPaired = entries.map((entry) => ({...entry, at: pairedAt.get(entry.id) ?? entry.at}));
-  const events = eventsByKind(asPaired, () => 'settled', unlessParted(memoryOf(details).parted)).flat();
+  const standing = {groupOf: () => 'settled', shared: sharedRecordersIn(entries)};
+  const events = eventsByKind(asPaired, standing, unlessParted(memoryOf(details).parted)).flat();
   const isLiveAfter = ({id}) => undone.get(id)?.deleted === false;
   return events.flatMap((event) => {
     const [brought, own] = [true, false].map((is) => event.entries.filter(({id}) => broughtIds.has(id) === is));

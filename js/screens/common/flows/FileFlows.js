@@ -3,6 +3,8 @@ import {withProgress} from '../../../prompts/Progress';
 import {ask} from '../../../prompts/Questions';
 import {dropMessage, tell, tellUntilDismissed} from '../../../prompts/Toasts';
 import {partNamed} from '../../../record/file/ReadRecordFile';
+import {cautionIfMerged} from '../../../record/merge/LazyCaution';
+import {hasNamesakes} from '../../../record/merge/Recorders';
 import {openCase} from '../../../state/CaseActions';
 import {exportCase, holdsCase, importCase, readPickedFile} from '../../../state/FileActions';
 import {useRecords} from '../../../state/Records';
@@ -93,12 +95,15 @@ export async function mergeFile(navigation, details) {
   }
 }
 
-export async function exportFile({details, entries, faults}) {
+export async function exportFile(record) {
+  const {details, entries, faults} = record;
   function onHandedOver(fileCount) {
     if (faults.entries > 0) {
       tellUntilDismissed(words.files.exportedDamaged);
     } else if (fileCount > 1) {
       tellUntilDismissed(words.files.exportedInParts(fileCount));
+    } else if (cautionIfMerged(record) && hasNamesakes(entries)) {
+      tellUntilDismissed(words.files.exportedNamesakes);
     }
   }
   try {
