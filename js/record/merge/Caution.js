@@ -2,23 +2,23 @@ import {MINUTE, timings} from '../../catalog/Limits';
 import {isLoggedHere} from '../Entries';
 import {toIso, toMs} from '../Instants';
 import {standingOf} from './Clocks';
-import {highest} from './Lists';
+import {groupBy, highest} from './Lists';
 import {memoryOf} from './Memory';
-import {sharedRecordersIn} from './Namesakes';
 import {countedTypes, findPairs} from './Pairs';
-import {hasSeveralRecorders, recorderOf, THIS_DEVICE} from './Recorders';
-
-const isFromElsewhere = (entry) => recorderOf(entry) !== THIS_DEVICE;
+import {isFromElsewhere, recorderOf} from './Recorders';
 
 /** The entries up to the last that came from elsewhere. What was logged here since is news to every other recorder. */
 export const broughtTogether = (entries) => entries.slice(0, entries.findLastIndex(isFromElsewhere) + 1);
 
 // Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be one.
 function unaccountedIn(events, groupOf) {
-  const groupsIn = (entries) => new Set(entries.map((entry) => groupOf(recorderOf(entry)))).size;
+  const groupsIn = (entries) => groupBy(entries, (entry) => groupOf(recorderOf(entry))).size;
   const standing = events.filter(({entries}) => entries.some(({deleted}) => !deleted));
   const everyEntry = standing.flatMap(({entries}) => entries);
   const groupCount = groupsIn(everyEntry);
+  if (groupCount < 2) {
+    return [];
+  }
   const partlyLogged = standing.filter(({entries}) => groupsIn(entries) < groupCount);
   return groupsIn(partlyLogged.flatMap(({entries}) => entries)) > 1 ? everyEntry.filter(({deleted}) => !deleted) : [];
 }
@@ -62,7 +62,7 @@ const [lastPairing, lastOfRecord] = [lastResult(), lastResult()];
 // Leaves out what was logged here too late to pair with anything, so that a tap does not change the question.
 function withinReach(entries) {
   const together = broughtTogether(entries);
-  const lastAt = highest(together, (entry) => (isFromElsewhere(entry) ? entry.at : ''))?.at;
+  const lastAt = highest(together.filter(isFromElsewhere), ({at}) => at)?.at;
   const reach = lastAt && toIso(toMs(lastAt) + MINUTE);
   return together.concat(entries.slice(together.length).filter(({at}) => at <= reach));
 }
@@ -90,9 +90,7 @@ const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], cauti
 /** Takes a stored record. Returns what `assess` makes of it. Asking again costs next to nothing. */
 export const assessRecord = ({details, entries}) =>
   lastOfRecord([entries, details.merging, details.startedAt, details.endedAt], () =>
-    hasSeveralRecorders(entries) || sharedRecordersIn(entries).size > 0
-      ? assess(entries, details, memoryOf(details))
-      : nothingInDoubt,
+    entries.some(isFromElsewhere) ? assess(entries, details, memoryOf(details)) : nothingInDoubt,
   );
 
 /** Takes pairs. Returns how many entries are surplus if each is one event. */

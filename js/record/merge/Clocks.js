@@ -3,7 +3,6 @@ import {toMs} from '../Instants';
 import {groupBy} from './Lists';
 import {compareClocks, SAME_OFFSET_MS} from './matching/Offset';
 import {tellingOf} from './matching/Telling';
-import {sharedRecordersIn} from './Namesakes';
 import {recorderOf} from './Recorders';
 import {readShifts} from './Shifts';
 
@@ -82,9 +81,8 @@ export function compareAll(clocks, isKnown = () => false) {
 }
 
 /**
- * How the recorders of some stored entries stand to each other. Returns `{groupOf(recorder), isDoubtful(a, b), shared}`.
+ * How the recorders of some stored entries stand to each other. Returns `{groupOf(recorder), isDoubtful(a, b)}`.
  * Recorders of one group have settled clocks; between doubtful ones, entries within 3 s may well be there by chance.
- * `shared` has those that seem to be several devices.
  */
 export function standingOf(entries, details, {origins, links}) {
   const rows = entries.map((entry) => ({entry, stored: entry}));
@@ -106,9 +104,5 @@ export function standingOf(entries, details, {origins, links}) {
     }
   }
   const doubts = [...known.filter((link) => !holds(link)), ...findings.filter(({doubtful}) => doubtful)];
-  return {
-    groupOf,
-    isDoubtful: (a, b) => groupOf(a) !== groupOf(b) && Boolean(linkBetween(doubts, a, b)),
-    shared: sharedRecordersIn(entries),
-  };
+  return {groupOf, isDoubtful: (a, b) => groupOf(a) !== groupOf(b) && Boolean(linkBetween(doubts, a, b))};
 }

@@ -1,9 +1,9 @@
 // An event is what one or more recorders logged of one happening: `{entries, ms}`, with one entry a device.
 import {timings} from '../../catalog/Limits';
 import {compareText, toMs} from '../Instants';
-import {groupBy} from './Lists';
+import {listsBy} from './Lists';
 import {kindOf, matchTimes, pairsOf, toleranceOf} from './matching/Match';
-import {byDevice} from './Namesakes';
+import {byDevice, sharedRecordersIn} from './Namesakes';
 import {recorderOf} from './Recorders';
 
 // Beyond this many recorders, which only a machine-made file has, possible duplicates are flagged but not paired.
@@ -11,12 +11,15 @@ const MOST_RECORDERS = 12;
 
 const byTime = (a, b) => a.ms - b.ms || compareText(a.entries[0].id, b.entries[0].id);
 
+/** Takes entries. Returns each as an event of its own, in time order. */
+export const singlesOf = (entries) => entries.map((entry) => ({entries: [entry], ms: toMs(entry.at)})).sort(byTime);
+
 function joined(first, second, toleranceMs, mayJoin) {
   const [events, others] = [[...first], [...second]];
   const [ours, theirs] = [first, second].map((some) => some.map(({ms}) => ms));
   for (const {a, b} of pairsOf(matchTimes(ours, theirs, toleranceMs))) {
     if (first[a].entries.every((x) => second[b].entries.every((y) => mayJoin(x, y)))) {
-      const entries = [...first[a].entries, ...second[b].entries];
+      const entries = first[a].entries.concat(second[b].entries);
       events[a] = {entries, ms: ours[a] + ((theirs[b] - ours[a]) * second[b].entries.length) / entries.length};
       others[b] = null;
     }
@@ -26,31 +29,32 @@ function joined(first, second, toleranceMs, mayJoin) {
 
 // The order of joining follows the entries and not the device, so that every device finds the same events.
 function joinAll(lists, toleranceMs, mayJoin) {
-  const ordered = lists.map((list) => list.sort(byTime)).sort(([a], [b]) => byTime(a, b));
+  const ordered = lists.sort(([a], [b]) => byTime(a, b));
   const paired = ordered.slice(0, MOST_RECORDERS).reduce((all, list) => joined(all, list, toleranceMs, mayJoin));
-  return paired.concat(...ordered.slice(MOST_RECORDERS));
+  return ordered.length > MOST_RECORDERS ? paired.concat(...ordered.slice(MOST_RECORDERS)).sort(byTime) : paired;
 }
 
-const listsBy = (items, keyOf) => [...groupBy(items, keyOf).values()];
-const eventsOf = (own) => own.map((entry) => ({entries: [entry], ms: toMs(entry.at)})).sort(byTime);
-const eventsByDevice = (entries, shared) =>
-  listsBy(entries, recorderOf).flatMap((own) =>
-    shared.has(recorderOf(own[0])) ? byDevice(eventsOf(own)) : [eventsOf(own)],
-  );
+const byRecorder = (singles) => listsBy(singles, ({entries}) => recorderOf(entries[0]));
+const recorderIn = (singles) => recorderOf(singles[0].entries[0]);
 
 /**
- * Takes entries, how their recorders stand (see `standingOf`) and `mayJoin(a, b)` for two entries. Returns a list of events for each
- * kind. Entries pair widely between settled clocks, and within 3 s otherwise.
+ * Takes `singlesOf`'s result, `groupOf` (see `standingOf`) and `mayJoin(a, b)` for two entries. Returns a list of events
+ * for each kind. Entries pair widely between settled clocks, and within 3 s otherwise.
  */
-export const eventsByKind = (entries, {groupOf, shared}, mayJoin) =>
-  listsBy(entries, kindOf).map((ofKind) => {
-    const settled = listsBy(ofKind, (entry) => groupOf(recorderOf(entry)));
-    const within = settled.map((some) => joinAll(eventsByDevice(some, shared), toleranceOf(some[0].type), mayJoin));
+export function eventsByKind(singles, groupOf, mayJoin) {
+  const kinds = listsBy(singles, ({entries}) => kindOf(entries[0])).map(byRecorder);
+  const shared = sharedRecordersIn(kinds.flat());
+  return kinds.map((recorders) => {
+    const toleranceMs = toleranceOf(recorders[0][0].entries[0].type);
+    const devices = recorders.flatMap((own) => (shared.has(recorderIn(own)) ? byDevice(own) : [own]));
+    const settled = listsBy(devices, (own) => groupOf(recorderIn(own)));
+    const within = settled.map((some) => joinAll(some, toleranceMs, mayJoin));
     return joinAll(within, timings.duplicateMs, mayJoin);
   });
+}
 
-/** Takes entries and `mayJoin`. Returns the events that they make by type alone, within 3 s. */
-export const closeEvents = (entries, mayJoin) =>
-  listsBy(entries, ({type}) => type).flatMap((ofType) =>
-    joinAll(listsBy(ofType, recorderOf).map(eventsOf), timings.duplicateMs, mayJoin),
+/** Takes `singlesOf`'s result and `mayJoin`. Returns the events that they make by type alone, within 3 s. */
+export const closeEvents = (singles, mayJoin) =>
+  listsBy(singles, ({entries}) => entries[0].type).flatMap((ofType) =>
+    joinAll(byRecorder(ofType), timings.duplicateMs, mayJoin),
   );

@@ -13,6 +13,9 @@ export function groupBy(items, keyOf) {
   return groups;
 }
 
+/** As `groupBy`, but returns the lists alone. */
+export const listsBy = (items, keyOf) => [...groupBy(items, keyOf).values()];
+
 /** Takes items and a function that gives each a number. Returns the total. */
 export const sumOf = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 

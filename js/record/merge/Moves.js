@@ -63,7 +63,7 @@ function suggestedShift(clock, aims, placed) {
 
 function offerFor(clock, shiftMs, aims) {
   const {rows, shifts, baseMs, against, telling} = clock;
-  const moves = shifts.flatMap((ms, index) => (ms === shiftMs || rows[index].entry.deleted ? [] : shiftMs - ms));
+  const moves = shifts.filter((ms, index) => ms !== shiftMs && !rows[index].entry.deleted).map((ms) => shiftMs - ms);
   const isWhole = shiftMs !== baseMs;
   if (!isWhole && !moves.some(isWorthMoving)) {
     return null;
@@ -104,16 +104,15 @@ export function planMoves(clocks, known, findings, answers) {
 }
 
 /**
- * Takes a clock of `planMoves`. Returns its rows with their entries moved as decided, and `leftBehindMs` for each:
- * how far it would have to move to join the rest.
+ * Takes a clock of `planMoves`. Returns its rows with their entries moved as decided, and for any that is left behind
+ * `leftBehindMs`: how far it would have to move to join the rest.
  */
 export const movedRows = ({rows, shifts, shiftMs, baseMs}) =>
   rows.map((row, index) => {
-    const [fromMs, aimMs] = [shifts[index], shiftMs ?? shifts[index]];
+    const fromMs = shifts[index];
+    const aimMs = shiftMs ?? fromMs;
     const knowing = row.arrives && (baseMs !== 0 || row.entry.movedMs) ? {...row.entry, movedMs: fromMs} : row.entry;
-    return {
-      ...row,
-      entry: aimMs === fromMs ? knowing : shifted(row.entry, fromMs, aimMs),
-      leftBehindMs: (shiftMs ?? baseMs) - aimMs,
-    };
+    const entry = aimMs === fromMs ? knowing : shifted(row.entry, fromMs, aimMs);
+    const leftBehindMs = (shiftMs ?? baseMs) - aimMs;
+    return entry === row.entry && leftBehindMs === 0 ? row : {...row, entry, leftBehindMs};
   });

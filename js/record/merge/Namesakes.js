@@ -1,9 +1,7 @@
 // A file names its devices, so one that was merged from two devices of one name arrives as one recorder's entries.
 // That recorder gives itself away by logging event after event twice.
 import {SECOND, timings} from '../../catalog/Limits';
-import {toMs} from '../Instants';
 import {groupBy, sumOf} from './Lists';
-import {kindOf} from './matching/Match';
 import {recorderOf, THIS_DEVICE} from './Recorders';
 import {isDeletedCopy} from './Stamps';
 
@@ -15,39 +13,43 @@ const FEWEST_KINDS = 2;
 const FEWEST_ECHOES = 3;
 const LEAST_SHARE = 0.05;
 
+const tellsOfEvent = (entry) => entry.type !== 'timer_end' && (!entry.deleted || isDeletedCopy(entry));
+
 // A double tap is no sign of a second device, unless one of the two was deleted as the other's copy.
-function echoesIn(ofKind) {
-  const timed = ofKind.map((entry) => ({entry, ms: toMs(entry.at)})).sort((a, b) => a.ms - b.ms);
-  return timed.filter(({entry, ms}, index) => {
-    const before = timed[index - 1];
-    const gapMs = ms - before?.ms;
-    return gapMs <= ECHO_MS && (gapMs > timings.repeatMs || entry.deleted !== before.entry.deleted);
-  }).length;
+function isEcho({entries, ms}, index, all) {
+  const gapMs = index > 0 ? ms - all[index - 1].ms : Infinity;
+  if (gapMs > ECHO_MS) {
+    return false;
+  }
+  const [first, second] = [all[index - 1].entries[0], entries[0]];
+  return (gapMs > timings.repeatMs || first.deleted !== second.deleted) && tellsOfEvent(first) && tellsOfEvent(second);
 }
 
-function isSeveralDevices(own) {
-  const telling = own.filter((entry) => entry.type !== 'timer_end' && (!entry.deleted || isDeletedCopy(entry)));
-  const echoes = Array.from(groupBy(telling, kindOf).values(), echoesIn).filter(Boolean);
-  const count = sumOf(echoes, Number);
-  return echoes.length >= FEWEST_KINDS && count >= Math.max(FEWEST_ECHOES, LEAST_SHARE * telling.length);
+function isSeveralDevices(kinds) {
+  const lengthOf = (lists) => sumOf(lists, ({length}) => length);
+  const echoes = kinds.map((singles) => singles.filter(isEcho)).filter(({length}) => length > 0);
+  return echoes.length >= FEWEST_KINDS && lengthOf(echoes) >= Math.max(FEWEST_ECHOES, LEAST_SHARE * lengthOf(kinds));
 }
 
-/** Takes entries. Returns the Set of their recorders that seem to be several devices of one name. */
-export function sharedRecordersIn(entries) {
-  const recorders = groupBy(entries, recorderOf);
+/**
+ * Takes lists of single events (see Events.js) in time order, one for each kind and recorder. Returns the Set of the
+ * recorders that seem to be several devices of one name.
+ */
+export function sharedRecordersIn(lists) {
+  const recorders = groupBy(lists, ([{entries}]) => recorderOf(entries[0]));
   recorders.delete(THIS_DEVICE);
   return new Set([...recorders.keys()].filter((id) => isSeveralDevices(recorders.get(id))));
 }
 
-/** Takes such a recorder's `{ms}` of one kind, in time order. Returns lists of them, in none of which an event is twice. */
-export function byDevice(timed) {
+/** Takes one of those lists. Returns it as several, in none of which an event is twice. */
+export function byDevice(singles) {
   const lists = [];
-  for (const item of timed) {
-    const list = lists.find((some) => item.ms - some.at(-1).ms > ECHO_MS);
+  for (const single of singles) {
+    const list = lists.find((some) => single.ms - some.at(-1).ms > ECHO_MS);
     if (list) {
-      list.push(item);
+      list.push(single);
     } else {
-      lists.push([item]);
+      lists.push([single]);
     }
   }
   return lists;

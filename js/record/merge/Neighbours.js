@@ -1,24 +1,28 @@
 import {timings} from '../../catalog/Limits';
-import {toMs} from '../Instants';
-import {groupBy} from './Lists';
 import {recorderOf} from './Recorders';
 
-/** Takes entries. Returns the Set of ids that have an entry of the same type, from another recorder, within 3 s. */
-export function idsWithNeighbour(entries) {
-  const ids = new Set();
-  for (const ofType of groupBy(entries, ({type}) => type).values()) {
-    const forwards = ofType.map((entry) => ({id: entry.id, by: recorderOf(entry), ms: toMs(entry.at)}));
-    forwards.sort((a, b) => a.ms - b.ms);
-    for (const list of [forwards, [...forwards].reverse()]) {
-      let [last, lastFromElsewhere] = [null, null];
-      for (const item of list) {
-        const nearest = last?.by === item.by ? lastFromElsewhere : last;
-        if (nearest && Math.abs(item.ms - nearest.ms) <= timings.duplicateMs) {
-          ids.add(item.id);
-        }
-        [last, lastFromElsewhere] = [item, nearest];
-      }
+// Goes through single events one way, and adds to `found` each that comes soon after another recorder's of its type.
+function findFollowers(singles, found) {
+  const latest = new Map();
+  for (const single of singles) {
+    const entry = single.entries[0];
+    const last = latest.get(entry.type) ?? {by: null, ms: Infinity, elsewhereMs: Infinity};
+    if (last.by !== recorderOf(entry)) {
+      last.elsewhereMs = last.ms;
+      last.by = recorderOf(entry);
+      latest.set(entry.type, last);
+    }
+    last.ms = single.ms;
+    if (Math.abs(single.ms - last.elsewhereMs) <= timings.duplicateMs) {
+      found.add(single);
     }
   }
-  return ids;
+}
+
+/** Takes `singlesOf`'s result. Returns the Set of those that have one of their type, from another recorder, within 3 s. */
+export function withNeighbour(singles) {
+  const found = new Set();
+  findFollowers(singles, found);
+  findFollowers([...singles].reverse(), found);
+  return found;
 }

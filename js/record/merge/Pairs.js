@@ -1,11 +1,11 @@
 import {compareEntries, inTimelineOrder} from '../Entries';
 import {compareText, toMs} from '../Instants';
 import {findRepeats} from '../Marks';
-import {closeEvents, eventsByKind} from './Events';
+import {closeEvents, eventsByKind, singlesOf} from './Events';
 import {groupBy} from './Lists';
 import {toleranceOf} from './matching/Match';
 import {SAME_OFFSET_MS} from './matching/Offset';
-import {idsWithNeighbour} from './Neighbours';
+import {withNeighbour} from './Neighbours';
 import {recorderOf} from './Recorders';
 import {isDeletedCopy, nudged} from './Stamps';
 import {detailCount} from './Versions';
@@ -27,9 +27,11 @@ export function unlessParted(parted) {
 }
 
 const isLive = (entry) => !entry.deleted;
-const differIn = (entries, read) => entries.some((a) => entries.some((b) => read(a) && read(b) && read(a) !== read(b)));
-const disagree = (entries) =>
-  differIn(entries, ({energyJ}) => energyJ) || differIn(entries, ({text}) => text?.trim().toLowerCase());
+const anyTwo = (entries, test) => entries.some((a, index) => entries.some((b, n) => n > index && test(a, b)));
+const differ = (a, b) => Boolean(a && b) && a !== b;
+const wordsOf = ({text}) => text?.trim().toLowerCase();
+const disagree = (a, b) => differ(a.energyJ, b.energyJ) || differ(wordsOf(a), wordsOf(b));
+const haveOneName = (a, b) => recorderOf(a) === recorderOf(b);
 
 /** Takes entries. Returns the ms from the earliest to the latest. */
 export function gapOf(entries) {
@@ -44,7 +46,7 @@ const pairOf = (entries, doubt) => ({
     .join(),
   type: entries[0].type,
   entries,
-  doubt: disagree(entries) ? 'details' : doubt,
+  doubt: anyTwo(entries, disagree) ? 'details' : doubt,
 });
 
 // Both taps of a double tap stay, or the one that is left would no longer show as a repeat, and yet count.
@@ -60,7 +62,9 @@ function survivorOrderIn(events) {
 // Where shocks come in stacks, a wide pair is as likely to be two shocks of which each recorder missed one.
 function comesInStacks(events) {
   const {type} = events[0].entries[0];
-  return countedTypes.includes(type) && events.some(({ms}, n) => ms - events[n - 1]?.ms <= 2 * toleranceOf(type));
+  return (
+    countedTypes.includes(type) && events.some(({ms}, n) => n > 0 && ms - events[n - 1].ms <= 2 * toleranceOf(type))
+  );
 }
 
 /**
@@ -71,7 +75,7 @@ function comesInStacks(events) {
  * - `flaggedIds`: the Set of possible duplicates, which is both of those;
  * - `kinds`: the events of each kind (see Events.js), with the deleted copies.
  */
-export function findPairs(entries, standing, parted) {
+export function findPairs(entries, {groupOf, isDoubtful}, parted) {
   const mayJoin = unlessParted(parted);
   const pairs = [];
   const [matchedIds, flaggedIds] = [new Set(), new Set()];
@@ -79,35 +83,38 @@ export function findPairs(entries, standing, parted) {
     pairs.push(pairOf(live, doubt));
     live.forEach(({id}) => flaggedIds.add(id));
   }
-  const onDoubtfulClocks = (live) =>
-    live.some((a) => live.some((b) => standing.isDoubtful(recorderOf(a), recorderOf(b))));
-  const doubtAbout = (live) =>
-    new Set(live.map(recorderOf)).size < live.length ? 'oneName' : onDoubtfulClocks(live) ? 'clocks' : null;
+  const areOnDoubtfulClocks = (a, b) => isDoubtful(recorderOf(a), recorderOf(b));
+  function doubtAbout(live, isStacked) {
+    if (anyTwo(live, haveOneName)) {
+      return 'oneName';
+    }
+    return anyTwo(live, areOnDoubtfulClocks) ? 'clocks' : isStacked && gapOf(live) > SAME_OFFSET_MS ? 'crowded' : null;
+  }
   // A deleted copy keeps its place, or its survivor would pair again with the next entry of that recorder.
-  const telling = entries.filter((entry) => isLive(entry) || isDeletedCopy(entry));
-  const kinds = eventsByKind(telling, standing, mayJoin);
+  const singles = singlesOf(entries.filter((entry) => isLive(entry) || isDeletedCopy(entry)));
+  const kinds = eventsByKind(singles, groupOf, mayJoin);
   for (const events of kinds) {
     const [isStacked, order] = [comesInStacks(events), survivorOrderIn(events)];
     for (const event of events.filter((one) => one.entries.length > 1)) {
       const live = event.entries.filter(isLive);
       if (live.length > 1) {
-        const isCrowded = isStacked && gapOf(live) > SAME_OFFSET_MS;
-        addPair(live.sort(order), doubtAbout(live) ?? (isCrowded ? 'crowded' : null));
+        addPair(live.sort(order), doubtAbout(live, isStacked));
       } else if (live.length === 1) {
         matchedIds.add(live[0].id);
       }
     }
   }
   // What is left within 3 s is notes in other words, and second taps beside an entry that has had its copy.
-  const live = entries.filter(isLive);
-  const close = idsWithNeighbour(live);
-  const left = live.filter(({id}) => !flaggedIds.has(id) && close.has(id));
+  const close = withNeighbour(singles.filter((single) => isLive(single.entries[0])));
+  const left = singles.filter((single) => close.has(single) && !flaggedIds.has(single.entries[0].id));
   const isUnexplained = (a, b) => mayJoin(a, b) && !(matchedIds.has(a.id) && matchedIds.has(b.id));
   for (const event of closeEvents(left, isUnexplained).filter((one) => one.entries.length > 1)) {
     addPair(event.entries.sort(survivorFirst), 'crowded');
   }
   const partedIds = new Set(parted.flat());
-  const strays = left.filter(({id}) => !flaggedIds.has(id) && !matchedIds.has(id) && !partedIds.has(id));
+  const strays = left
+    .flatMap((single) => single.entries)
+    .filter(({id}) => !flaggedIds.has(id) && !matchedIds.has(id) && !partedIds.has(id));
   strays.forEach(({id}) => flaggedIds.add(id));
   return {pairs: pairs.sort((a, b) => compareEntries(a.entries[0], b.entries[0])), flaggedIds, strays, kinds};
 }

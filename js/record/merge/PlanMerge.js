@@ -10,8 +10,11 @@ import {isDeletedCopy, nudged} from './Stamps';
 import {findLastOfPairs} from './Survivors';
 
 function withMoves(rows, clocks) {
-  const moved = new Map(clocks.flatMap(movedRows).map((row) => [row.entry.id, row]));
-  return rows.map(({entry}) => moved.get(entry.id));
+  const moved = new Map();
+  for (const clock of clocks) {
+    movedRows(clock).forEach((row, index) => row !== clock.rows[index] && moved.set(clock.rows[index], row));
+  }
+  return rows.map((row) => moved.get(row) ?? row);
 }
 
 // How far the entries of the device that began the case end up from where one side, 'stored' or 'incoming', had them.
@@ -75,7 +78,7 @@ export function planMerge(comparison, decisions = {}) {
   const details = detailsAfter(ours.details, detailConflicts);
 
   const standing = standingOf(broughtTogether(rows.map(({entry}) => entry)), details, {...known, links});
-  const lastOfPairs = findLastOfPairs(rows, standing, known.parted);
+  const lastOfPairs = findLastOfPairs(rows, standing.groupOf, known.parted);
   const lastRows = new Set(lastOfPairs.map(({last}) => last));
   const entries = rows.map((row) => standingEntry(row, lastRows));
   const changesTheCounted = rows.some(

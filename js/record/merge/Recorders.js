@@ -1,20 +1,17 @@
 // A recorder is a device, not a name. Its id is THIS_DEVICE, or else its name, or else a number if that name was taken
 // by another device. Only the number is stored, as the entry's local `recorder`.
 import {isLoggedHere} from '../Entries';
-import {groupBy} from './Lists';
+import {groupBy, listsBy} from './Lists';
 
 export const THIS_DEVICE = true;
 
 export const recorderOf = (entry) => (isLoggedHere(entry) ? THIS_DEVICE : (entry.recorder ?? entry.source));
 
-/** Whether a case's entries come from more than one recorder. Quick enough to ask after every tap. */
-export function hasSeveralRecorders(entries) {
-  const first = entries.length > 0 && recorderOf(entries[0]);
-  return entries.some((entry) => recorderOf(entry) !== first);
-}
+export const isFromElsewhere = (entry) => recorderOf(entry) !== THIS_DEVICE;
 
 /** Whether two of some entries' recorders have one name, which a file cannot show. */
-export const hasNamesakes = (entries) => [...groupBy(entries, ({source}) => source).values()].some(hasSeveralRecorders);
+export const hasNamesakes = (entries) =>
+  listsBy(entries, ({source}) => source).some((named) => groupBy(named, recorderOf).size > 1);
 
 const latest = (entries, field) => entries.reduce((last, entry) => (entry[field] > last ? entry[field] : last), '');
 const allAfter = (entries, others, field) => {

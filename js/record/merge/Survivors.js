@@ -1,4 +1,4 @@
-import {eventsByKind} from './Events';
+import {eventsByKind, singlesOf} from './Events';
 import {survivorFirst, unlessParted} from './Pairs';
 import {shifted} from './Shifts';
 import {isDeletedCopy} from './Stamps';
@@ -20,18 +20,22 @@ function lastOf(rows) {
 
 /**
  * Finds the events that a merge would leave with no entry, as when each device deleted the other's copy. Takes the rows
- * (see `matchVersions`) with their moves made, how their recorders stand and the parted lists of ids. Returns `{last, rows}` for each,
+ * (see `matchVersions`) with their moves made, `groupOf` and the parted lists of ids. Returns `{last, rows}` for each,
  * where `last` is the row to keep. An entry that the user parted from its pair is kept likewise.
  */
-export function findLastOfPairs(rows, standing, parted) {
+export function findLastOfPairs(rows, groupOf, parted) {
   const deletedTypes = new Set(
     rows.filter((row) => row.conflict && wasLive(row) && isDeletedByDefault(row)).map(({entry}) => entry.type),
   );
-  const byId = new Map(rows.filter(({entry}) => deletedTypes.has(entry.type)).map((row) => [row.entry.id, row]));
+  if (deletedTypes.size === 0) {
+    return [];
+  }
+  const byId = new Map(rows.map((row) => [row.entry.id, row]));
   const entries = Array.from(byId.values(), ({entry, leftBehindMs}) =>
     leftBehindMs ? shifted(entry, 0, leftBehindMs) : entry,
   );
-  const lost = eventsByKind(entries, standing, unlessParted(parted))
+  const lost = eventsByKind(singlesOf(entries), groupOf, unlessParted(parted))
+    .filter(([event]) => deletedTypes.has(event.entries[0].type))
     .flatMap((events) => events.map((event) => event.entries.map(({id}) => byId.get(id))))
     .filter((some) => isLostByMerging(some) && some.some(wasLive));
   const isTakenForCopy = (row) =>

@@ -1,7 +1,6 @@
 import {stepsOf} from '../History';
-import {eventsByKind} from './Events';
+import {eventsByKind, singlesOf} from './Events';
 import {memoryOf} from './Memory';
-import {sharedRecordersIn} from './Namesakes';
 import {unlessParted} from './Pairs';
 import {isDeletedCopy, nudged} from './Stamps';
 
@@ -52,8 +51,7 @@ function keepingEventsSingle({entries, details}, usersSteps, broughtIds, undone)
   );
   const deletedIds = new Set(changes.filter(({before}) => before.deleted === false).map(({id}) => id));
   const asPaired = entries.map((entry) => ({...entry, at: pairedAt.get(entry.id) ?? entry.at}));
-  const standing = {groupOf: () => 'settled', shared: sharedRecordersIn(entries)};
-  const events = eventsByKind(asPaired, standing, unlessParted(memoryOf(details).parted)).flat();
+  const events = eventsByKind(singlesOf(asPaired), () => 'settled', unlessParted(memoryOf(details).parted)).flat();
   const isLiveAfter = ({id}) => undone.get(id)?.deleted === false;
   return events.flatMap((event) => {
     const [brought, own] = [true, false].map((is) => event.entries.filter(({id}) => broughtIds.has(id) === is));

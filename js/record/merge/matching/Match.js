@@ -20,6 +20,23 @@ export function fitOf(gapMs) {
   return 1 / (1 + squared * squared);
 }
 
+/** Takes ascending times. Returns how many are before `ms`. */
+function countBefore(times, ms) {
+  let [low, high] = [0, times.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (times[middle] < ms) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** Takes ascending times in whole ms. Returns those from one time to another, both included. */
+export const timesWithin = (times, from, to) => times.slice(countBefore(times, from), countBefore(times, to + 1));
+
 /**
  * Pairs two ascending lists of times one to one and in order, for the best total fit, after adding `moveMs` to the
  * second. Returns the last pair, or null. A pair is `{a, b, gapMs, fit, count, before}`: its place in each list, the first

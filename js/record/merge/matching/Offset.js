@@ -1,11 +1,12 @@
 import {SECOND, timings} from '../../../catalog/Limits';
 import {highest, sumOf} from '../Lists';
-import {matchTimes, pairsOf, toleranceOf} from './Match';
+import {matchTimes, pairsOf, timesWithin, toleranceOf} from './Match';
 import {roleOf, scoreOf, signsOfHandover, signsOfOneStory, weights} from './Score';
 
 /** Two offsets this close are the same one, since taps scatter as much. */
 export const SAME_OFFSET_MS = 10 * SECOND;
 
+const FURTHEST_MS = timings.clockOffsetMaxMs + SAME_OFFSET_MS;
 const BIN_MS = 5 * SECOND;
 const MOST_CANDIDATES = 10;
 const MOST_SAMPLED = 40;
@@ -28,11 +29,9 @@ function mostVotedMoves(kinds) {
   for (const {type, ours, theirs} of kinds) {
     const weight = weights[`${roleOf(type, Math.max(ours.length, theirs.length))}Pairs`];
     for (const ourMs of ours) {
-      for (const ms of theirs) {
-        if (Math.abs(ourMs - ms) <= timings.clockOffsetMaxMs + SAME_OFFSET_MS) {
-          const bin = Math.round((ourMs - ms) / BIN_MS);
-          votes.set(bin, (votes.get(bin) ?? 0) + weight);
-        }
+      for (const ms of timesWithin(theirs, ourMs - FURTHEST_MS, ourMs + FURTHEST_MS)) {
+        const bin = Math.round((ourMs - ms) / BIN_MS);
+        votes.set(bin, (votes.get(bin) ?? 0) + weight);
       }
     }
   }

@@ -1,7 +1,7 @@
 // How strongly two tellings suggest one story at an offset, or a handover. Each score is a sum of signs times their
 // weights, in natural log odds. scripts/merge-weights.js fits the weights.
 import {MINUTE, SECOND} from '../../../catalog/Limits';
-import {fitOf, matchTimes, toleranceOf} from './Match';
+import {fitOf, matchTimes, timesWithin, toleranceOf} from './Match';
 
 export const weights = {
   cyclePairs: 0.18,
@@ -38,8 +38,6 @@ const rhythmic = {cpr_start: 'cycle', cpr_pause: 'cycle', rhythm_check: 'cycle',
 export const roleOf = (type, timesLogged) =>
   rhythmic[type] ?? (timesLogged <= (type === 'note' ? 1 : MOST_OF_A_LANDMARK) ? 'landmark' : 'cycle');
 
-const countWithin = (times, from, to) => times.reduce((count, ms) => count + Number(ms >= from && ms <= to), 0);
-
 // Times that are equal to the millisecond were copied or typed, and say nothing about the clocks.
 const agreement = (a, b, moveMs, stretch = 1) =>
   a === null || b === null || a === b ? 0 : fitOf((a - b - moveMs) / stretch);
@@ -63,7 +61,7 @@ export function signsOfOneStory(first, second, moveMs) {
   for (const [kind, {type}] of new Map([...first.kinds, ...second.kinds])) {
     const [ours, theirs] = [first, second].map(({kinds}) => kinds.get(kind)?.times ?? []);
     const role = roleOf(type, Math.max(ours.length, theirs.length));
-    const whileBoth = countWithin(ours, from, to) + countWithin(theirs, from - moveMs, to - moveMs);
+    const whileBoth = timesWithin(ours, from, to).length + timesWithin(theirs, from - moveMs, to - moveMs).length;
     const {fit: paired = 0, count = 0} = matchTimes(ours, theirs, toleranceOf(type), moveMs) ?? {};
     const shared = ours.length > 0 && theirs.length > 0;
     add(`${role}Pairs`, paired);
