@@ -166,6 +166,18 @@ test.describe('large files', () => {
     await expect(control(page, 'merge-skipped')).toHaveText(/^5,?000$/);
   });
 
+  test('the screen takes no touch or key while a large file is being stored', async ({page}) => {
+    await setWrites(page, 'stalled');
+    await importFile(page, fileOf(makeNotes(1000)));
+    await expect(control(page, 'progress')).toContainText('Saving');
+    const {x, y} = await control(page, 'new-case').first().boundingBox();
+    await page.touchscreen.tap(x + 20, y + 20);
+    await control(page, 'new-case').first().press('Enter');
+    await setWrites(page, 'working');
+    await expectRows(page, 'case-row', ['1,000 events']);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
   test('a case past 5,000 entries goes out in parts that merge back into one', async ({page}) => {
     await importAndOpen(page, fileOf(makeNotes(5000)));
     await tap(page, 'reopen-case');

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {beneathCover} from '../device/cover';
 import {useProgress} from '../prompts/Progress';
 import {useQuestion} from '../prompts/Questions';
 import {useMessage} from '../prompts/Toasts';
@@ -36,10 +37,16 @@ export function Workspace() {
   const question = useQuestion();
   const working = useProgress();
   useEffect(() => dropQuestion, []);
-  const blocked = question !== null || working !== null;
+  const asking = question !== null;
   return (
     <>
-      <View inert={blocked} aria-hidden={blocked} collapsable={false} style={[shapes.fill, blocked && styles.blocked]}>
+      <View
+        inert={asking}
+        aria-hidden={asking || working !== null}
+        collapsable={false}
+        style={[shapes.fill, asking && styles.blocked]}
+        {...(working && beneathCover)}
+      >
         <Navigator />
       </View>
       <PartGuard>
