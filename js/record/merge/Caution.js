@@ -2,6 +2,7 @@ import {MINUTE, timings} from '../../catalog/Limits';
 import {isLoggedHere} from '../Entries';
 import {toIso, toMs} from '../Instants';
 import {standingOf} from './Clocks';
+import {areOfSeveralDevices} from './Events';
 import {groupBy, highest} from './Lists';
 import {memoryOf} from './Memory';
 import {countedTypes, findPairs} from './Pairs';
@@ -62,6 +63,9 @@ const [lastPairing, lastOfRecord] = [lastResult(), lastResult()];
 // Leaves out what was logged here too late to pair with anything, so that a tap does not change the question.
 function withinReach(entries) {
   const together = broughtTogether(entries);
+  if (together.length === entries.length) {
+    return entries;
+  }
   const lastAt = highest(together.filter(isFromElsewhere), ({at}) => at)?.at;
   const reach = lastAt && toIso(toMs(lastAt) + MINUTE);
   return together.concat(entries.slice(together.length).filter(({at}) => at <= reach));
@@ -90,7 +94,9 @@ const nothingInDoubt = {pairs: [], flaggedIds: new Set(), unaccounted: [], cauti
 /** Takes a stored record. Returns what `assess` makes of it. Asking again costs next to nothing. */
 export const assessRecord = ({details, entries}) =>
   lastOfRecord([entries, details.merging, details.startedAt, details.endedAt], () =>
-    entries.some(isFromElsewhere) ? assess(entries, details, memoryOf(details)) : nothingInDoubt,
+    entries.some(isFromElsewhere) && areOfSeveralDevices(entries)
+      ? assess(entries, details, memoryOf(details))
+      : nothingInDoubt,
   );
 
 /** Takes pairs. Returns how many entries are surplus if each is one event. */

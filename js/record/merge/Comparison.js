@@ -10,7 +10,8 @@ function asEntriesOf({details, entries}, file, origins) {
   const storedIds = new Set(entries.map(({id}) => id));
   return file.entries.map((entry) => {
     const recorder = storedIds.has(entry.id) ? entry.source : recorders.get(entry.source);
-    return {...entry, caseId: details.id, ...(recorder !== entry.source && {recorder})};
+    const ours = entry.caseId === details.id ? entry : {...entry, caseId: details.id};
+    return recorder === entry.source ? ours : {...ours, recorder};
   });
 }
 

@@ -23,6 +23,9 @@ function commonestMove(shifts) {
 // the move of another device of the same name.
 function moveShownBy(own) {
   const moved = own.filter((entry) => isOnlyNudged(entry) && Math.abs(lagOf(entry)) > SECOND);
+  if (moved.length === 0) {
+    return 0;
+  }
   const moveMs = middleOf(moved.map(lagOf));
   const alike = moved.filter((entry) => isAbout(lagOf(entry), moveMs));
   const until = highest(alike, ({createdAt}) => createdAt)?.createdAt;

@@ -6,6 +6,9 @@ const EVEN_GAP_MS = 7 * SECOND;
 // An entry is tried against this many on each side, which keeps a machine-made burst from taking quadratic time.
 const REACH = 8;
 
+// Added to a limit, this takes in the times that equal it.
+const TINY_MS = 0.001;
+
 const toleranceS = {cpr_start: 20, cpr_pause: 20, rhythm_check: 20, note: 20, shock: 30, timer_end: 3};
 
 /** How far apart, in ms, two recorders' entries of a type can be and still pair. */
@@ -20,22 +23,19 @@ export function fitOf(gapMs) {
   return 1 / (1 + squared * squared);
 }
 
-/** Takes ascending times. Returns how many are before `ms`. */
-function countBefore(times, ms) {
-  let [low, high] = [0, times.length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (times[middle] < ms) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
+/** Takes ascending times. Returns how many are before `ms`, going on from a count that is known not to be too high. */
+function countBefore(times, ms, known = 0) {
+  let count = known;
+  while (count < times.length && times[count] < ms) {
+    count += 1;
   }
-  return low;
+  return count;
 }
 
-/** Takes ascending times in whole ms. Returns those from one time to another, both included. */
-export const timesWithin = (times, from, to) => times.slice(countBefore(times, from), countBefore(times, to + 1));
+/** Takes ascending times. Returns those from one time to another, both included. */
+export const timesWithin = (times, from, to) => times.slice(countBefore(times, from), countBefore(times, to + TINY_MS));
+
+const fitUpTo = (pair) => pair?.fit ?? 0;
 
 /**
  * Pairs two ascending lists of times one to one and in order, for the best total fit, after adding `moveMs` to the
@@ -43,40 +43,32 @@ export const timesWithin = (times, from, to) => times.slice(countBefore(times, f
  * time less the second, the total fit and number of pairs up to it, and the pair before it.
  */
 export function matchTimes(first, second, toleranceMs, moveMs = 0) {
-  // The best chain of pairs that uses nothing beyond each place of `second`. Places past its end share its last value.
-  const chains = [];
-  const chainUpTo = (b) => chains[Math.min(b, chains.length - 1)] ?? null;
+  // At `n`, the best chain of pairs that uses only the first `n` of `second`. Places past its end share its last value.
+  const chains = [null];
   let [from, level, to] = [0, -1, 0];
-  first.forEach((time, a) => {
-    const ms = time - moveMs;
-    while (second[from] < ms - toleranceMs) {
-      from += 1;
+  for (let a = 0; a < first.length; a += 1) {
+    const ms = first[a] - moveMs;
+    from = countBefore(second, ms - toleranceMs, from);
+    to = countBefore(second, ms + toleranceMs + TINY_MS, to);
+    level = Math.min(countBefore(second, ms, level + 1), to);
+    const start = Math.max(from, level - REACH);
+    const end = Math.min(to, level + REACH);
+    while (chains.length <= end) {
+      chains.push(chains[chains.length - 1]);
     }
-    while (second[to] <= ms + toleranceMs) {
-      to += 1;
-    }
-    do {
-      level += 1;
-    } while (second[level] < ms);
-    level = Math.min(level, to);
-    const [start, end] = [Math.max(from, level - REACH), Math.min(to, level + REACH)];
-    while (chains.length < end) {
-      chains.push(chainUpTo(chains.length));
-    }
-    let before = chainUpTo(start - 1);
+    let before = chains[start];
     let best = null;
     for (let b = start; b < end; b += 1) {
       const gapMs = ms - second[b];
-      const fit = (before?.fit ?? 0) + fitOf(gapMs);
-      const without = chains[b];
-      if (fit > (best?.fit ?? 0)) {
+      const fit = fitUpTo(before) + fitOf(gapMs);
+      if (fit > fitUpTo(best)) {
         best = {a, b, gapMs, fit, count: (before?.count ?? 0) + 1, before};
       }
-      chains[b] = best.fit > (without?.fit ?? 0) ? best : without;
-      before = without;
+      before = chains[b + 1];
+      chains[b + 1] = best.fit > fitUpTo(before) ? best : before;
     }
-  });
-  return chains.at(-1) ?? null;
+  }
+  return chains.at(-1);
 }
 
 /** The pairs of a `matchTimes` result, last first. */
