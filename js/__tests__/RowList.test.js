@@ -1,8 +1,10 @@
 import {act, render, screen} from '@testing-library/react-native';
+import {cloneElement} from 'react';
 import {Text} from 'react-native';
 import {RowList} from '../controls/RowList';
 
 jest.useFakeTimers();
+jest.mock('../device/window', () => ({useWindowSize: () => ({width: 800, height: 600})}));
 
 const rowsOf = (count) => Array.from({length: count}, (_, index) => ({key: `Row ${index}`}));
 const listOf = (rows, suffix = '') => (
@@ -28,10 +30,11 @@ test('an empty list shows its header and what stands in for the rows', () => {
   expect(screen.getByText('Nothing')).toBeTruthy();
 });
 
-test('a list of 100 rows is drawn whole', async () => {
-  render(listOf(rowsOf(100)));
+test.each([false, true])('a list of 100 rows is drawn whole and in order (opensAtEnd: %s)', async (opensAtEnd) => {
+  const rows = rowsOf(100);
+  render(cloneElement(listOf(rows), {opensAtEnd}));
   await layOut();
-  expect(screen.getAllByTestId('row')).toHaveLength(100);
+  expect(screen.getAllByTestId('row').map(({props}) => props.children)).toEqual(rows.map(({key}) => key));
 });
 
 test('a list of 5,000 rows draws only its first, and draws them again when their look changes', async () => {

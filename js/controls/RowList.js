@@ -1,22 +1,24 @@
 import {Fragment, useDeferredValue, useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {selfContained} from '../device/plain';
+import {useWindowSize} from '../device/window';
 import {shapes} from '../theme/Shapes';
 
 // A list of up to this many rows is drawn whole, so that a screen reader or the browser's search can reach all of it.
 const SHORT_LIST = 100;
-// Enough to fill a tablet held upright. The rest follow the first paint.
-const FIRST_ROWS = 24;
+const LEAST_ROW_HEIGHT = 48;
 
 function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) {
   const scroller = useRef(null);
   const [atEnd] = useState(opensAtEnd);
-  const drawn = useDeferredValue(SHORT_LIST, atEnd ? SHORT_LIST : FIRST_ROWS);
+  // The first paint has only as many rows as can be in view.
+  const most = useDeferredValue(SHORT_LIST, Math.ceil(useWindowSize().height / LEAST_ROW_HEIGHT));
+  const drawn = atEnd ? rows.slice(-most) : rows.slice(0, most);
   useLayoutEffect(() => {
     if (atEnd) {
       scroller.current.scrollToEnd({animated: false});
     }
-  }, [atEnd]);
+  }, [atEnd, most]);
 
   const [soughtKey, setSoughtKey] = useState(null);
   useImperativeHandle(ref, () => ({showRow: (index) => setSoughtKey(rows[index]?.key)}));
@@ -29,7 +31,7 @@ function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) 
     <ScrollView ref={scroller} {...props}>
       {header}
       {rows.length === 0 && empty}
-      {rows.slice(0, drawn).map((row) => (
+      {drawn.map((row) => (
         <Fragment key={row.key}>
           {row.key === soughtKey && <View onLayout={scrollToSought} />}
           {renderRow(row)}
@@ -40,8 +42,8 @@ function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) 
 }
 
 /**
- * A scrolling list of rows that size themselves. Each row has a `key`, and a `kind` where rows differ in shape. A long
- * list reuses a row's components for other rows, so they keep no state. `header` scrolls with the rows, `empty` stands
+ * A scrolling list of rows that size themselves. Each row has a `key`. A long list
+ * reuses a row's components for other rows, so they keep no state. `header` scrolls with the rows, `empty` stands
  * in for them, and `ref` gets `showRow(index)`.
  */
 export function RowList({focusable, ...props}) {
