@@ -19,3 +19,13 @@ export function findRepeats(ordered, withinMs = timings.repeatMs) {
   }
   return repeats;
 }
+
+/** Takes entries in timeline order and one of them. Returns it, after those that are near enough for it to repeat. */
+export function withinRepeatOf(ordered, entry) {
+  const index = ordered.indexOf(entry);
+  let first = index;
+  while (first > 0 && toMs(entry.at) - toMs(ordered[first - 1].at) <= timings.repeatMs) {
+    first -= 1;
+  }
+  return ordered.slice(first, index + 1);
+}
