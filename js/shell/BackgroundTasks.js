@@ -10,6 +10,7 @@ import {followTimerWithAlert} from '../state/BackgroundAlert';
 import {listCasesAhead} from '../state/CaseActions';
 import {useRecords} from '../state/Records';
 import {words} from '../wording';
+import {useWarmUp} from './WarmUp';
 
 function reportTrouble({troubled}, before) {
   if (troubled !== before.troubled) {
@@ -47,4 +48,11 @@ function useStartUpWork() {
 }
 
 /** What the open app does whichever screen is showing, as one hook each. */
-export const backgroundTasks = [useActiveCase, useScreenAndTone, useTimerAlert, useTroubleReports, useStartUpWork];
+export const backgroundTasks = [
+  useActiveCase,
+  useScreenAndTone,
+  useTimerAlert,
+  useTroubleReports,
+  useStartUpWork,
+  useWarmUp,
+];
