@@ -1,17 +1,17 @@
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {interceptBack} from '../device/back';
 import {useModalProps} from '../device/focus';
+import {useSteady} from './Steady';
 
 /** Has Back, Escape and a screen reader's escape call `onDismiss`. Returns the props for the dialog's View. */
 export function useDismissal(title, onDismiss, {enabled = true} = {}) {
-  const latest = useRef(onDismiss);
-  latest.current = onDismiss;
+  const dismiss = useSteady(onDismiss);
   useEffect(() => {
     const onBack = () => {
-      latest.current();
+      dismiss();
       return true;
     };
     return enabled ? interceptBack(onBack) : undefined;
-  }, [enabled]);
-  return {role: 'dialog', 'aria-label': title, ...useModalProps(onDismiss)};
+  }, [enabled, dismiss]);
+  return {role: 'dialog', 'aria-label': title, ...useModalProps(onDismiss, enabled)};
 }

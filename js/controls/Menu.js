@@ -8,16 +8,16 @@ import {Pill} from './Pill';
 import {TrainingTag} from './Tag';
 import {Target} from './Target';
 
-// An action is `{text, short?, icon, onTap, testID, main?, mainOnBar?, disabled?, single?}`. `short` is its text where
+// An action is `{text, short?, icon, onTap, testID, whileHeld?, main?, mainOnBar?, disabled?, single?}`. `short` is its text where
 // there is less room. A `main` one stands out on a rail, and a `mainOnBar` one on a phone's bar.
 
 export const BAR_HEIGHT = 56;
 
-function StackedAction({action: {text, short = text, icon, main, onTap, testID, disabled, single}, style}) {
+function StackedAction({action: {text, short = text, icon, main, onTap, whileHeld, testID, disabled, single}, style}) {
   const ink = main ? colours.teal : colours.page;
   return (
     <Target
-      {...{onTap, testID, disabled, single}}
+      {...{onTap, whileHeld, testID, disabled, single}}
       name={text}
       style={[styles.stacked, main && styles.stackedMain, style]}
       pressedStyle={main ? undefined : styles.stackedPressed}
@@ -31,12 +31,12 @@ function StackedAction({action: {text, short = text, icon, main, onTap, testID, 
 }
 
 function RailAction({action, narrow}) {
-  const {main, text, icon, onTap, testID, disabled, single} = action;
+  const {main, text, icon, onTap, whileHeld, testID, disabled, single} = action;
   return narrow ? (
     <StackedAction action={action} style={styles.narrowAction} />
   ) : (
     <Pill
-      {...{text, icon, onTap, testID, disabled, single}}
+      {...{text, icon, onTap, whileHeld, testID, disabled, single}}
       size={15}
       kind={main ? 'filledOnRail' : 'onRail'}
       style={styles.pill}

@@ -1,1 +1,4 @@
 export {createStackNavigator} from '@react-navigation/stack';
+
+/** Only a browser builds a screen ahead. A device keeps a hidden screen out of its views, where a list cannot scroll. */
+export const buildAhead = () => undefined;

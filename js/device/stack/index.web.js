@@ -5,16 +5,22 @@ import {Box} from '../plain';
 const isSheet = ({options}) => options.presentation === 'transparentModal';
 
 function Stack(props) {
-  const {state, descriptors, NavigationContent} = useNavigationBuilder(StackRouter, props);
+  const {state, descriptors, describe, NavigationContent} = useNavigationBuilder(StackRouter, props);
   const screens = state.routes.map(({key}) => descriptors[key]);
   const lowestInView = screens.findLastIndex((screen) => !isSheet(screen));
+  const coming = state.preloadedRoutes.map((route) => describe(route, true));
   return (
     <NavigationContent>
-      {screens.map((screen, index) => (
+      {[...screens, ...coming].map((screen, index) => (
         <Box
           key={screen.route.key}
-          aria-hidden={index < state.index}
-          style={[styles.layer, index < state.index && styles.behind, index < lowestInView && styles.covered]}
+          aria-hidden={index !== state.index}
+          style={[
+            styles.layer,
+            index < state.index && styles.behind,
+            index < lowestInView && styles.covered,
+            index > state.index && styles.coming,
+          ]}
         >
           {screen.render()}
         </Box>
@@ -29,8 +35,26 @@ function Stack(props) {
  */
 export const createStackNavigator = createNavigatorFactory(Stack);
 
+/**
+ * Builds a screen out of sight, after the next paint, so that going there only has to show it. Returns a function that
+ * drops it, unless it has been shown.
+ */
+export function buildAhead(navigation, name, params) {
+  let timeout = null;
+  const frame = requestAnimationFrame(() => (timeout = setTimeout(() => navigation.preload(name, params))));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timeout);
+    const state = navigation.getState();
+    if (state.preloadedRoutes.length > 0) {
+      navigation.reset({...state, preloadedRoutes: []});
+    }
+  };
+}
+
 const styles = StyleSheet.create({
   layer: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, zIndex: 0, overflow: 'hidden'},
   behind: {pointerEvents: 'none'},
-  covered: {visibility: 'hidden'},
+  coming: {zIndex: -1},
+  covered: {visibility: 'hidden', contentVisibility: 'hidden'},
 });

@@ -1,5 +1,6 @@
-import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {RowList} from '../../controls/RowList';
+import {useSteady} from '../../controls/Steady';
 import {tellUntilDismissed} from '../../prompts/Toasts';
 import {openCase} from '../../state/CaseActions';
 import {useSettings} from '../../state/Records';
@@ -10,7 +11,7 @@ import {showLive} from '../common/frame/Routes';
 import {CaseRow} from './CaseRow';
 import {deleteAfterAsking} from './Deletion';
 
-const footerRow = {key: 'footer', kind: 'footer'};
+const footerRow = {key: 'footer'};
 
 /** The cases' rows, between a `header` and a `footer` that scroll with them. `arrivedId` is scrolled into view. */
 export function CaseList({cases, arrivedId, navigation, header, footer}) {
@@ -26,18 +27,15 @@ export function CaseList({cases, arrivedId, navigation, header, footer}) {
     }
   }, [arrivedIndex]);
 
-  const open = useCallback(
-    async ({id, status}) => {
-      if (status === 'active') {
-        showLive(navigation);
-      } else if (await openCase(id)) {
-        navigation.navigate('Timeline', {caseId: id});
-      } else {
-        tellUntilDismissed(words.cases.cannotOpen);
-      }
-    },
-    [navigation],
-  );
+  const open = useSteady(async ({id, status}) => {
+    if (status === 'active') {
+      showLive(navigation);
+    } else if (await openCase(id)) {
+      navigation.navigate('Timeline', {caseId: id});
+    } else {
+      tellUntilDismissed(words.cases.cannotOpen);
+    }
+  });
 
   const renderRow = ({details}) =>
     details ? <CaseRow {...{details, clock24h, narrow}} onOpen={open} onDelete={deleteAfterAsking} /> : footer;

@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useShallow} from 'zustand/react/shallow';
+import {buildAhead} from '../../device/stack';
 import {dropMessage} from '../../prompts/Toasts';
 import {closeChoices} from '../../state/Offers';
 import {activeRecord, useRecords} from '../../state/Records';
@@ -29,17 +30,26 @@ export function LiveScreen({navigation}) {
   );
 
   const endCase = (at) => endCaseAfterAsking(navigation, at);
-  const open = (route, params) => () => navigation.navigate(route, params);
+  const opening = (route, params) => ({
+    whileHeld: () => buildAhead(navigation, route, params),
+    onTap: () => navigation.navigate(route, params),
+  });
   const actions = [
-    {text: words.live.phrases, icon: 'message-text', testID: 'open-phrases', onTap: open('Phrases')},
-    {text: words.timer.title, icon: 'timer-outline', testID: 'open-timer', onTap: open('Timer')},
+    {text: words.live.phrases, icon: 'message-text', testID: 'open-phrases', ...opening('Phrases')},
+    {text: words.timer.title, icon: 'timer-outline', testID: 'open-timer', ...opening('Timer')},
     {
       text: words.live.timeline,
       icon: 'format-list-bulleted',
       testID: 'open-timeline',
-      onTap: open('Timeline', {caseId: details.id}),
+      ...opening('Timeline', {caseId: details.id}),
     },
-    {text: words.common.cases, icon: 'folder-outline', testID: 'open-cases', onTap: () => showCases(navigation)},
+    {
+      text: words.common.cases,
+      icon: 'folder-outline',
+      testID: 'open-cases',
+      ...opening('Cases'),
+      onTap: () => showCases(navigation),
+    },
   ];
   const end = {text: words.live.endCase, icon: 'flag-checkered', testID: 'end-case', onTap: endCase, main: true};
   const Panel = metrics.phone ? PhonePanel : TabletPanel;

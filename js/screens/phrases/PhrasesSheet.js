@@ -1,8 +1,9 @@
-import {memo, useCallback, useDeferredValue, useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Heading} from '../../controls/OutlinedSection';
 import {Pill} from '../../controls/Pill';
+import {useSteady} from '../../controls/Steady';
 import {Tile} from '../../controls/Tile';
 import {Box} from '../../device/plain';
 import {groupPhrases} from '../../record/Phrases';
@@ -65,13 +66,10 @@ export function PhrasesSheet({navigation}) {
     logTypedNote(text, at);
     leave(navigation);
   });
-  const pick = useCallback(
-    (text, at) => {
-      logNote(text, at);
-      leave(navigation);
-    },
-    [navigation],
-  );
+  const pick = useSteady((text, at) => {
+    logNote(text, at);
+    leave(navigation);
+  });
 
   return (
     <LiveSheet title={words.phrases.title} maxWidth={1200}>

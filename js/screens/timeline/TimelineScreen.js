@@ -1,6 +1,6 @@
-import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton, Pill} from '../../controls/Pill';
+import {useSteady} from '../../controls/Steady';
 import {reopenCase} from '../../state/CaseActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
@@ -28,8 +28,8 @@ export function TimelineScreen({navigation, route}) {
   const text = words.timeline;
 
   useBrowserPrint(caseId);
-  const edit = useCallback((entryId) => navigation.navigate('EntryEditor', {caseId, entryId}), [navigation, caseId]);
-  const editCase = useCallback(() => navigation.navigate('CaseDetails', {caseId}), [navigation, caseId]);
+  const edit = useSteady((entryId) => navigation.navigate('EntryEditor', {caseId, entryId}));
+  const editCase = useSteady(() => navigation.navigate('CaseDetails', {caseId}));
   const exportJson = useOneAtATime(() => exportFile(record));
   const reopen = useOneAtATime(async (at) => {
     if (await askToMakeWay(at)) {

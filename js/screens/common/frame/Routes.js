@@ -1,3 +1,5 @@
+import {CommonActions} from '@react-navigation/native';
+
 /** The routes that are sheets over another screen. */
 export const sheetNames = [
   'NewCase',
@@ -10,10 +12,12 @@ export const sheetNames = [
   'CaseMonths',
 ];
 
-/** Makes a screen the only one on the stack. If it is there already it is kept as it is, not built again. */
+/** Makes a screen the only one on the stack. One that is there already, or was built ahead, is not built again. */
 function showOnly(navigation, name, params) {
-  const existing = !params && navigation.getState()?.routes.find((route) => route.name === name);
-  navigation.reset({index: 0, routes: [existing || {name, params}]});
+  navigation.dispatch((state) => {
+    const existing = !params && [...state.routes, ...state.preloadedRoutes].find((route) => route.name === name);
+    return CommonActions.reset({...state, index: 0, routes: [existing || {name, params}], preloadedRoutes: []});
+  });
 }
 
 export const showLive = (navigation) => showOnly(navigation, 'Live');
