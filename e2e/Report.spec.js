@@ -114,6 +114,12 @@ test('a long pause can be confirmed, which lasts, and taken back', async ({page}
   await expectMeasures(page, {fraction: 'Withheld'});
 });
 
+test('a very long list in the handover is counted whole, and cut short on screen', async ({page}) => {
+  await openTimeline(page, caseOf(Array.from({length: 62}, (_, n) => [30 * n, 'shock'])));
+  await tap(page, 'open-report');
+  await expect(control(page, 'report-handover')).toContainText(/62 shocks.*2 more\. Print and Copy text list them all/);
+});
+
 test('an Active case has a report so far', async ({page}) => {
   await launchIntoCase(page);
   await logApart(page, 30, 'cpr_start', 'adrenaline');

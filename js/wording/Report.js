@@ -1,4 +1,4 @@
-import {counted, listed} from './Counting';
+import {counted, grouped, listed} from './Counting';
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 
@@ -30,6 +30,7 @@ export const report = {
   span: (start, end) => `${start} to ${end}`,
   spanSoFar: (start, now) => `${start}, still Active at ${now}`,
   inZone: (time, zone) => `${time} (${zone})`,
+  moreItems: (count) => `${grouped(count)} more. Print and Copy text list them all.`,
   recordedOn: (devices, more) => `Recorded on ${listed(more > 0 ? [...devices, `${more} more`] : devices)}.`,
   noGap: 'The checks found no gap.',
   gapCount: (count) => `The checks found ${counted(count, 'gap')}.`,

@@ -16,6 +16,8 @@ import {MARGIN} from './ReportRow';
 
 const {sections} = words.report;
 const SHORT_ITEM = 32;
+// More than a real arrest has of anything.
+const MOST_ITEMS = 60;
 const TILE_GAP = 8;
 
 const Section = ({title, testID, children}) => (
@@ -29,6 +31,12 @@ const Section = ({title, testID, children}) => (
 
 const unbroken = (item) => (item.length <= SHORT_ITEM ? item.replace(/ /g, '\u00a0') : item);
 
+const shownOf = (items) =>
+  items
+    .slice(0, MOST_ITEMS)
+    .map(unbroken)
+    .concat(items.length > MOST_ITEMS ? words.report.moreItems(items.length - MOST_ITEMS) : []);
+
 const Fact = ({fact, narrow}) => (
   <Box style={!narrow && styles.fact}>
     <Label colour={colours.muted} size={narrow ? 14 : 16} style={!narrow && styles.factName}>
@@ -36,7 +44,7 @@ const Fact = ({fact, narrow}) => (
     </Label>
     <Label leading="loose" style={!narrow && shapes.fill}>
       {fact.lead && <Label strong>{fact.lead}</Label>}
-      {afterLead(fact) + fact.items.map(unbroken).join(BETWEEN_ITEMS)}
+      {afterLead(fact) + shownOf(fact.items).join(BETWEEN_ITEMS)}
     </Label>
   </Box>
 );

@@ -8,7 +8,7 @@ import {ListBand} from '../common/parts/EntryLine';
 /** The space at each side of the report. */
 export const MARGIN = 16;
 
-/** A row of `describeEntries`. */
+/** A row, as `rowDescriber` words it. */
 export function ReportRow({row: {day, clock, elapsed, name, detail, remarks}, clock24h}) {
   return day ? (
     <ListBand text={day} />

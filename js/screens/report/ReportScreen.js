@@ -39,7 +39,10 @@ export function ReportScreen({caseId, back}) {
   const clock24h = useSettings((settings) => settings.clock24h);
   const {width} = useLayout();
   const content = useMemo(() => describeCase(record, present(), clock24h), [record, clock24h]);
-  const renderRow = useCallback((row) => <ReportRow row={row} clock24h={clock24h} />, [clock24h]);
+  const renderRow = useCallback(
+    (row) => <ReportRow row={content.describeRow(row)} clock24h={clock24h} />,
+    [content, clock24h],
+  );
   useBrowserPrint(caseId);
 
   const printOnce = useOneAtATime(() => print(record));

@@ -1,10 +1,9 @@
 import {inTimelineOrder} from '../../../record/Entries';
-import {findRepeats} from '../../../record/Marks';
 import {spoiledBy} from '../../../record/measures/Gaps';
 import {measure} from '../../../record/measures/Measures';
 import {showClock, showDate, showDateAndTime, showZone} from '../../../time/Display';
 import {words} from '../../../wording';
-import {describeEntries} from './EntryRows';
+import {rowDescriber, rowsOf} from './EntryRows';
 import {quoted} from './Facts';
 import {describeHandover} from './Handover';
 import {describeMeasures} from './MeasureTiles';
@@ -58,7 +57,6 @@ export function describeCase(record, now, clock24h) {
     active: status === 'active',
     start: course.start,
     clock: (at) => showClock(at, clock24h),
-    repeats: findRepeats(ordered),
     namesSources: sources.length > 1,
   };
   const checks = course.gaps.length > 0 ? text.gapCount(course.gaps.length) : text.noGap;
@@ -79,7 +77,8 @@ export function describeCase(record, now, clock24h) {
     course,
     clock24h,
     measures: describeMeasures(course, view),
-    rows: describeEntries(record, listed, view),
+    rows: rowsOf(listed),
+    describeRow: rowDescriber(record, listed, view),
     footnote: footnotes.filter(Boolean).join(' '),
   };
 }

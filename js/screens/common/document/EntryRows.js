@@ -1,5 +1,5 @@
 import {firstLogged} from '../../../record/History';
-import {toMs} from '../../../record/Instants';
+import {toIso, toMs} from '../../../record/Instants';
 import {dayOf, nextDayAfter, showDate, showDay, showElapsed} from '../../../time/Display';
 import {words} from '../../../wording';
 import {marksIn} from '../parts/EntryMarks';
@@ -17,33 +17,42 @@ function earlierVersionOf(record, entry, clock) {
   return first.editedAt ? words.report.earlierVersion(said) : words.report.firstLogged(said);
 }
 
-/**
- * The entries as rows: `{key, clock, elapsed, name, detail, remarks}`, and `{key, kind, day}` before the first of each day.
- * A note has no name.
- */
-export function describeEntries(record, entries, {start, clock, namesSources}) {
-  const [marksOf, nameOf] = [marksIn(record, entries), namesIn(entries)];
+/** The entries as rows: `{key, entry}`, and `{key, kind, day}` before the first of each day. */
+export function rowsOf(entries) {
   const rows = [];
-  let dayEnds = -Infinity;
+  let dayEnds = '';
   for (const entry of entries) {
-    const at = toMs(entry.at);
-    if (at >= dayEnds) {
-      rows.push({key: entry.at, kind: 'day', day: showDate(at)});
-      dayEnds = nextDayAfter(at);
+    if (entry.at >= dayEnds) {
+      rows.push({key: entry.at, kind: 'day', day: showDate(entry.at)});
+      dayEnds = toIso(nextDayAfter(entry.at));
     }
+    rows.push({key: entry.id, entry});
+  }
+  return rows;
+}
+
+/**
+ * Returns a function from a row to what it says, which a screen needs only for the rows in view: `{day}`, or
+ * `{clock, elapsed, name, detail, remarks}`. A note has no name.
+ */
+export function rowDescriber(record, entries, {start, clock, namesSources}) {
+  const [marksOf, nameOf] = [marksIn(record, entries), namesIn(entries)];
+  return ({day, entry}) => {
+    if (day) {
+      return {day};
+    }
+    const at = toMs(entry.at);
     const remarks = [
       namesSources && quoted(entry.source),
       ...marksOf(entry).map(({text}) => text),
       earlierVersionOf(record, entry, clock),
     ];
-    rows.push({
-      key: entry.id,
+    return {
       clock: clock(at),
       elapsed: showElapsed(start, at),
       name: entry.type === 'note' ? '' : nameOf(entry),
       detail: detailIn(entry),
       remarks: remarks.filter(Boolean).join('; '),
-    });
-  }
-  return rows;
+    };
+  };
 }

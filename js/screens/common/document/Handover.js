@@ -1,13 +1,15 @@
+import {findRepeats} from '../../../record/Marks';
 import {words} from '../../../wording';
 import {detailIn} from './Facts';
 
 const {handover: text, report} = words;
 
-/** The handover's facts, from `measure`'s result. `clock` shows an instant, and `repeats` has the ids of double taps. */
-export function describeHandover({events, ending, rhythms, doubts}, {active, clock, repeats}) {
+/** The handover's facts, from `measure`'s result. `clock` shows an instant. */
+export function describeHandover({events, ending, rhythms, doubts}, {active, clock}) {
   const happened = ({type, at}) => report.at(words.events[type], clock(at));
 
   function given(name, type, absent = '') {
+    const repeats = findRepeats(events(type).map(({entry}) => entry));
     const items = events(type).map(({entry, at}) => {
       const item = report.at(detailIn(entry) || absent, clock(at));
       return repeats.has(entry.id) ? text.marked(item, words.marks.repeat) : item;

@@ -110,7 +110,7 @@ function paginate(sections) {
 export function writePaper(content) {
   const {banner, identity, gaps, confirmed, handover, measures, rows, footnote} = content;
   const {sections} = text;
-  const entries = [...rows.map(rowBlock), ...(footnote ? [smallBlock(footnote)] : [])];
+  const entries = [...rows.map(content.describeRow).map(rowBlock), ...(footnote ? [smallBlock(footnote)] : [])];
   const pages = paginate([
     [null, [headBlock(content)]],
     [sections.gaps, [...gaps, ...confirmed].map(gapBlock)],

@@ -21,7 +21,7 @@ export function writeText(content) {
     section(sections.gaps, [...gaps, ...confirmed].map(gapLine)),
     section(sections.handover, handover.map(factLine)),
     section(sections.measures, [...measures.tiles.map(tileLine), ...measures.facts.map(factLine), measures.method]),
-    section(sections.entries, [...rows.map(rowLine), footnote]),
+    section(sections.entries, [...rows.map(content.describeRow).map(rowLine), footnote]),
   ];
   return `${joined(parts, '\n\n')}\n`;
 }
