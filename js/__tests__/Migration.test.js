@@ -28,11 +28,13 @@ async function listed(app) {
   return app.shown.listing;
 }
 
-async function expectWhole(app, original) {
+async function expectWhole(store, original) {
+  const app = await relaunch(store);
   const valuesOf = (prefix) =>
     [...original].filter(([key]) => key.startsWith(prefix)).map(([, text]) => JSON.parse(text));
   const cases = valuesOf('case:');
-  expect(await app.readCases(cases.map(({id}) => id))).toMatchObject(
+  await Promise.all(cases.map(({id}) => app.openCase(id)));
+  expect(cases.map(({id}) => app.latest().records[id])).toMatchObject(
     cases.map((details) => ({
       details,
       entries: valuesOf(`entries:${details.id}`).flat(),
@@ -52,7 +54,7 @@ describe.each(fs.readdirSync(releases))('what release %s left', (version) => {
     const rows = JSON.parse(bytesOf('storage.json'));
     const store = createMemoryStore(new Map(Object.entries(rows)));
     const app = await launch(store);
-    await expectWhole(app, store.rows);
+    await expectWhole(store, store.rows);
     expect(app.shown.settings).toEqual({...startingSettings, ...JSON.parse(rows.settings)});
     expect(app.shown.phrases).toEqual(JSON.parse(rows.phrases));
     expect(store.writes).toEqual([]);
@@ -82,11 +84,11 @@ describe('the storage of release 1.0.0', () => {
     await listed(await launch(store));
     expect(store.writes).toHaveLength(count);
 
-    const next = await relaunch(store);
-    await expectWhole(next, original);
-    const closed = (await listed(next)).filter(({status}) => status === 'closed');
+    store.setMany = setMany;
+    await expectWhole(store, original);
+    const closed = (await listed(await launch(store))).filter(({status}) => status === 'closed');
     expect(closed.map(({storageVersion}) => storageVersion)).toEqual(Array(62).fill(2));
-    await expectWhole(next, original);
+    await expectWhole(store, original);
   });
 
   it('is listed with its endings on a full disk', async () => {

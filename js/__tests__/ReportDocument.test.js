@@ -1,7 +1,7 @@
 import {describeCase} from '../screens/common/document/Content';
 import {writePaper} from '../screens/common/document/Paper';
 import {writeText} from '../screens/common/document/PlainText';
-import {writeTable} from '../screens/common/document/Table';
+import {tableRowOf, writeTable} from '../screens/common/document/Table';
 import {fixtureRecord} from './support/RecordFiles';
 import {after, sampleCase, sampleEntry} from './support/Samples';
 
@@ -68,7 +68,7 @@ IV/IO access: 23:55:20
 });
 
 describe('the table', () => {
-  const linesOf = (...records) => writeTable(records, after(60)).split('\r\n');
+  const linesOf = (...records) => writeTable(records.map((record) => tableRowOf(record, after(60)))).split('\r\n');
   const labelCell = (label) => linesOf(stored(closedCase({label}), []))[1].match(/^[^,]*,UTC,(.*),No,/s)[1];
 
   it('has a row for each case, with the measures in seconds', () => {

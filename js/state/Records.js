@@ -82,8 +82,5 @@ export function recordChange(caseId, edit) {
   });
 }
 
-/**
- * Reads cases without opening them for good. Resolves with each one's record, unsaved entries included, or null for one
- * that cannot be read. `onProgress(count)` says how many have been read.
- */
-export const readCases = (caseIds, onProgress) => repository().readCases(caseIds, onProgress);
+/** Takes cases' details. Calls `visit` with each one's record, unsaved entries included, or null if it cannot be read. */
+export const visitCases = (cases, visit) => repository().visitCases(cases, visit);

@@ -54,25 +54,44 @@ function recordFrom(caseId, {details, timer, pageRows, historyRows}, activeId) {
   return isOutdated(record.details) ? summarised(record) : record;
 }
 
+/** Resolves with each case's `{pageRows, historyRows}`, and the `others`: its rows of `otherRowsOf(caseId)`. */
+async function readRowsOf(rows, caseIds, otherRowsOf) {
+  const wanted = caseIds.map((caseId) => [
+    pageKeysOf(rows, caseId, ENTRIES).map((key) => [key, isPageRow]),
+    pageKeysOf(rows, caseId, HISTORY).map((key) => [key, isHistoryRow]),
+    otherRowsOf(caseId),
+  ]);
+  const found = await rows.read(wanted.flat(2));
+  return wanted.map((parts) => {
+    const [pageRows, historyRows, others] = parts.map(({length}) => found.splice(0, length));
+    return {pageRows, historyRows, others};
+  });
+}
+
 /**
  * Reads cases, each as `{details, timer, pages, entries, counts, history, faults}` with whatever of it is readable, or
  * as null if too little is.
  */
 export async function loadRecords(rows, caseIds, activeId) {
-  const pageKeys = caseIds.map((caseId) => [ENTRIES, HISTORY].map((kind) => pageKeysOf(rows, caseId, kind)));
-  const found = await rows.read(
-    caseIds.flatMap((caseId, index) => [
-      [caseKey(caseId), isCaseRow],
-      [timerKey(caseId), isTimerRow],
-      ...pageKeys[index][0].map((key) => [key, isPageRow]),
-      ...pageKeys[index][1].map((key) => [key, isHistoryRow]),
-    ]),
+  const found = await readRowsOf(rows, caseIds, (caseId) => [
+    [caseKey(caseId), isCaseRow],
+    [timerKey(caseId), isTimerRow],
+  ]);
+  return found.map(({others: [details, timer], ...pages}, index) =>
+    recordFrom(caseIds[index], {details, timer, ...pages}, activeId),
   );
-  return caseIds.map((caseId, index) => {
-    const [details, timer] = found.splice(0, 2);
-    const [pageRows, historyRows] = pageKeys[index].map((keys) => found.splice(0, keys.length));
-    return recordFrom(caseId, {details, timer, pageRows, historyRows}, activeId);
-  });
+}
+
+/** As `loadRecords`, for lines of the listing that are only to be looked at. Their timers are not read. */
+export async function loadListed(rows, lines, activeId) {
+  const found = await readRowsOf(
+    rows,
+    lines.map(({id}) => id),
+    () => [],
+  );
+  return lines.map((line, index) =>
+    line.unreadable ? null : recordFrom(line.id, {details: {value: line}, timer: {}, ...found[index]}, activeId),
+  );
 }
 
 /**

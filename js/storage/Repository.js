@@ -2,7 +2,7 @@ import {inChunksOf} from '../record/Chunks';
 import {isLoggedHere} from '../record/Entries';
 import {changedCaseIds, rowsToWrite, sharedRows} from './Differences';
 import {ACTIVE, PHRASES, SETTINGS, timerKey} from './Keys';
-import {loadListing, loadRecords, loadShared} from './Loading';
+import {loadListed, loadListing, loadRecords, loadShared} from './Loading';
 import {migrate} from './Migration';
 import {createRows} from './Rows';
 import {createWriteQueue} from './WriteQueue';
@@ -154,16 +154,16 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
       }
     },
 
-    /** Resolves with each case's latest record, or null, and keeps none of them. */
-    async readCases(caseIds, onProgress) {
-      const records = [];
-      for (const some of inChunksOf(CASES_A_READ, caseIds)) {
-        const stored = await loadRecords(rows, some, queue.latest().activeId);
+    /**
+     * Takes lines of the `listing`. Calls `visit` with each case's latest record, or null, and keeps none of them. One that is not
+     * open lacks its timer.
+     */
+    async visitCases(lines, visit) {
+      for (const some of inChunksOf(CASES_A_READ, lines)) {
+        const stored = await loadListed(rows, some, queue.latest().activeId);
         const opened = queue.latest().records;
-        records.push(...some.map((caseId, index) => (caseId in opened ? opened[caseId] : stored[index])));
-        onProgress?.(records.length);
+        some.forEach(({id}, index) => visit(id in opened ? opened[id] : stored[index]));
       }
-      return records;
     },
 
     /** Whether storage holds anything of a case, readable or not. Rejects if it cannot tell. */

@@ -54,7 +54,7 @@ export function CasesScreen({navigation, route}) {
       setArrivedId(caseId);
     }
   }
-  const exportListed = useOneAtATime(() => exportTable(listed.map(({id}) => id)));
+  const exportListed = useOneAtATime(() => exportTable(listed));
   const chooseMonth = () =>
     navigation.navigate('CaseMonths', {months: monthsOf(filterCases(cases, {kind, month: null})), chosen: month});
 

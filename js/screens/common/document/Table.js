@@ -41,12 +41,14 @@ const columns = [
   [text.gaps, ({gaps}) => gaps.length],
 ];
 
-/** Takes stored records and the present in ms. Returns CSV, with the byte-order mark that Excel needs to read UTF-8. */
-export function writeTable(records, now) {
-  const rows = records.map((record) => {
-    const course = measure(record, inTimelineOrder(record.entries), now);
-    return columns.map(([, cellOf]) => cellOf(course, record.details));
-  });
+/** Takes a stored record and the present in ms. Returns its cells. */
+export function tableRowOf(record, now) {
+  const course = measure(record, inTimelineOrder(record.entries), now);
+  return columns.map(([, cellOf]) => cellOf(course, record.details));
+}
+
+/** Takes rows of cells. Returns CSV, with the byte-order mark that Excel needs to read UTF-8. */
+export function writeTable(rows) {
   const options = {bom: true, escape_formulas: true, record_delimiter: 'windows', quoted_match: /[;\t\r\n]/};
   return stringify([columns.map(([name]) => name), ...rows], options);
 }

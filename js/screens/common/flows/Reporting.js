@@ -20,16 +20,16 @@ export function useBrowserPrint(caseId) {
   );
 }
 
-/** Export table: hands over one CSV row for each of these cases. */
-export async function exportTable(caseIds) {
-  if (caseIds.length === 0) {
+/** Export table: hands over one CSV row for each of these cases, given as their details. */
+export async function exportTable(cases) {
+  if (cases.length === 0) {
     tell(words.table.empty);
     return;
   }
   try {
-    const unreadable = await withProgress(words.files.exporting, caseIds.length >= MANY_CASES, async () => {
+    const unreadable = await withProgress(words.files.exporting, cases.length >= MANY_CASES, async () => {
       const {deliverTable} = await import(/* webpackChunkName: "table" */ '../document/TableFile');
-      return deliverTable(caseIds);
+      return deliverTable(cases);
     });
     if (unreadable > 0) {
       tellUntilDismissed(words.table.leftOut(unreadable));
