@@ -90,6 +90,31 @@ test.describe('Settings', () => {
     await expectStoredSettings(page, {energyPresetsJ: [400]});
   });
 
+  test('bring back removed presets, the last first @phone', async ({page}) => {
+    await tapShowing(page, 'energy-preset', '200 J');
+    await expect(page.getByText('200 J was removed.')).toBeInViewport();
+    await tapShowing(page, 'energy-preset', '120 J');
+    await expectRows(page, 'energy-preset', ['150 J', '360 J']);
+    await tap(page, 'restore-preset');
+    await expectRows(page, 'energy-preset', ['120 J', '150 J', '360 J']);
+    await tap(page, 'restore-preset');
+    await expectStoredSettings(page, {energyPresetsJ: [120, 150, 200, 360]});
+    await expect(control(page, 'restore-preset')).toBeHidden();
+  });
+
+  test('ask before leaving a preset that was typed and not added', async ({page}) => {
+    await enter(page, 'new-preset', '70');
+    await tap(page, 'go-back');
+    await expect(control(page, 'dialog')).toContainText('Add 70 J as a preset?');
+    await tap(page, 'cancel');
+    await expect(control(page, 'new-preset')).toHaveValue('70');
+    await tap(page, 'go-back', 'other', 'open-settings');
+    await enter(page, 'new-preset', '300');
+    await tap(page, 'go-back', 'confirm');
+    await expect(control(page, 'new-preset')).toBeHidden();
+    await expectStoredSettings(page, {energyPresetsJ: [120, 150, 200, 300, 360]});
+  });
+
   test('refuse a bad interval or device name, and keep what stood before', async ({page}) => {
     const deviceName = await control(page, 'device-name').inputValue();
     await expectRefused(page, 'adrenaline-interval', ['59', '90.5', ''], '60 to 600');
