@@ -1,6 +1,6 @@
 import {LegendList} from '@legendapp/list/react-native';
 import {Fragment, useDeferredValue, useImperativeHandle, useMemo, useRef, useState} from 'react';
-import {testIdProps} from '../device/plain';
+import {Box, testIdProps} from '../device/plain';
 import {shapes} from '../theme/Shapes';
 
 // Legend List places every item, and measures each that it draws, so it is given the rows a few to an item.
@@ -42,7 +42,8 @@ export function LongList({rows, renderRow, header, opensAtEnd, tabIndex, testID,
       keyExtractor={String}
       renderItem={renderBlock}
       extraData={renderBlock}
-      ListHeaderComponent={header || null}
+      // Without the Box, a browser leaves the header's last margin out of its height.
+      ListHeaderComponent={header ? <Box>{header}</Box> : null}
       estimatedItemSize={BLOCK * USUAL_ROW_HEIGHT}
       estimatedListSize={FIRST_DRAWN}
       initialScrollAtEnd={atEnd}

@@ -21,11 +21,13 @@ export function CaseList({cases, arrivedId, navigation, header, footer}) {
 
   const list = useRef(null);
   const arrivedIndex = rows.findIndex(({key}) => key === arrivedId);
+  const listedArrival = arrivedIndex >= 0 && arrivedId;
+  const showArrival = useSteady(() => list.current.showRow(arrivedIndex));
   useEffect(() => {
-    if (arrivedIndex > 0) {
-      list.current.showRow(arrivedIndex);
+    if (listedArrival) {
+      showArrival();
     }
-  }, [arrivedIndex]);
+  }, [listedArrival, showArrival]);
 
   const open = useSteady(async ({id, status}) => {
     if (status === 'active') {
