@@ -13,5 +13,5 @@ export function useDismissal(title, onDismiss, {enabled = true} = {}) {
     };
     return enabled ? interceptBack(onBack) : undefined;
   }, [enabled, dismiss]);
-  return {role: 'dialog', 'aria-label': title, ...useModalProps(onDismiss, enabled)};
+  return {role: 'dialog', 'aria-label': title, ...useModalProps(onDismiss)};
 }

@@ -1,8 +1,17 @@
-import {createNavigatorFactory, StackRouter, useNavigationBuilder} from '@react-navigation/native';
+import {createNavigatorFactory, StackRouter, useIsFocused, useNavigationBuilder} from '@react-navigation/native';
+import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {Box} from '../plain';
 
 const isSheet = ({options}) => options.presentation === 'transparentModal';
+
+const IsComing = createContext(false);
+
+/** Whether the caller's screen is in front, or is being built to be. */
+export function useIsInFront() {
+  const isComing = useContext(IsComing);
+  return useIsFocused() || isComing;
+}
 
 function Stack(props) {
   const {state, descriptors, describe, NavigationContent} = useNavigationBuilder(StackRouter, props);
@@ -22,7 +31,7 @@ function Stack(props) {
             index > state.index && styles.coming,
           ]}
         >
-          {screen.render()}
+          <IsComing value={index > state.index}>{screen.render()}</IsComing>
         </Box>
       ))}
     </NavigationContent>

@@ -1,6 +1,7 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {Sheet} from '../../../controls/Sheet';
 import {TrainingTag} from '../../../controls/Tag';
+import {useIsInFront} from '../../../device/stack';
 import {leave} from './Leaving';
 import {TimerTag} from './TimerChip';
 
@@ -13,5 +14,5 @@ export function RouteSheet({training, ...props}) {
       {!props.above && <TimerTag />}
     </>
   );
-  return <Sheet {...props} status={status} focused={useIsFocused()} onClose={() => leave(navigation)} />;
+  return <Sheet {...props} status={status} focused={useIsInFront()} onClose={() => leave(navigation)} />;
 }

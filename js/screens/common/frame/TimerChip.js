@@ -1,7 +1,8 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {Pill} from '../../../controls/Pill';
 import {Tag} from '../../../controls/Tag';
+import {useIsInFront} from '../../../device/stack';
 import {activeRecord, useRecords} from '../../../state/Records';
 import {words} from '../../../wording';
 import {useTimerReading} from '../parts/TimerReading';
@@ -10,7 +11,7 @@ import {showLive} from './Routes';
 /** The Active case's timer, if it has been started and this screen or sheet is in front. */
 function useShownTimer() {
   const timer = useRecords((data) => activeRecord(data)?.timer);
-  return useIsFocused() && timer?.status !== 'idle' && timer;
+  return useIsInFront() && timer?.status !== 'idle' && timer;
 }
 
 function Chip({timer}) {

@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsInFront} from '../../../device/stack';
 import {useLayout} from '../../../theme/Layout';
 import {Countdown, Elapsed, SinceAdrenaline} from './ClockCards';
 import {CountCards} from './CountCards';
@@ -12,7 +12,7 @@ import {headerMetrics} from './HeaderMetrics';
  */
 export const Header = memo(function ClocksAndCounts() {
   const layout = useLayout();
-  const inFront = useIsFocused();
+  const inFront = useIsInFront();
   const {gap, rowHeights, clockSize} = headerMetrics(layout);
   const large = {size: clockSize, phone: layout.phone};
   const small = layout.phone ? {...large, size: 22} : large;
