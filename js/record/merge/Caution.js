@@ -3,7 +3,7 @@ import {isLoggedHere} from '../Entries';
 import {toIso, toMs} from '../Instants';
 import {standingOf} from './Clocks';
 import {areOfSeveralDevices} from './Events';
-import {groupBy, highest} from './Lists';
+import {highest} from './Lists';
 import {memoryOf} from './Memory';
 import {countedTypes, findPairs} from './Pairs';
 import {isFromElsewhere, recorderOf} from './Recorders';
@@ -13,15 +13,14 @@ export const broughtTogether = (entries) => entries.slice(0, entries.findLastInd
 
 // Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be one.
 function unaccountedIn(events, groupOf) {
-  const groupsIn = (entries) => groupBy(entries, (entry) => groupOf(recorderOf(entry))).size;
+  const groupsIn = (entries) => new Set(entries.map((entry) => groupOf(recorderOf(entry)))).size;
+  const entriesOf = (some) => some.flatMap(({entries}) => entries);
   const standing = events.filter(({entries}) => entries.some(({deleted}) => !deleted));
-  const everyEntry = standing.flatMap(({entries}) => entries);
+  const everyEntry = entriesOf(standing);
   const groupCount = groupsIn(everyEntry);
-  if (groupCount < 2) {
-    return [];
-  }
-  const partlyLogged = standing.filter(({entries}) => groupsIn(entries) < groupCount);
-  return groupsIn(partlyLogged.flatMap(({entries}) => entries)) > 1 ? everyEntry.filter(({deleted}) => !deleted) : [];
+  const isPartlyLogged = ({entries}) => entries.length < groupCount || groupsIn(entries) < groupCount;
+  const isInDoubt = groupCount > 1 && groupsIn(entriesOf(standing.filter(isPartlyLogged))) > 1;
+  return isInDoubt ? everyEntry.filter(({deleted}) => !deleted) : [];
 }
 
 // Two notes in different words are flagged, but neither repeats the other.

@@ -6,10 +6,11 @@ import {matchVersions} from './Versions';
 
 function asEntriesOf({details, entries}, file, origins) {
   const caseOf = (id) => origins.find((origin) => origin.id === id)?.caseId ?? details.id;
-  const recorders = identifyRecorders(entries, file, caseOf);
   const storedIds = new Set(entries.map(({id}) => id));
+  const isNew = ({id}) => !storedIds.has(id);
+  const recorders = identifyRecorders(entries, file, file.entries.filter(isNew), caseOf);
   return file.entries.map((entry) => {
-    const recorder = storedIds.has(entry.id) ? entry.source : recorders.get(entry.source);
+    const recorder = isNew(entry) ? recorders.get(entry.source) : entry.source;
     const ours = entry.caseId === details.id ? entry : {...entry, caseId: details.id};
     return recorder === entry.source ? ours : {...ours, recorder};
   });

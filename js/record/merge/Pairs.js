@@ -106,7 +106,7 @@ export function findPairs(entries, {groupOf, isDoubtful}, parted) {
   }
   // What is left within 3 s is notes in other words, and second taps beside an entry that has had its copy.
   const close = withNeighbour(singles.filter((single) => isLive(single.entries[0])));
-  const left = singles.filter((single) => close.has(single) && !flaggedIds.has(single.entries[0].id));
+  const left = close.filter((single) => !flaggedIds.has(single.entries[0].id));
   const isUnexplained = (a, b) => mayJoin(a, b) && !(matchedIds.has(a.id) && matchedIds.has(b.id));
   for (const event of closeEvents(left, isUnexplained).filter((one) => one.entries.length > 1)) {
     addPair(event.entries.sort(survivorFirst), 'crowded');

@@ -29,20 +29,16 @@ function continues(own, fresh, {fileIds, isSameCase, isPart}) {
 }
 
 /**
- * Takes stored entries, a file's `{case, entries, part}` and `caseOf(recorder)`, the id of the case that a stored recorder
- * came from. Returns a Map from each name among the file's new entries to their recorder.
+ * Takes stored entries, a file's `{case, entries, part}`, its new entries and `caseOf(recorder)`, the id of the case
+ * that a stored recorder came from. Returns a Map from each name among the new entries to their recorder.
  */
-export function identifyRecorders(stored, file, caseOf) {
-  const storedIds = new Set(stored.map(({id}) => id));
+export function identifyRecorders(stored, file, newEntries, caseOf) {
   const fileIds = new Set(file.entries.map(({id}) => id));
   const known = groupBy(stored, recorderOf);
   known.delete(THIS_DEVICE);
   const byName = groupBy(known, ([, own]) => own[0].source);
   let number = Array.from(known.keys()).reduce((most, id) => (Number.isInteger(id) ? Math.max(most, id) : most), 0);
-  const arrivals = groupBy(
-    file.entries.filter(({id}) => !storedIds.has(id)),
-    ({source}) => source,
-  );
+  const arrivals = groupBy(newEntries, ({source}) => source);
   return new Map(
     Array.from(arrivals, ([name, fresh]) => {
       const isTheirs = ([id, own]) =>

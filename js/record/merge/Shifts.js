@@ -3,7 +3,7 @@
 // moved one shows its shift as the distance between the two.
 import {SECOND, timings} from '../../catalog/Limits';
 import {toIso, toMs} from '../Instants';
-import {groupBy, highest, middleOf} from './Lists';
+import {highest, listsBy, middleOf} from './Lists';
 import {recorderOf} from './Recorders';
 import {isOnlyNudged, nudged} from './Stamps';
 
@@ -15,8 +15,7 @@ export const shifted = (entry, fromMs, toShiftMs) =>
   nudged(entry, {at: toIso(toMs(entry.at) + toShiftMs - fromMs), movedMs: toShiftMs});
 
 function commonestMove(shifts) {
-  const moves = groupBy(shifts.filter(Boolean), (ms) => ms);
-  return highest([...moves.values()], (same) => same.length)?.[0] ?? 0;
+  return highest(listsBy(shifts.filter(Boolean), Number), (same) => same.length)?.[0] ?? 0;
 }
 
 // A move takes all that its recorder had logged, which tells it from a few times that were corrected alike, and from

@@ -50,9 +50,12 @@ function keepingEventsSingle({entries, details}, usersSteps, broughtIds, undone)
       .reverse(),
   );
   const deletedIds = new Set(changes.filter(({before}) => before.deleted === false).map(({id}) => id));
+  const isLiveAfter = ({id}) => undone.get(id)?.deleted === false;
+  if (deletedIds.size === 0 && !entries.some((entry) => broughtIds.has(entry.id) && isLiveAfter(entry))) {
+    return [];
+  }
   const asPaired = entries.map((entry) => ({...entry, at: pairedAt.get(entry.id) ?? entry.at}));
   const events = eventsByKind(singlesOf(asPaired), () => 'settled', unlessParted(memoryOf(details).parted)).flat();
-  const isLiveAfter = ({id}) => undone.get(id)?.deleted === false;
   return events.flatMap((event) => {
     const [brought, own] = [true, false].map((is) => event.entries.filter(({id}) => broughtIds.has(id) === is));
     if (brought.some((entry) => isLiveAfter(entry) || deletedIds.has(entry.id))) {
