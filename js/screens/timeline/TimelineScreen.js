@@ -1,6 +1,8 @@
+import {useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton, Pill} from '../../controls/Pill';
 import {useSteady} from '../../controls/Steady';
+import {useIsInFront} from '../../device/stack';
 import {reopenCase} from '../../state/CaseActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
@@ -20,7 +22,10 @@ import {TimelineList} from './TimelineList';
 
 export function TimelineScreen({navigation, route}) {
   const {caseId} = route.params;
-  const record = useRecords((data) => data.records[caseId]);
+  const stored = useRecords((data) => data.records[caseId]);
+  // A change that is made from another screen is drawn as that screen closes, and not once before it and once after.
+  const deferred = useDeferredValue(stored);
+  const record = useIsInFront() ? stored : deferred;
   const clock24h = useSettings((settings) => settings.clock24h);
   const {phone} = useLayout();
   const {details} = record;
