@@ -1,5 +1,5 @@
 import {HOUR, MINUTE} from '../catalog/Limits';
-import {spanBetween, wholeSecondOf} from '../time/Display';
+import {spanBetween, wholeSecondOf} from '../time/Seconds';
 import {isLoggedHere} from './Entries';
 import {toMs} from './Instants';
 import {areClose} from './measures/Moments';

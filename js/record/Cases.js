@@ -1,5 +1,5 @@
 import {limits} from '../catalog/Limits';
-import {spanBetween, wholeSecondOf} from '../time/Display';
+import {spanBetween, wholeSecondOf} from '../time/Seconds';
 import {brokenLimit} from '../time/Limiting';
 import {SCHEMA_VERSION} from './CaseFields';
 import {lastEntryTime} from './CaseEnds';

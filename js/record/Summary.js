@@ -1,5 +1,5 @@
 import {SECOND} from '../catalog/Limits';
-import {wholeSecondOf} from '../time/Display';
+import {wholeSecondOf} from '../time/Seconds';
 import {countAfterEnd, eventBeforeStart} from './CaseEnds';
 import {endOf} from './Cases';
 import {findRepeats} from './Marks';

@@ -7,12 +7,12 @@ import {repository} from './Records';
 
 // The file schema's modules run when a file is first read or written, which keeps them out of the launch.
 
-/** Reads a file from `pickFile`, unless it is too large. Resolves with `{record, name}` or `{problem}`. */
+/** Reads a file from `pickFile`, unless it is too large. Resolves with `{record, part}` or `{problem}`. */
 export async function readPickedFile(file) {
   try {
-    const {readRecordFile, sizeProblem} = require('../record/file/ReadRecordFile');
+    const {partNamed, readRecordFile, sizeProblem} = require('../record/file/ReadRecordFile');
     const problem = sizeProblem(file.size);
-    return problem ? {problem} : {...readRecordFile(await file.read()), name: file.name};
+    return problem ? {problem} : {...readRecordFile(await file.read()), part: partNamed(file.name)};
   } finally {
     file.release();
   }

@@ -1,3 +1,5 @@
+import {spanBetween} from './Seconds';
+
 const SECOND = 1000;
 
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -14,12 +16,6 @@ export function showSpan(ms) {
 export const showPreset = (seconds) => `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 
 // These take instants as ms or ISO text, and show them in the device's zone.
-
-/** An instant (ms) as a clock shows it, without its part of a second. */
-export const wholeSecondOf = (instant) => Math.floor(new Date(instant).getTime() / SECOND) * SECOND;
-
-/** The time (ms) from one instant to another, worked from the whole seconds shown, so that spans add up. */
-export const spanBetween = (from, to) => wholeSecondOf(to) - wholeSecondOf(from);
 
 /** The time since a case's start, with a sign (+02:15, -00:30) so that it cannot be read as a clock time. */
 export function showElapsed(start, instant) {

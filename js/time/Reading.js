@@ -1,6 +1,7 @@
 import moment from 'moment';
 import {withPlainDigits} from './Digits';
-import {showClock, wholeSecondOf} from './Display';
+import {showClock} from './Display';
+import {wholeSecondOf} from './Seconds';
 
 const MINUTE = 60 * 1000;
 const DAY = 24 * 60 * MINUTE;

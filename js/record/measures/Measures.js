@@ -1,4 +1,4 @@
-import {wholeSecondOf} from '../../time/Display';
+import {wholeSecondOf} from '../../time/Seconds';
 import {highest, sumOf} from '../merge/Lists';
 import {rhythmOf} from '../Rhythms';
 import {summarise} from '../Summary';

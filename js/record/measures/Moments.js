@@ -1,5 +1,5 @@
 import {SECOND} from '../../catalog/Limits';
-import {wholeSecondOf} from '../../time/Display';
+import {wholeSecondOf} from '../../time/Seconds';
 
 // A moment is `{entry, type, at}`, where `at` is the whole second (ms) that the entry shows.
 

@@ -7,7 +7,8 @@ import {useTickingNow} from '../../state/Clock';
 import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {useRoomForText} from '../../theme/TextScale';
-import {dayOf, showClock, showDayAndClock, showElapsed, showSpan, wholeSecondOf} from '../../time/Display';
+import {dayOf, showClock, showDayAndClock, showElapsed, showSpan} from '../../time/Display';
+import {wholeSecondOf} from '../../time/Seconds';
 import {words} from '../../wording';
 import {PhaseBar} from './PhaseBar';
 

@@ -2,7 +2,6 @@ import {pickFile} from '../../../device/files';
 import {withProgress} from '../../../prompts/Progress';
 import {ask} from '../../../prompts/Questions';
 import {dropMessage, tell, tellUntilDismissed} from '../../../prompts/Toasts';
-import {partNamed} from '../../../record/file/ReadRecordFile';
 import {cautionIfMerged} from '../../../record/merge/LazyCaution';
 import {hasNamesakes} from '../../../record/merge/Recorders';
 import {openCase} from '../../../state/CaseActions';
@@ -26,12 +25,12 @@ async function pickRecord() {
       return null;
     }
     const read = () => readPickedFile(file);
-    const {record, name, problem} = await withProgress(words.files.reading, file.size > LARGE_FILE_BYTES, read);
+    const {record, part, problem} = await withProgress(words.files.reading, file.size > LARGE_FILE_BYTES, read);
     if (problem) {
       refuse(words.describeFileProblem(problem));
       return null;
     }
-    return {...record, part: partNamed(name)};
+    return {...record, part};
   } catch {
     refuse(words.files.unopenable);
     return null;
