@@ -227,6 +227,9 @@ describe('the reference records', () => {
   });
 });
 
+const everyMinute = Array.from({length: 24}, (_, n) => [['cpr_start', 'airway', 'access', 'cpr_pause'][n % 4], 60 * n]);
+const tapsOn = (name, taps, firstNumber = 0) => taps.map(([type, s], n) => tapped(firstNumber + n, name, type, s));
+
 describe('a file that was merged from two devices of one name', () => {
   function third() {
     const {case: theCase, entries} = fixtureRecord('one-name-a.json');
@@ -265,10 +268,28 @@ describe('a file that was merged from two devices of one name', () => {
     expect([...counts(device), device.caution]).toEqual([8, 4, null]);
   });
 
-  test('is not seen in one device’s double taps and stacked shocks', () => {
-    const taps = ['cpr_start', 'airway', 'access'].flatMap((type, n) => [0, 0.5].map((s) => [type, 60 * n + s]));
-    const shocks = [200, 209, 218, 227].map((s) => ['shock', s]);
-    expect(holding([...taps, ...shocks].map(([type, s], n) => tapped(n, 'A', type, s))).caution).toBeNull();
+  test('is seen where they overlapped for a few events', () => {
+    const twice = everyMinute.slice(10, 13).map(([type, s]) => [type, s + 4]);
+    expect(holding(tapsOn('A', [...everyMinute, ...twice])).caution).toMatchObject({reason: 'pairs'});
+  });
+});
+
+describe('one other device is not taken for two', () => {
+  const again = (places, afterS) => places.map((n) => [everyMinute[n][0], everyMinute[n][1] + afterS]);
+  const stack = [200, 209, 218, 227].map((s) => ['shock', s]);
+
+  test.each([
+    ['double taps and stacked shocks', [...again([0, 1, 2], 0.5), ...stack]],
+    ['stacked shocks and one second tap', [...again([4], 2), ...stack]],
+    ['scattered second taps', again([0, 6, 13, 20], 3)],
+  ])('by its %s', (_, more) => {
+    expect(holding(tapsOn('A', [...everyMinute, ...more])).caution).toBeNull();
+  });
+
+  test('by double taps of which a merge deleted one', () => {
+    const device = new MergingDevice('A', fileWith(tapsOn('A', everyMinute)));
+    device.mergeByMainButtons(fileWith(tapsOn('B', [...everyMinute, ...again([0, 1, 2], 0.5), ...stack], 100)));
+    expect([device.count('shock'), device.caution?.types.includes('shock')]).toEqual([4, false]);
   });
 });
 

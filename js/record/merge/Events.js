@@ -36,20 +36,19 @@ function joinAll(lists, toleranceMs, mayJoin) {
 
 const byRecorder = (singles) => listsBy(singles, ({entries}) => recorderOf(entries[0]));
 const recorderIn = (singles) => recorderOf(singles[0].entries[0]);
-const byKindAndRecorder = (singles) => listsBy(singles, ({entries}) => kindOf(entries[0])).map(byRecorder);
 
 /** Whether some entries seem to come from more than one device. */
 export const areOfSeveralDevices = (entries) =>
   entries.some((entry) => recorderOf(entry) !== recorderOf(entries[0])) ||
-  sharedRecordersIn(byKindAndRecorder(singlesOf(entries)).flat()).size > 0;
+  sharedRecordersIn(singlesOf(entries)).size > 0;
 
 /**
  * Takes `singlesOf`'s result, `groupOf` (see `standingOf`) and `mayJoin(a, b)` for two entries. Returns a list of events
  * for each kind. Entries pair widely between settled clocks, and within 3 s otherwise.
  */
 export function eventsByKind(singles, groupOf, mayJoin) {
-  const kinds = byKindAndRecorder(singles);
-  const shared = sharedRecordersIn(kinds.flat());
+  const kinds = listsBy(singles, ({entries}) => kindOf(entries[0])).map(byRecorder);
+  const shared = sharedRecordersIn(singles);
   return kinds.map((recorders) => {
     const toleranceMs = toleranceOf(recorders[0][0].entries[0].type);
     const devices = recorders.flatMap((own) => (shared.has(recorderIn(own)) ? byDevice(own) : [own]));
