@@ -104,6 +104,7 @@ it.each([
   ['start 0, rosc 100, start 200, rosc 330', ['noRearrest 200'], ['arrestTime']],
   ['start 0, rosc 100, shock 106, rosc 330', ['noRearrest 106'], ['arrestTime']],
   ['start 0, rosc 100, start 103, pause 220, rosc 230', ['noRearrest 103'], ['arrestTime']],
+  ['start 0, rosc 100, adrenaline 200, rosc 330', ['twoRoscs 330'], ['arrestTime']],
   ['start 0, termination 100, start 200, rosc 330', ['afterTermination 200'], ['arrestTime']],
   ['start 0, pause 100, rearrest 300, start 305, rosc 330', ['noRosc 300'], ['arrestTime', 'fraction']],
   ['start 0, pause 120, start 130', ['noEnding 900'], ['arrestTime', 'fraction']],

@@ -35,6 +35,11 @@ IV/IO access: 23:55:20
     expect(text).toMatch(/Shock 2 {2}\[Repeat\?\]\n1 timer end left out\.\n$/);
   });
 
+  it('hands over a ROSC that was tapped twice as one', () => {
+    const entries = [sampleEntry('rosc', 100), sampleEntry('rosc', 102), sampleEntry('rearrest', 200)];
+    expect(textOf(stored(closedCase(), entries))).toContain('re-arrest: ROSC at 10:01:40; Re-arrest at 10:03:20\n');
+  });
+
   it('names sources only where there are several', () => {
     const entries = [sampleEntry('airway', 10), sampleEntry('access', 20, {source: 'Phone', here: false})];
     expect(textOf(stored(closedCase(), entries))).toMatch(/Recorded on Tablet and Phone\..*Airway {2}\[Tablet\]/s);

@@ -41,7 +41,7 @@ function gapsInRecord(record, ordered) {
 
 const leavesInDoubt = (type) => (gap) =>
   gap.kind === 'unreadable' ||
-  (gap.kind === 'repeat' && gap.type === type) ||
+  (['repeat', 'twoRoscs'].includes(gap.kind) && gap.type === type) ||
   gap.caution?.reason === 'clocks' ||
   Boolean(gap.caution?.types.includes(type));
 
@@ -51,8 +51,7 @@ const leavesInDoubt = (type) => (gap) =>
  * - `start`, `end`, and the `phases` (see `findPhases`) from the start to the end or the last event;
  * - `events(type)`: the moments of a type; `ending`: the entry that the case ended with, or null;
  * - `roscs`: the moments of ROSC, in which a double tap is one;
- * - `doubts(type)`: whether a merge, a repeated tap or an unreadable entry leaves the count of a type in doubt. So
- *   does, for ROSC, a second one with no arrest before it;
+ * - `doubts(type)`: whether a merge, a repeated tap or an unreadable entry leaves the count of a type in doubt;
  * - the `gaps` that bear on the whole story, confirmed or not, and `arrestTime`, or null if they spoil it.
  */
 export const summarise = (record, ordered, now) => summariserOf(record, ordered)(now);
@@ -63,11 +62,14 @@ export function summariserOf(record, ordered) {
   const start = wholeSecondOf(details.startedAt);
   const moments = momentsOf(ordered);
   const story = findPhases(moments, start);
-  const lasting = [...gapsInRecord(record, ordered), ...story.gaps];
   const byType = {};
   moments.forEach((moment) => (byType[moment.type] ??= []).push(moment));
   const openers = new Set(story.phases.map(({opener}) => opener));
   const roscs = (byType.rosc ?? []).filter((rosc, n, all) => openers.has(rosc) || !areClose(all[n - 1].at, rosc.at));
+  const secondRoscs = roscs
+    .filter((rosc) => !openers.has(rosc))
+    .map(({type, at, entry}) => ({kind: 'twoRoscs', type, at, fix: {entryId: entry.id}}));
+  const lasting = [...gapsInRecord(record, ordered), ...story.gaps, ...secondRoscs];
 
   return (now) => {
     const end = wholeSecondOf(endOf(details, now));
@@ -86,9 +88,7 @@ export function summariserOf(record, ordered) {
       events: (type) => [...(byType[type] ?? [])],
       ending: endingEntry(phases),
       roscs,
-      doubts: (type) =>
-        (type === 'rosc' && !roscs.every((rosc) => openers.has(rosc))) ||
-        gaps.filter(leavesInDoubt(type)).some((gap) => !isConfirmed(gap, details)),
+      doubts: (type) => gaps.filter(leavesInDoubt(type)).some((gap) => !isConfirmed(gap, details)),
       gaps,
       arrestTime: withheldFor(gaps).has('arrestTime') ? null : inArrest,
     };

@@ -121,6 +121,7 @@ export const gaps = {
     noStart: ({at}) => `CPR pause at ${at}, with no CPR start since the arrest returned.`,
     noFirstStart: ({at}) => `CPR pause at ${at}, with no CPR start before it.`,
     noRearrest: ({at, event}) => `${event} at ${at} follows ROSC, with no Re-arrest before it.`,
+    twoRoscs: ({at}) => `ROSC at ${at} follows another, with no Re-arrest between them.`,
     afterTermination: ({at, event}) => `${event} at ${at} follows Termination.`,
     noRosc: ({at}) => `Re-arrest at ${at}, with no ROSC before it.`,
     noEnding: ({at}) => `The case ends at ${at} in arrest, with no ROSC or Termination.`,

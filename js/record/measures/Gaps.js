@@ -15,6 +15,7 @@ const withheldBy = {
   noStart: pausesAndFraction,
   noFirstStart: ['firstCpr', ...pausesAndFraction],
   noRearrest: ['arrestTime'],
+  twoRoscs: ['arrestTime'],
   afterTermination: ['arrestTime'],
   noRosc: ['arrestTime', 'fraction'],
   noEnding: ['arrestTime', 'fraction'],

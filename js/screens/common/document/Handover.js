@@ -5,7 +5,7 @@ import {detailIn} from './Facts';
 const {handover: text, report} = words;
 
 /** The handover's facts, from `measure`'s result. `clock` shows an instant. */
-export function describeHandover({events, ending, rhythms, doubts}, {active, clock}) {
+export function describeHandover({events, roscs, ending, rhythms, doubts}, {active, clock}) {
   const happened = ({type, at}) => report.at(words.events[type], clock(at));
 
   function given(name, type, absent = '') {
@@ -22,7 +22,7 @@ export function describeHandover({events, ending, rhythms, doubts}, {active, clo
     return items.length > 0 ? {name, items, lead: doubts(type) ? text.notFinal(count) : count} : {name, items};
   }
 
-  const turns = ['rosc', 'rearrest', 'termination'].flatMap(events).sort((a, b) => a.at - b.at);
+  const turns = [...roscs, ...events('rearrest'), ...events('termination')].sort((a, b) => a.at - b.at);
   const found = (order, {name, at}) => report.at(order(name), clock(at));
   const facts = [
     {name: text.ending, lead: ending ? happened(ending) : active ? text.stillInArrest : text.noEnding, items: []},
