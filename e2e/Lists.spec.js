@@ -2,7 +2,7 @@ import {centreOf, touchScreen} from './support/Fingers';
 import {expect, test} from './support/Fixtures';
 import {makeNotes, makeRecord} from './support/MadeRecords';
 import {control, tap} from './support/ShortCase';
-import {launch, log, showing} from './support/Steps';
+import {addPastEntry, launch, log, showing} from './support/Steps';
 import {fileOf, importAndOpen, importFile} from './support/Transfers';
 
 async function reopen(page, record) {
@@ -25,6 +25,33 @@ for (const count of [90, 401]) {
     await expect(control(page, 'entry-save')).toBeVisible();
   });
 }
+
+test.describe('a Timeline keeps its place', () => {
+  const note = (page, number) => showing(page, 'timeline-row', `${number}心`);
+  async function openAtEnd(page, count) {
+    await launch(page);
+    await importAndOpen(page, fileOf(makeNotes(count)));
+    await expect(async () => {
+      await control(page, 'timeline-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+      await expect(note(page, count)).toBeInViewport({timeout: 1000});
+    }).toPass();
+  }
+
+  test('as it shrinks to 100 rows', async ({page}) => {
+    await openAtEnd(page, 101);
+    await note(page, 101).tap();
+    await tap(page, 'entry-delete', 'confirm');
+    await expect(control(page, 'entry-delete')).toBeHidden();
+    await expect(note(page, 101)).toBeHidden();
+    await expect(note(page, 100)).toBeInViewport();
+  });
+
+  test('as it grows past 100 rows', async ({page}) => {
+    await openAtEnd(page, 100);
+    await addPastEntry(page, 'airway', '08:03:15');
+    await expect(note(page, 98)).toBeInViewport();
+  });
+});
 
 test('a press on the menu that slides away leaves nothing behind', async ({page}) => {
   await reopen(page, makeNotes(3));

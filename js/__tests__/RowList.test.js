@@ -48,3 +48,12 @@ test('a list of 5,000 rows draws only its first, and draws them again when their
   await layOut();
   expect(screen.getByText('Row 0, edited')).toBeTruthy();
 });
+
+test('a list changes its form when it grows or shrinks by much', async () => {
+  render(listOf(rowsOf(3)));
+  screen.rerender(listOf(rowsOf(5000)));
+  await layOut();
+  expect(screen.getAllByTestId('row').length).toBeLessThan(100);
+  screen.rerender(listOf([]));
+  expect(screen.getByText('Nothing')).toBeTruthy();
+});

@@ -6,13 +6,15 @@ import {shapes} from '../theme/Shapes';
 
 // A list of up to this many rows is drawn whole, so that a screen reader or the browser's search can reach all of it.
 const SHORT_LIST = 100;
+// A change of form loses the place in the list, so one that is shown keeps its form until it is this far past the limit.
+const LEEWAY = 50;
 const LEAST_ROW_HEIGHT = 48;
 
 function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) {
   const scroller = useRef(null);
   const [atEnd] = useState(opensAtEnd);
   // The first paint has only as many rows as can be in view.
-  const most = useDeferredValue(SHORT_LIST, Math.ceil(useWindowSize().height / LEAST_ROW_HEIGHT));
+  const most = useDeferredValue(Infinity, Math.ceil(useWindowSize().height / LEAST_ROW_HEIGHT));
   const drawn = atEnd ? rows.slice(-most) : rows.slice(0, most);
   useLayoutEffect(() => {
     if (atEnd) {
@@ -47,8 +49,13 @@ function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) 
  * in for them, and `ref` gets `showRow(index)`.
  */
 export function RowList({focusable, ...props}) {
+  const [wasLong, setWasLong] = useState(props.rows.length > SHORT_LIST);
+  const isLong = props.rows.length > SHORT_LIST + (wasLong ? -LEEWAY : LEEWAY);
+  if (isLong !== wasLong) {
+    setWasLong(isLong);
+  }
   // Legend List's modules run when a long list is first shown, which keeps them out of the launch.
-  const List = props.rows.length > SHORT_LIST ? require('./LongList').LongList : ShortList;
+  const List = isLong ? require('./LongList').LongList : ShortList;
   return (
     <View style={shapes.fill}>
       <View style={[StyleSheet.absoluteFill, selfContained]}>
