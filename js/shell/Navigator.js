@@ -1,7 +1,7 @@
-import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {DefaultTheme, useNavigationContainerRef} from '@react-navigation/native';
 import {memo, useEffect} from 'react';
 import {interceptBack} from '../device/back';
-import {createStackNavigator} from '../device/stack';
+import {createStackNavigator, NavigationContainer} from '../device/stack';
 import {sheetNames, showCases, showLive} from '../screens/common/frame/Routes';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
@@ -57,7 +57,7 @@ export const Navigator = memo(function Routes() {
   const navigation = useNavigationContainerRef();
   useEffect(() => interceptBack(() => goBack(navigation)), [navigation]);
   return (
-    <NavigationContainer ref={navigation} theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer ref={navigation} theme={theme}>
       <Stack.Navigator
         initialRouteName={isRecording() ? 'Live' : 'Cases'}
         screenOptions={screenOptions}

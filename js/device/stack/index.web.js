@@ -3,6 +3,9 @@ import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {Box} from '../plain';
 
+// The app has no links to follow, and keeps the page's title.
+export {BaseNavigationContainer as NavigationContainer} from '@react-navigation/native';
+
 const isSheet = ({options}) => options.presentation === 'transparentModal';
 
 const IsComing = createContext(false);
