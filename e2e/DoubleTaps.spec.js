@@ -56,7 +56,9 @@ const newParts = {
   'a typed note': '[data-testid^=note-]',
 };
 
-/** Runs in the page. Where to tap each kind of control that a finger can reach. Of many alike, the first and the last. */
+/**
+ * Runs in the page. Where to tap each kind of control that a finger can reach. Of many alike, the first and the last.
+ */
 function findControls(part = 'body') {
   const kinds = new Map();
   for (const element of document.querySelectorAll('[role=button], [role=radio], [role=switch], [data-testid=scrim]')) {
@@ -76,7 +78,9 @@ function findControls(part = 'body') {
   return [...kinds.values()].flat();
 }
 
-/** Runs in the page. Whether the control at a point is the one, with the same action, that was there at the last call. */
+/**
+ * Runs in the page. Whether the control at a point is the one, with the same action, that was there at the last call.
+ */
 function isStillThere({x, y}) {
   const element = document.elementFromPoint(x, y)?.closest('[role=button], [role=radio], [role=switch]');
   const [before, now] = [
@@ -152,7 +156,8 @@ for (const [size, viewport] of Object.entries(sizes)) {
         const controls = await page.evaluate(findControls, newParts[scene]);
         expect(controls.length).toBeGreaterThan(1);
         for (const each of controls) {
-          // On a busy machine the first tap's work can outlast the wait, so a difference is tried again with a long one.
+          // On a busy machine the first tap's work can outlast the wait, so a difference is tried again with a long
+          // one.
           await doubleTap(each, 60).catch(() => enterScene().then(() => doubleTap(each, 1500)));
           handedOut = 0;
           if (JSON.stringify(await page.evaluate(findControls, newParts[scene])) !== JSON.stringify(controls)) {

@@ -13,7 +13,9 @@ const contents = {
   'open-cases': 'import-json',
 };
 
-/** Puts a finger on an action of the menu, and waits until its screen has been built. Resolves with the touch screen. */
+/**
+ * Puts a finger on an action of the menu, and waits until its screen has been built. Resolves with the touch screen.
+ */
 async function hold(page, action) {
   const screen = await touchScreen(page);
   await screen.down(await centreOf(control(page, action)));

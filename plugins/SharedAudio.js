@@ -20,8 +20,8 @@ function linkAudio(mod) {
 }
 
 /**
- * On iOS, has the tone play with the ringer silenced and leave other apps' sound playing, which react-native-sound cannot
- * ask for. Also links AVFoundation, which that library uses and does not declare.
+ * On iOS, has the tone play with the ringer silenced and leave other apps' sound playing, which react-native-sound
+ * cannot ask for. Also links AVFoundation, which that library uses and does not declare.
  */
 module.exports = function withSharedAudio(config) {
   return withXcodeProject(withText(config, withAppDelegate, mixWithOtherApps), linkAudio);

@@ -60,7 +60,9 @@ async function play(steps) {
     undoRows().forEach((entry, row) => entry && before.includes(entry) && expect(before[row]).toBe(entry));
   }
 
-  /** Each control has a place of its own, unless the touch is put `where` another was. Returns its time if it is a tap. */
+  /**
+   * Each control has a place of its own, unless the touch is put `where` another was. Returns its time if it is a tap.
+   */
   async function press(name, onTap, {pressMs: forMs = 0, where = name, whileHeld = () => () => {}} = {}) {
     controls.set(name, controls.get(name) ?? {action: name, x: 100 * controls.size});
     const control = Object.assign(controls.get(name), {onTap, onTouch: whileHeld});

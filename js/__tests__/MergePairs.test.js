@@ -11,7 +11,9 @@ const deletedBy = (edit) => edit.entries.filter(({deleted}) => deleted).map(({id
 const duplicatesOf = (record) => ({...assessRecord(record), count: surplusOf(assessRecord(record).pairs)});
 const deletedIds = (entries) => deletedBy(holding(entries).deleteCopies()).sort();
 
-/** A device with A's entries and a file with B's, after a story that both logged alike and that settles their clocks. */
+/**
+ * A device with A's entries and a file with B's, after a story that both logged alike and that settles their clocks.
+ */
 function settled(ours, theirs) {
   const story = (first, source) =>
     ['cpr_start', 'access', 'airway', 'amiodarone'].map((type, n) => tapped(first + n, source, type, n * 70));

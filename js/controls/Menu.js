@@ -8,8 +8,8 @@ import {Pill} from './Pill';
 import {TrainingTag} from './Tag';
 import {Target} from './Target';
 
-// An action is `{text, short?, icon, onTap, testID, whileHeld?, main?, mainOnBar?, disabled?, single?}`. `short` is its text where
-// there is less room. A `main` one stands out on a rail, and a `mainOnBar` one on a phone's bar.
+// An action is `{text, short?, icon, onTap, testID, whileHeld?, main?, mainOnBar?, disabled?, single?}`.
+// `short` is its text in less room. A `main` one stands out on a rail, and a `mainOnBar` one on a phone's bar.
 
 export const BAR_HEIGHT = 56;
 

@@ -6,7 +6,7 @@ import {shapes} from '../theme/Shapes';
 
 // A list of up to this many rows is drawn whole, so that a screen reader or the browser's search can reach all of it.
 const SHORT_LIST = 100;
-// A change of form loses the place in the list, so one that is shown keeps its form until it is this far past the limit.
+// A change of form loses the place in the list, so a shown list keeps its form until this far past the limit.
 const LEEWAY = 50;
 const LEAST_ROW_HEIGHT = 48;
 
@@ -44,9 +44,9 @@ function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) 
 }
 
 /**
- * A scrolling list of rows that size themselves. Each row has a `key`. A long list
- * reuses a row's components for other rows, so they keep no state. `header` scrolls with the rows, `empty` stands
- * in for them, and `ref` gets `showRow(index)`.
+ * A scrolling list of rows that size themselves. Each row has a `key`. A long list reuses a row's components for other
+ * rows, so they keep no state. `header` scrolls with the rows, `empty` stands in for them, and `ref` gets
+ * `showRow(index)`.
  */
 export function RowList({focusable, ...props}) {
   const [wasLong, setWasLong] = useState(props.rows.length > SHORT_LIST);

@@ -20,8 +20,8 @@ const discardQuestion = {
 
 /**
  * A pop-up over a dark scrim, between whatever stands `above` it and the banner, neither of which is darkened. Its
- * button, the scrim, Back and Escape close it, after a question if something in it has `changed`. `status` stands beside
- * the title. `footer` stays in view while the children scroll.
+ * button, the scrim, Back and Escape close it, after a question if something in it has `changed`. `status` stands
+ * beside the title. `footer` stays in view while the children scroll.
  */
 export function Sheet({title, status, above, maxWidth = 680, changed, focused = true, onClose, footer, children}) {
   const {insets, phone, landscape, railWidth} = useLayout();

@@ -18,8 +18,8 @@ const timesOf = (entries) => entries.map(({at}) => toMs(at)).sort((a, b) => a - 
 export const eventTimesOf = ({details, entries}) => [toMs(details.startedAt), ...timesOf(entries.filter(isEvent))];
 
 /**
- * When the recording of some entries stopped, or undefined with none: at the last event, or at the notes that followed on
- * from it. A note made long afterwards, such as a merge's, does not prolong it.
+ * When the recording of some entries stopped, or undefined with none: at the last event, or at the notes that followed
+ * on from it. A note made long afterwards, such as a merge's, does not prolong it.
  */
 export function lastEntryTime(entries) {
   const times = timesOf(entries.filter(({deleted}) => !deleted));

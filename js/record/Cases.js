@@ -37,10 +37,14 @@ export const withOneActive = (details, activeId) =>
     ? {...details, ...closingAt(details, details.updatedAt)}
     : details;
 
-/** The present (ms) for a case. One that kept its clock when the device's was set back can end ahead of the device's. */
+/**
+ * The present (ms) for a case. One that kept its clock when the device's was set back can end ahead of the device's.
+ */
 export const presentFor = ({clockJumps, endedAt}, now) => (clockJumps && endedAt ? Math.max(now, toMs(endedAt)) : now);
 
-/** The changes that Reopen case makes. It goes on by a clock of its own only while the device's is still behind that. */
+/**
+ * The changes that Reopen case makes. It goes on by a clock of its own only while the device's is still behind that.
+ */
 export const reopening = (details, now) => ({
   status: 'active',
   endedAt: null,

@@ -50,7 +50,9 @@ export function standingEnd(counts) {
   return endsOfArrest.includes(last?.type) ? last : undefined;
 }
 
-/** The entry that last said how the arrest stands, if any has. A shock says so only where nothing else has since ROSC. */
+/**
+ * The entry that last said how the arrest stands, if any has. A shock says so only where nothing else has since ROSC.
+ */
 export function stateEntry(counts) {
   const last = latestOf(counts, [...endsOfArrest, 'rearrest', 'cpr_start', 'cpr_pause']);
   return standingEnd(counts) ?? (endsOfArrest.includes(last?.type) ? counts.latest.shock : last);

@@ -29,7 +29,9 @@ function changeOfEntry(earlier, later) {
   return later ? changeBetween(earlier, later) : {before: earlier, after: null};
 }
 
-/** The lines of one step, from its heading and an `[earlier, later]` pair for each entry, where either may be absent. */
+/**
+ * The lines of one step, from its heading and an `[earlier, later]` pair for each entry, where either may be absent.
+ */
 export function linesOfStep(heading, versions) {
   const changes = versions.flatMap(([earlier, later]) => {
     const change = changeOfEntry(earlier, later);

@@ -72,7 +72,9 @@ export function shiftPhrase(phrases, id, steps) {
   return numbered(rows.filter((row) => row.id));
 }
 
-/** Moves a phrase one row up (-1) or down (1). A group's only phrase takes the group along, which would else be lost. */
+/**
+ * Moves a phrase one row up (-1) or down (1). A group's only phrase takes the group along, which would else be lost.
+ */
 export function stepPhrase(phrases, id, step) {
   const alone = groupPhrases(phrases).find(({phrases: own}) => own.length === 1 && own[0].id === id);
   return alone ? stepGroup(phrases, alone.group, step) : shiftPhrase(phrases, id, step);

@@ -62,7 +62,9 @@ export const setUndone = (entry, deleted) =>
     {type: 'madeUndoable', entry},
   );
 
-/** Gives the strip's entry its `{energyJ}` or `{text}`. Straight after the tap that completes it; later it is an edit. */
+/**
+ * Gives the strip's entry its `{energyJ}` or `{text}`. Straight after the tap that completes it; later it is an edit.
+ */
 export function chooseDetail({entryId, isEdit}, detail) {
   const caseId = repository().latest().activeId;
   const written = isEdit

@@ -14,8 +14,8 @@ function creationTime() {
 }
 
 /**
- * An entry made on this device, from `{caseId, type, at (ms), id?, energyJ?, text?, addedLater?}`. A case keeps the name
- * that this device first logged in it under, so that another device sees one recorder.
+ * An entry made on this device, from `{caseId, type, at (ms), id?, energyJ?, text?, addedLater?}`. A case keeps the
+ * name that this device first logged in it under, so that another device sees one recorder.
  */
 export function entryMadeHere({id = newId(), addedLater, ...fields}) {
   const {records, settings} = repository().latest();

@@ -43,7 +43,9 @@ export const repository = () => current;
 
 let unsavedListener = null;
 
-/** Has `listener` called with `{saved, shown}` whenever the unsaved changes change, and with null once there are none. */
+/**
+ * Has `listener` called with `{saved, shown}` whenever the unsaved changes change, and with null once there are none.
+ */
 export function onUnsaved(listener) {
   unsavedListener = listener;
 }
@@ -82,5 +84,7 @@ export function recordChange(caseId, edit) {
   });
 }
 
-/** Takes cases' details. Calls `visit` with each one's record, unsaved entries included, or null if it cannot be read. */
+/**
+ * Takes cases' details. Calls `visit` with each one's record, unsaved entries included, or null if it cannot be read.
+ */
 export const visitCases = (cases, visit) => repository().visitCases(cases, visit);

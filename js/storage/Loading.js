@@ -10,7 +10,9 @@ import {isActiveRow, isCaseRow, isHistoryRow, isPageRow, isPhrasesRow, isSetting
 
 const CASES_BETWEEN_PAUSES = 40;
 
-/** Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user has checked it. */
+/**
+ * Stands in for a damaged case row, so that its entries still open. It stays `rebuilt` until the user has checked it.
+ */
 function detailsFromEntries(caseId, entries, activeId) {
   const [first] = [...entries].sort(compareEntries);
   const start = toMs(first.at);

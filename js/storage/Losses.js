@@ -5,7 +5,9 @@ import {PAGE_SIZE} from './Pages';
 
 const plus = (a, b) => (a + b) % 2 ** 32;
 
-/** A checksum of ids in any order. A case's row has one a page, which tells when a merge has brought a lost page back. */
+/**
+ * A checksum of ids in any order. A case's row has one a page, which tells when a merge has brought a lost page back.
+ */
 export const sumOfIds = (entries) => entries.map(({id}) => (id ? parseInt(id.slice(0, 8), 16) : 0)).reduce(plus, 0);
 
 function countLostPages(record) {

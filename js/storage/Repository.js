@@ -155,8 +155,8 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
     },
 
     /**
-     * Takes lines of the `listing`. Calls `visit` with each case's latest record, or null, and keeps none of them. One that is not
-     * open lacks its timer.
+     * Takes lines of the `listing`. Calls `visit` with each case's latest record, or null, and keeps none of them. One
+     * that is not open lacks its timer.
      */
     async visitCases(lines, visit) {
       for (const some of inChunksOf(CASES_A_READ, lines)) {

@@ -6,7 +6,7 @@ import {enlarged, useTextScale} from './TextScale';
 
 /**
  * Describes the window as it is now. `menu` is 'rail', 'narrowRail' or 'bar'; `width` and `height` are what is left
- * for a screen beside the rail and inside the safe area; `smallText` is the size at which the smallest dense text is drawn.
+ * for a screen beside the rail and inside the safe area; `smallText` is the size of the smallest dense text.
  */
 export function useLayout() {
   const window = useWindowSize();

@@ -8,7 +8,9 @@ const limits = {free: {scale: 2, size: 32}, dense: {scale: 1.2, size: 18}};
 
 const TextScale = createContext({free: 1, dense: 1});
 
-/** How much larger a window is than the tightest in which the Live panel fits, which is the room that it has to spare. */
+/**
+ * How much larger a window is than the tightest in which the Live panel fits, which is the room that it has to spare.
+ */
 function spareRoom(window) {
   const {short, long} = tightestWindows[isPhone(window) ? 'phone' : 'tablet'];
   return Math.min(Math.min(window.width, window.height) / short, Math.max(window.width, window.height) / long);

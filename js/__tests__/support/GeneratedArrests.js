@@ -95,7 +95,9 @@ export function raggedArrest(random) {
   return events.sort((a, b) => a.s - b.s);
 }
 
-/** A `raggedArrest` in which two of five shocks are followed by one or two more, 12 to 25 s apart, before CPR resumes. */
+/**
+ * A `raggedArrest` in which two of five shocks are followed by one or two more, 12 to 25 s apart, before CPR resumes.
+ */
 export function stackedArrest(random) {
   let delayS = 0;
   return raggedArrest(random).flatMap((event) => {

@@ -64,8 +64,9 @@ export async function launchNativeApp(os, store, size = TABLET) {
   let touchCount = 0;
 
   /**
-   * Puts a finger 10 points inside a control's corner, as gesture-handler reports it. Returns ways for that touch to end.
-   * Each touch is in a new part of the window unless `at` names one, so that it is not taken for half of a double tap.
+   * Puts a finger 10 points inside a control's corner, as gesture-handler reports it. Returns ways for that touch to
+   * end. Each touch is in a new part of the window unless `at` names one, so that it is not taken for half of a double
+   * tap.
    */
   async function touch(testID, index = 0, at = {x: 1e6 - 1000 * ++touchCount, y: 500}) {
     const {handlerTag} = detectorOf(testID, index, 'Manual').props.gesture;

@@ -33,8 +33,9 @@ async function openShareSheet(files) {
 }
 
 /**
- * Downloads `[{name, text}]`, and resolves as on a device. An iPad or iPhone gets the share sheet, because from its home
- * screen a download can save nothing or leave no way back; call this within seconds of a tap. Chrome's sheet refuses JSON.
+ * Downloads `[{name, text}]`, and resolves as on a device. An iPad or iPhone gets the share sheet, because from its
+ * home screen a download can save nothing or leave no way back; call this within seconds of a tap. Chrome's sheet
+ * refuses JSON.
  */
 export function deliverFiles(texts) {
   const files = texts.map(({name, text}) => new File([text], name, {type: mediaTypeOf(name)}));

@@ -24,8 +24,8 @@ window.addEventListener('beforeprint', fillPaper);
 window.matchMedia('print').addEventListener('change', ({matches}) => matches && !paper.isConnected && fillPaper());
 
 /**
- * Has the browser's own Print give a document in place of the screen. `load()` resolves with a function that returns its
- * HTML at the moment of printing. Returns a function that withdraws the offer.
+ * Has the browser's own Print give a document in place of the screen. `load()` resolves with a function that returns
+ * its HTML at the moment of printing. Returns a function that withdraws the offer.
  */
 export function offerToPagePrint(load) {
   const offer = {};

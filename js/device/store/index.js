@@ -5,7 +5,8 @@ import {namedStore} from './NamedStore';
 /** Returns the app's store. On iOS it also marks the folder that holds it as left out of backups. */
 export function openStore() {
   if (Platform.OS === 'ios') {
-    // Excluding a folder from backups covers all below it. If that fails, recording goes on and the next launch tries again.
+    // Excluding a folder from backups covers all below it. If that fails, recording goes on and the next launch tries
+    // again.
     mkdir(`${LibraryDirectoryPath}/Application Support`, {NSURLIsExcludedFromBackupKey: true}).catch(() => {});
   }
   return namedStore();

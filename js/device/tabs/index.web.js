@@ -109,7 +109,9 @@ export async function takeOver() {
   return Boolean(reply);
 }
 
-/** Whether this tab may write now. It reads the stored claim, so it is right in a tab that slept through a take-over. */
+/**
+ * Whether this tab may write now. It reads the stored claim, so it is right in a tab that slept through a take-over.
+ */
 export function isWriter() {
   if (role !== 'writer') {
     return false;

@@ -38,8 +38,8 @@ function reopenIfInDoubt() {
 }
 
 /**
- * Has the tap in progress, and any later one that finds audio locked, unlock it. Returns a function that gives the audio
- * back to other apps.
+ * Has the tap in progress, and any later one that finds audio locked, unlock it. Returns a function that gives the
+ * audio back to other apps.
  */
 export function prepareTone() {
   if (navigator.userActivation?.isActive) {

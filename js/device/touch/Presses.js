@@ -1,5 +1,5 @@
-// Which touches are taps, on every platform. A `control` is `{onTap, onTouch, action, single, reach, disabled}` and is the
-// same object for as long as it is on screen. A `finger` is `{x, y, stamp}`: its place in the window, and when.
+// Which touches are taps, on every platform. A `control` is `{onTap, onTouch, action, single, reach, disabled}` and is
+// the same object for as long as it is on screen. A `finger` is `{x, y, stamp}`: its place in the window, and when.
 
 /** A finger that travels further than this, in points, was swiping. */
 const LONGEST_SLIDE = 40;

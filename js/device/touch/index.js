@@ -70,8 +70,8 @@ function followFingers(control) {
 }
 
 /**
- * A View whose touches go to a `control` (see Presses.js). Each has a native gesture of its own, since Pressable follows
- * only one finger at a time.
+ * A View whose touches go to a `control` (see Presses.js). Each has a native gesture of its own, since Pressable
+ * follows only one finger at a time.
  */
 export function TouchArea({control, ...props}) {
   const [{gesture, liftAll, onLayout}] = useState(() => followFingers(control));

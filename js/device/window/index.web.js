@@ -6,8 +6,8 @@ const measure = ({clientWidth, clientHeight} = document.documentElement) => ({
 });
 
 /**
- * Returns the window's `{width, height}`. As on a device, the on-screen keyboard takes nothing from it: react-native-web's
- * measure loses that room, which would give a tablet the phone's layout in the middle of a word.
+ * Returns the window's `{width, height}`. As on a device, the on-screen keyboard takes nothing from it:
+ * react-native-web's measure loses that room, which would give a tablet the phone's layout in the middle of a word.
  */
 export const useWindowSize = create(() => measure());
 

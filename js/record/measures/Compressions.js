@@ -27,8 +27,8 @@ function withSwitchesInOrder(moments) {
 }
 
 /**
- * Cuts an episode at each CPR start and pause into stretches `{kind, from, to, next, held}`. `kind` is 'run' or 'pause',
- * `next` is the kind that follows, and `held` has the shocks and rhythm checks in it.
+ * Cuts an episode at each CPR start and pause into stretches `{kind, from, to, next, held}`. `kind` is 'run' or
+ * 'pause', `next` is the kind that follows, and `held` has the shocks and rhythm checks in it.
  */
 function stretchesOf(episode, to) {
   const moments = withSwitchesInOrder(episode.moments);

@@ -1,6 +1,6 @@
 // A gap is `{kind, at?, until?, type?, fix?, confirmKey?}`. Its `fix` is the correction that would close it:
-// `{type, at}` to add an entry, `{entryId}` to change one, `{details: true}` to change the case or `{clocks: true}` to set
-// the clocks. One with a `confirmKey` may be what really happened, which the user can say.
+// `{type, at}` to add an entry, `{entryId}` to change one, `{details: true}` to change the case or `{clocks: true}` to
+// set the clocks. One with a `confirmKey` may be what really happened, which the user can say.
 
 const firstTimes = ['firstCpr', 'firstShock', 'firstAdrenaline'];
 const pausesAndFraction = ['fraction', 'longestPause', 'shockPauses'];

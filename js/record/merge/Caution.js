@@ -11,7 +11,8 @@ import {isFromElsewhere, recorderOf} from './Recorders';
 /** The entries up to the last that came from elsewhere. What was logged here since is news to every other recorder. */
 export const broughtTogether = (entries) => entries.slice(0, entries.findLastIndex(isFromElsewhere) + 1);
 
-// Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be one.
+// Takes the events of one kind. If recorders on unsettled clocks each logged one that the others lack, those may be
+// one.
 function unaccountedIn(events, groupOf) {
   const groupsIn = (entries) => new Set(entries.map((entry) => groupOf(recorderOf(entry)))).size;
   const entriesOf = (some) => some.flatMap(({entries}) => entries);
@@ -33,9 +34,9 @@ function isOnTwoClocks(entries) {
 }
 
 /**
- * Takes entries in the order of storing, how many the user confirmed, and what is in doubt. Returns null if their counts
- * can be taken as they stand, or else `{reason, types}`: why not ('clocks', 'pairs' or 'reopened'), and the event types
- * whose counts are in doubt.
+ * Takes entries in the order of storing, how many the user confirmed, and what is in doubt. Returns null if their
+ * counts can be taken as they stand, or else `{reason, types}`: why not ('clocks', 'pairs' or 'reopened'), and the
+ * event types whose counts are in doubt.
  */
 export function cautionAbout(entries, confirmedCount, {unaccounted, pairs, strays = []}) {
   const inQuestion = [...unaccounted, ...strays, ...pairs.filter(isOpen).flatMap((pair) => pair.entries)];

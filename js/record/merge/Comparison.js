@@ -31,7 +31,8 @@ function originsAfter(origins, clocks, theCase) {
 
 /**
  * The slow half of planning a merge, which only a choice between versions changes. Takes a stored record, a file's
- * `{case, entries}` or null to look at the record alone, and the chosen side by entry id. Returns what `planMerge` takes.
+ * `{case, entries}` or null to look at the record alone, and the chosen side by entry id. Returns what `planMerge`
+ * takes.
  */
 export function compareRecords(record, file, versions) {
   const {details, entries} = record;

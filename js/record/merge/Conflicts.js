@@ -39,8 +39,8 @@ const bringsNothing = (row) => isMergedAlready(row) || [row.stored, row.incoming
 
 /**
  * Takes rows (see `matchVersions`) and the results of `findLastOfPairs`. Returns
- * `[{id, stored, incoming, differences, later, preselected, chosen, warning, cause}]`: those with a warning first, and last
- * those whose `cause` is only a 'move' or the deletion of a 'copy'. The order follows the pre-selection, so that a
+ * `[{id, stored, incoming, differences, later, preselected, chosen, warning, cause}]`: those with a warning first, and
+ * last those whose `cause` is only a 'move' or the deletion of a 'copy'. The order follows the pre-selection, so that a
  * choice moves no row. An entry that was merged already, or a copy that both sides have deleted, is no conflict.
  */
 export function listConflicts(rows, lastOfPairs) {

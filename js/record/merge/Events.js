@@ -43,8 +43,8 @@ export const areOfSeveralDevices = (entries) =>
   sharedRecordersIn(singlesOf(entries)).size > 0;
 
 /**
- * Takes `singlesOf`'s result, `groupOf` (see `standingOf`) and `mayJoin(a, b)` for two entries. Returns a list of events
- * for each kind. Entries pair widely between settled clocks, and within 3 s otherwise.
+ * Takes `singlesOf`'s result, `groupOf` (see `standingOf`) and `mayJoin(a, b)` for two entries. Returns a list of
+ * events for each kind. Entries pair widely between settled clocks, and within 3 s otherwise.
  */
 export function eventsByKind(singles, groupOf, mayJoin) {
   const kinds = listsBy(singles, ({entries}) => kindOf(entries[0])).map(byRecorder);

@@ -1,5 +1,5 @@
 import {isFromElsewhere} from './Recorders';
 
-/** A stored record's caution. The merge rules load only once a case has another device's entries, so most launches go without them. */
+/** A stored record's caution. The merge rules load only for a merged case, so most launches skip them. */
 export const cautionIfMerged = (record) =>
   record?.entries.some(isFromElsewhere) ? require('./Caution').assessRecord(record).caution : null;

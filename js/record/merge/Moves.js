@@ -17,7 +17,8 @@ function linksAfter(links, findings) {
 }
 
 // Each clock is set against the placed one that it is surest of, so that a third device follows the second even if it
-// never overlapped the first. Returns the clocks in that order, each with its `link` and the clock that it is `against`.
+// never overlapped the first. Returns the clocks in that order, each with its `link` and the clock that it is
+// `against`.
 function inOrderOfPlacing(clocks, links, findings) {
   const byId = new Map(clocks.map((clock) => [clock.id, clock]));
   const strengthOf = ({from, to, byHand}) => (byHand ? Infinity : (linkBetween(findings, from, to)?.score ?? 0));

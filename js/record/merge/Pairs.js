@@ -70,7 +70,8 @@ function comesInStacks(events) {
 /**
  * Takes entries, how their recorders stand (see `standingOf`) and the parted lists of ids. Returns
  * - `pairs`: `{key, type, entries, doubt}` for each event that still counts more than once, in time order,
- *   with the entry to keep first. `doubt` is why it is put to the user ('details', 'clocks', 'oneName' or 'crowded'), or null;
+ *   with the entry to keep first. `doubt` is why it is put to the user ('details', 'clocks', 'oneName' or 'crowded'),
+ *   or null;
  * - `strays`: entries in no pair that are within 3 s of another recorder's, as a second tap is;
  * - `flaggedIds`: the Set of possible duplicates, which is both of those;
  * - `kinds`: the events of each kind (see Events.js), with the deleted copies.

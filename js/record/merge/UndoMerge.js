@@ -39,8 +39,9 @@ function entryBefore(entry, change) {
   return putBack(entry, change, [['at', 'movedMs']]);
 }
 
-// A pair that the user worked on since must still count as they left it. Takes the user's steps, the ids that the merge brought and
-// each entry as undoing would leave it, by id. Returns the entries that are to be deleted or live after all.
+// A pair that the user worked on since must still count as they left it. Takes the user's steps, the ids that the merge
+// brought and each entry as undoing would leave it, by id. Returns the entries that are to be deleted or live after
+// all.
 function keepingEventsSingle({entries, details}, usersSteps, broughtIds, undone) {
   const changes = usersSteps.flatMap((step) => step.changes).filter(({before}) => before);
   const pairedAt = new Map(

@@ -60,7 +60,9 @@ function TabletRows({metrics: {noteLines, tickerTitled}}) {
   );
 }
 
-/** The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another. */
+/**
+ * The last entries logged on this device. Each has a fifth of the height, so a row's place never depends on another.
+ */
 export const Ticker = ({metrics, style}) => (
   <OutlinedSection
     role="group"

@@ -8,8 +8,8 @@ import {showClock} from '../../time/Display';
 import {words} from '../../wording';
 
 /**
- * The field for a note in the recorder's own words. `note` is `{at, text}`, where `at` is when the field was opened. One
- * that was left half typed does not raise the keyboard, which would cover the phrases.
+ * The field for a note in the recorder's own words. `note` is `{at, text}`, where `at` is when the field was opened.
+ * One that was left half typed does not raise the keyboard, which would cover the phrases.
  */
 export function TypedNote({note, onChange, onLog}) {
   const [tried, setTried] = useState(false);

@@ -39,8 +39,8 @@ const fitUpTo = (pair) => pair?.fit ?? 0;
 
 /**
  * Pairs two ascending lists of times one to one and in order, for the best total fit, after adding `moveMs` to the
- * second. Returns the last pair, or null. A pair is `{a, b, gapMs, fit, count, before}`: its place in each list, the first
- * time less the second, the total fit and number of pairs up to it, and the pair before it.
+ * second. Returns the last pair, or null. A pair is `{a, b, gapMs, fit, count, before}`: its place in each list, the
+ * first time less the second, the total fit and number of pairs up to it, and the pair before it.
  */
 export function matchTimes(first, second, toleranceMs, moveMs = 0) {
   // At `n`, the best chain of pairs that uses only the first `n` of `second`. Places past its end share its last value.

@@ -34,7 +34,10 @@ const MOST_FROM_HABIT = 2;
 const MOST_OF_A_LANDMARK = 2;
 const rhythmic = {cpr_start: 'cycle', cpr_pause: 'cycle', rhythm_check: 'cycle', shock: 'shock', adrenaline: 'dose'};
 
-/** How a kind of event counts. Whatever keeps step with CPR also pairs after a move of whole cycles; a landmark does not. */
+/**
+ * How a kind of event counts. Whatever keeps step with CPR also pairs after a move of whole cycles; a landmark does
+ * not.
+ */
 export const roleOf = (type, timesLogged) =>
   rhythmic[type] ?? (timesLogged <= (type === 'note' ? 1 : MOST_OF_A_LANDMARK) ? 'landmark' : 'cycle');
 

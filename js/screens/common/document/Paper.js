@@ -6,8 +6,9 @@ import {markup} from './Markup';
 import {paper, paperStyle} from './PaperStyle';
 import {linesOf, linesOfPieces} from './TextRoom';
 
-// Safari, Firefox and iOS cannot number printed pages, so the report is cut into pages here. A block is `{html, height}`,
-// and is never split. Heights are estimated generously; a page that still ran over would spill, and lose nothing.
+// Safari, Firefox and iOS cannot number printed pages, so the report is cut into pages here. A block is
+// `{html, height}`, and is never split. Heights are estimated generously; a page that still ran over would spill, and
+// lose nothing.
 
 const text = words.report;
 const ITEMS_IN_BLOCK = 12;

@@ -5,7 +5,10 @@ import {visitCases} from '../../../state/Records';
 import {dayOf} from '../../../time/Display';
 import {tableRowOf, writeTable} from './Table';
 
-/** Hands the table of these cases (their details) to the share sheet or the browser. Resolves with how many could not be read. */
+/**
+ * Hands the table of these cases (their details) to the share sheet or the browser. Resolves with how many could not be
+ * read.
+ */
 export async function deliverTable(cases) {
   const now = present();
   const rows = [];

@@ -18,7 +18,9 @@ export function widthOf(text, size) {
   return ems * size;
 }
 
-/** The lines that pieces of text take in a column. Each moves whole to the next line, and breaks only if it is longer. */
+/**
+ * The lines that pieces of text take in a column. Each moves whole to the next line, and breaks only if it is longer.
+ */
 export function linesOfPieces(pieces, size, room) {
   let [lines, used] = [1, 0];
   for (const width of pieces.map((piece) => widthOf(piece, size))) {

@@ -3,8 +3,8 @@ import {toMs} from '../../../record/Instants';
 import {useTickingNow} from '../../../state/Clock';
 
 /**
- * How long ago an instant (ISO) was, in ms, repainting the caller each second. Null with no instant, and for one that is
- * still to come because it was merged in from a clock that is ahead.
+ * How long ago an instant (ISO) was, in ms, repainting the caller each second. Null with no instant, and for one that
+ * is still to come because it was merged in from a clock that is ahead.
  */
 export function useAge(instant) {
   const at = instant ? toMs(instant) : null;
