@@ -1,6 +1,4 @@
-import {spanBetween} from './Seconds';
-
-const SECOND = 1000;
+import {SECOND, spanBetween} from './Seconds';
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 

@@ -1,9 +1,9 @@
 import moment from 'moment';
 import {withPlainDigits} from './Digits';
 import {showClock} from './Display';
-import {wholeSecondOf} from './Seconds';
+import {SECOND, wholeSecondOf} from './Seconds';
 
-const MINUTE = 60 * 1000;
+const MINUTE = 60 * SECOND;
 const DAY = 24 * 60 * MINUTE;
 
 // A time this close to its limits is a slip to refuse, and does not mean the same time on another day.
@@ -30,7 +30,7 @@ function timesOfDay(text, clock24h) {
   if (half) {
     hours = [half === 'a' ? am : pm].filter((meant) => onDial || meant === hour);
   }
-  return hours.map((meant) => (meant * 60 + minute) * MINUTE + second * 1000);
+  return hours.map((meant) => (meant * 60 + minute) * MINUTE + second * SECOND);
 }
 
 // A wall time is what the device's clock reads, counted as if it were UTC.

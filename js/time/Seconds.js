@@ -1,6 +1,6 @@
-// These take instants as ms or ISO text.
+export const SECOND = 1000;
 
-const SECOND = 1000;
+// These take instants as ms or ISO text.
 
 /** An instant (ms) as a clock shows it, without its part of a second. */
 export const wholeSecondOf = (instant) => Math.floor(new Date(instant).getTime() / SECOND) * SECOND;
