@@ -167,6 +167,9 @@ test.describe('large files', () => {
   });
 
   test('the screen takes no touch or key while a large file is being stored', async ({page}) => {
+    // Stalling the launch's write, or the sync just after it, would hold the import up before it came to saving.
+    await expect.poll(() => storedRows(page)).toHaveProperty('settings');
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 200)));
     await setWrites(page, 'stalled');
     await importFile(page, fileOf(makeNotes(1000)));
     await expect(control(page, 'progress')).toContainText('Saving');
