@@ -49,7 +49,10 @@ export function TimeLeft({slot: {type, openedAt, until}}) {
   return <Box style={[styles.timeLeft, stripTints(type).timeLeft, {width}]} />;
 }
 
-/** The energies or details for the strip's entry, in one row of a `width` if they fit and else in two. */
+/**
+ * The energies or details for the strip's entry, in one row of a `width` if they fit and else in two. They are keyed by
+ * place, so that the next entry's choices reuse the tiles.
+ */
 export function Choices({slot, width}) {
   const all = choicesOf(
     slot.type,
@@ -60,13 +63,14 @@ export function Choices({slot, width}) {
   const size = [19, 16].find(fits) ?? SMALLEST_TEXT;
   return (
     <Box role="group" aria-label={words.live.choices[slot.type].caption} style={styles.rows}>
-      {rows.map((row) => (
-        <Box key={row[0].text} style={styles.row}>
-          {row.map((choice) => (
+      {rows.map((row, line) => (
+        <Box key={line} style={styles.row}>
+          {row.map((choice, place) => (
             <Tile
-              key={choice.text}
+              key={place}
               testID={choice.testID}
               text={choice.text}
+              name={choice.text}
               textProps={{size, colour: colours.text, dense: true}}
               waits
               onTap={() => chooseDetail(slot, choice.detail)}

@@ -11,7 +11,8 @@ import {words} from '../../wording';
 import {Recall} from './Recall';
 import {stripTints} from './StripTints';
 
-export function EventTile({type, metrics, style}) {
+/** Follows the strip apart from its children, which a change of tint then leaves alone. */
+function LoggingTile({type, style, children}) {
   const hasStrip = useOffers(({slot}) => slot.type === type);
   const startsTimer = useSettings(({startWithCpr}) => startWithCpr && type === 'cpr_start');
   return (
@@ -22,6 +23,14 @@ export function EventTile({type, metrics, style}) {
       whileHeld={startsTimer ? holdTimerEnd : undefined}
       style={[styles.tile, hasStrip && stripTints(type).tile, style]}
     >
+      {children}
+    </Tile>
+  );
+}
+
+export function EventTile({type, metrics, style}) {
+  return (
+    <LoggingTile type={type} style={style}>
       <Box style={metrics.phone ? styles.beside : styles.above}>
         {metrics.tileIcon > 0 && <EventIcon type={type} size={metrics.tileIcon} />}
         <Label strong centred dense size={metrics.tileText}>
@@ -29,7 +38,7 @@ export function EventTile({type, metrics, style}) {
         </Label>
       </Box>
       <Recall type={type} metrics={metrics} />
-    </Tile>
+    </LoggingTile>
   );
 }
 
