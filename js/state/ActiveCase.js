@@ -4,9 +4,8 @@ import {SECOND} from '../catalog/Limits';
 import {present, steadyClock, takeJumps} from '../device/clock';
 import {isLoggedHere, stampOf} from '../record/Entries';
 import {toMs} from '../record/Instants';
-import {nextDeadline} from '../record/Offers';
 import {noteJump, resumeCaseClock} from './ClockActions';
-import {tellOffers, useOffers, withdrawOffers} from './Offers';
+import {expireOffers, offersDeadline, tellOffers, useOffers, withdrawOffers} from './Offers';
 import {activeRecord, repository, useRecords} from './Records';
 import {endTimerIfDue, timerDeadline} from './TimerActions';
 
@@ -32,12 +31,12 @@ export function runActiveCase(describeJump) {
 
   function schedule() {
     clearTimeout(timeout);
-    const deadline = Math.min(nextDeadline(useOffers.getState()), timerDeadline());
+    const deadline = Math.min(offersDeadline(), timerDeadline());
     timeout = setTimeout(meetDeadlines, Math.min(deadline - present(), LONGEST_WAIT_MS));
   }
 
   function meetDeadlines() {
-    tellOffers({type: 'timePassed'});
+    expireOffers();
     // The case's end may be waiting to be written.
     if (repository().latest().activeId === caseId) {
       takeJumps().forEach((jump) => noteJump(jump, describeJump));

@@ -3,7 +3,14 @@ import {useLayoutEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {SECOND} from '../catalog/Limits';
 import {onClockCorrected, present} from '../device/clock';
-import {betweenTaps} from './Records';
+import {betweenTaps} from './Repaints';
+
+const ticks = new Set();
+const tickAll = () => ticks.forEach((tick) => tick());
+
+// Timeouts stop in the background. Waking can come as a burst of changes, which need only one repaint.
+AppState.addEventListener('change', throttle(tickAll, SECOND));
+onClockCorrected(tickAll);
 
 /**
  * Returns the present in ms, and repaints the caller on each whole second since `origin` (ms), so that a clock counting
@@ -25,16 +32,11 @@ export function useTickingNow(origin) {
       betweenTaps(() => setTick((count) => count + 1));
       schedule();
     };
-    // Timeouts stop in the background. Waking can come as a burst of changes, which need only one repaint.
-    const wake = throttle(tick, SECOND);
-    const subscription = AppState.addEventListener('change', wake);
-    const unsubscribe = onClockCorrected(tick);
+    ticks.add(tick);
     schedule();
     return () => {
-      unsubscribe();
+      ticks.delete(tick);
       clearTimeout(timeout);
-      wake.cancel();
-      subscription?.remove();
     };
   }, [origin]);
   return present();

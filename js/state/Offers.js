@@ -1,8 +1,9 @@
 import {create} from 'zustand';
 import {present} from '../device/clock';
 import {questionAbout} from '../record/LiveQuestions';
-import {nextOffers, noOffers} from '../record/Offers';
-import {activeRecord, untilShownOrSlow, repository} from './Records';
+import {nextDeadline, nextOffers, noOffers} from '../record/Offers';
+import {activeRecord, repository} from './Records';
+import {betweenTaps, untilShownOrSlow} from './Repaints';
 
 /** What the Live panel offers now (see record/Offers.js). */
 export const useOffers = create(() => noOffers);
@@ -26,6 +27,14 @@ export function tellOffers(event) {
 export function tellOffersWith(written, event) {
   apply(event);
   return untilShownOrSlow(written).finally(show);
+}
+
+/** The instant (ms) at which an offer will next run out, or Infinity. */
+export const offersDeadline = () => nextDeadline(latest);
+
+export function expireOffers() {
+  apply({type: 'timePassed'});
+  betweenTaps(show);
 }
 
 export function withdrawOffers() {

@@ -1,7 +1,5 @@
 import {create} from 'zustand';
-import {timings} from '../catalog/Limits';
 import {present} from '../device/clock';
-import {settleWithin} from '../device/SettleWithin';
 import {caseFields} from '../record/CaseFields';
 import {toIso} from '../record/Instants';
 import {editCase} from '../storage/Changes';
@@ -61,14 +59,6 @@ export function connectRepository(options) {
   current = createRepository({...options, onChange});
   useRecords.setState({...current.latest(), troubled: false, unsavedIds: none});
 }
-
-let tapShown = Promise.resolve();
-
-/** What else a tap changes on screen waits for this: a repaint during the write would make its result a frame late. */
-export const untilShownOrSlow = (written) => (tapShown = settleWithin(written, timings.repaintWaitMs));
-
-/** Calls `repaint` as soon as it would not make a tap's result late. */
-export const betweenTaps = (repaint) => tapShown.then(repaint, repaint);
 
 const altersExport = (record, {details, added = [], entries = [], removed = []}) =>
   added.length + entries.length + removed.length > 0 ||

@@ -7,7 +7,8 @@ import {editCase} from '../storage/Changes';
 import {timerEndId} from './Ids';
 import {entryMadeHere} from './NewEntries';
 import {tellOffersWith} from './Offers';
-import {activeRecord, untilShownOrSlow, recordChange, repository} from './Records';
+import {activeRecord, recordChange, repository} from './Records';
+import {untilShownOrSlow} from './Repaints';
 
 /** Counts the times that a timer has reached zero with the app open. The flash follows it. */
 export const useAlarmCount = create(() => 0);

@@ -1,3 +1,5 @@
+import {settleWithin} from '../SettleWithin';
+
 // Which touches are taps, on every platform. A `control` is `{onTap, onTouch, action, single, reach, disabled}` and is
 // the same object for as long as it is on screen. A `finger` is `{x, y, stamp}`: its place in the window, and when.
 
@@ -7,11 +9,17 @@ const LONGEST_SLIDE = 40;
 export const LONGEST_PRESS_MS = 3000;
 /** A touch this soon after a tap, in the same place, is the second half of a double tap. */
 export const DOUBLE_TAP_MS = 400;
+/** Nearly every tap is over within this. */
+const USUAL_PRESS_MS = 200;
 /** No control fits in less than this between another and the window's edge, so that is a margin. */
 const WIDEST_MARGIN = 64;
 
 let lastTap = null;
 const presses = new Set();
+let liftedOrHeld = Promise.resolve();
+
+/** Resolves once the latest press is over, or has lasted longer than most. */
+export const untilLiftedOrHeld = () => liftedOrHeld;
 
 const holds = ({left, top, right, bottom}, {x, y}) => x >= left && x <= right && y >= top && y <= bottom;
 
@@ -54,10 +62,13 @@ export function beginPress(control, down, bounds, at) {
   const isOn = (finger) => holds(place, finger) && Math.hypot(finger.x - down.x, finger.y - down.y) <= LONGEST_SLIDE;
   const release = control.onTouch(at);
   const tooLong = setTimeout(release, LONGEST_PRESS_MS);
+  let noteOver;
+  liftedOrHeld = settleWithin(new Promise((resolve) => (noteOver = resolve)), USUAL_PRESS_MS);
 
   function end(tap) {
     if (presses.delete(press)) {
       clearTimeout(tooLong);
+      noteOver();
       release(tap?.());
     }
   }
