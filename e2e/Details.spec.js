@@ -5,7 +5,7 @@ import {tileBoxes} from './support/Geometry';
 import {makeRecord} from './support/MadeRecords';
 import {control, tap} from './support/ShortCase';
 import {expectRows, launchHeld, launchIntoCase, log, logApart, showing, tapShowing} from './support/Steps';
-import {expectStored} from './support/StoredRows';
+import {expectStored, setWrites} from './support/StoredRows';
 import {fileOf, importFile, readJson, reference} from './support/Transfers';
 
 const expectText = (page, id, text) => expect(control(page, id)).toHaveText(text);
@@ -45,6 +45,20 @@ test.describe('at 250 ms a tap', () => {
     await tapInTurn(page, [...cycle, 'timer-restart', ['quick-phrase', 'Compressor change']], 0.25);
     await expectStored(page, [...logged, {text: 'Compressor change'}]);
     await expect(control(page, 'timer-card')).toContainText('of 02:00');
+  });
+
+  test('half of a double tap on a dose does not choose the next entry’s, which has taken its place', async ({page}) => {
+    await tapInTurn(page, ['log-adrenaline'], 0.5);
+    await setWrites(page, 'slow');
+    await tapInTurn(page, ['log-amiodarone'], 0);
+    const screen = await touchScreen(page);
+    const place = await centreOf(showing(page, 'detail', '1 mg IV'));
+    await screen.tapAt(place);
+    await setWrites(page, 'working');
+    await expectText(page, 'detail', ['300 mg', '150 mg']);
+    await screen.tapAgainAt(place);
+    await log(page, 'cpr_start');
+    await expectStored(page, [{text: '1 mg IV'}, {type: 'amiodarone', text: null}, {type: 'cpr_start'}]);
   });
 });
 
