@@ -41,10 +41,9 @@ export function correctClock(byMs) {
   }
 }
 
-/** Calls `listener` each time `correctClock` moves the present. Returns an unsubscribe. */
+/** Calls `listener` each time `correctClock` moves the present. */
 export function onClockCorrected(listener) {
   listeners.add(listener);
-  return () => listeners.delete(listener);
 }
 
 /** Keeps `present` steady through changes of the device's clock, until the returned function is called. */
