@@ -51,7 +51,7 @@ export function TimeLeft({slot: {type, openedAt, until}}) {
 
 /**
  * The energies or details for the strip's entry, in one row of a `width` if they fit and else in two. They are keyed by
- * place, so that the next entry's choices reuse the tiles.
+ * place, so that the next entry's choices reuse the tiles. The `name` then tells a double tap that a tile has changed.
  */
 export function Choices({slot, width}) {
   const all = choicesOf(
