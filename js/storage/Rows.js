@@ -1,5 +1,5 @@
 import {inChunksOf} from '../record/Chunks';
-import {caseIdOf} from './Keys';
+import {indexKeys} from './KeyIndex';
 
 // Older Android versions bind at most 999 keys to one statement.
 const BATCH = 800;
@@ -18,17 +18,8 @@ function parse(text, isSound) {
 
 /** JSON values over an async-storage driver. A value that could not be read is told from an absent one, and kept. */
 export function createRows(driver) {
-  let stored = new Set();
-  let slotsByCase = new Map();
+  let stored = indexKeys([]);
   const damaged = new Set();
-
-  function noteStored(slot) {
-    const caseId = !stored.has(slot) && caseIdOf(slot);
-    if (caseId) {
-      slotsByCase.set(caseId, slotsByCase.get(caseId)?.concat(slot) ?? [slot]);
-    }
-    stored.add(slot);
-  }
 
   function slotOf(key, {forWriting = false} = {}) {
     let slot = key;
@@ -48,10 +39,7 @@ export function createRows(driver) {
   return {
     /** Learns which keys exist. Comes before any read. */
     async scan() {
-      const slots = await driver.getAllKeys();
-      stored = new Set();
-      slotsByCase = new Map();
-      slots.forEach(noteStored);
+      stored = indexKeys(await driver.getAllKeys());
     },
 
     has: (key) => stored.has(slotOf(key)),
@@ -62,9 +50,9 @@ export function createRows(driver) {
       return stored.has(slot) && (await driver.getMany([slot]).catch(() => ({})))[slot] === null;
     },
 
-    caseIds: () => [...slotsByCase.keys()],
+    caseIds: () => stored.caseIds(),
 
-    keysOfCase: (caseId) => slotsByCase.get(caseId) ?? [],
+    keysOfCase: (caseId) => stored.keysOfCase(caseId),
 
     /** Takes `[key, isSound]` pairs. Gives for each `{value}`, `{}` if absent, or `{fault: 'unread' | 'damaged'}`. */
     async read(wanted) {
@@ -92,15 +80,14 @@ export function createRows(driver) {
       if (texts.length > 0) {
         await driver.setMany(Object.fromEntries(texts));
       }
-      texts.forEach(([slot]) => noteStored(slot));
+      texts.forEach(([slot]) => stored.add(slot));
     },
 
     async removeCase(caseId) {
-      for (const batch of inChunksOf(BATCH, slotsByCase.get(caseId) ?? [])) {
+      for (const batch of inChunksOf(BATCH, stored.keysOfCase(caseId))) {
         await driver.removeMany(batch);
         batch.forEach((slot) => [stored, damaged].forEach((set) => set.delete(slot)));
       }
-      slotsByCase.delete(caseId);
     },
   };
 }
