@@ -1,5 +1,5 @@
-import {AppRegistry} from 'react-native';
+import {createElement} from 'react';
+import {createRoot} from 'react-dom/client';
 import {App} from './js/shell/App';
 
-AppRegistry.registerComponent('main', () => App);
-AppRegistry.runApplication('main', {rootTag: document.getElementById('root')});
+createRoot(document.getElementById('root')).render(createElement(App));

@@ -16,8 +16,17 @@ body {
   touch-action: manipulation;
 }
 #root {
+  position: relative;
   display: flex;
   height: 100%;
+}
+/* js/device/window reads this padding, and hears of a change when its transition ends. */
+#safe-area {
+  position: fixed;
+  top: 0;
+  visibility: hidden;
+  padding: env(safe-area-inset-top) env(safe-area-inset-right) env(safe-area-inset-bottom) env(safe-area-inset-left);
+  transition: padding 50ms;
 }
 /* Two tones, so that the ring shows on white and on teal. */
 :focus-visible {
@@ -45,6 +54,13 @@ body {
   flex-direction: column;
   align-content: flex-start;
   align-items: stretch;
+}
+:where(.scroller) {
+  position: relative;
+  flex: 1 1 auto;
+  overflow: hidden auto;
+  /* A layer of its own, which scrolls without a repaint. */
+  transform: translateZ(0);
 }
 :where(.text) {
   white-space: pre-wrap;

@@ -30,5 +30,6 @@
   <body>
     <noscript>Cardiac Arrest Record needs JavaScript. Turn it on for this page, then reload.</noscript>
     <div id="root"></div>
+    <div id="safe-area"></div>
   </body>
 </html>

@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
 import {Icon} from '../device/icons';
+import {Box, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {shapes} from '../theme/Shapes';
 import {words} from '../wording';
@@ -14,12 +14,12 @@ export const BANNER_HEIGHT = 30;
  */
 export function Banner({training, behind}) {
   return (
-    <View style={[styles.banner, behind && styles.behind]}>
+    <Box style={[styles.banner, behind && styles.behind]}>
       {training ? <TrainingTag /> : <Icon name="information-outline" size={18} color={colours.text} />}
       <Label dense size={14} style={shapes.shrink} testID={behind ? undefined : 'aid-banner'}>
         {words.common.banner}
       </Label>
-    </View>
+    </Box>
   );
 }
 

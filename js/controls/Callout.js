@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
 import {Icon} from '../device/icons';
+import {Box, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {shapes} from '../theme/Shapes';
 import {Label} from './Label';
@@ -7,18 +7,18 @@ import {Label} from './Label';
 /** A cream band that asks for a decision. The children are the answers. */
 export function Callout({icon, title, body, testID, children}) {
   return (
-    <View testID={testID} style={styles.callout}>
-      <View style={styles.statement}>
+    <Box testID={testID} style={styles.callout}>
+      <Box style={styles.statement}>
         <Icon name={icon} size={32} color={colours.brown} />
-        <View style={shapes.fill}>
+        <Box style={shapes.fill}>
           <Label strong size={18}>
             {title}
           </Label>
           {body && <Label size={15}>{body}</Label>}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Box, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {useLayout} from '../theme/Layout';
 import {shapes} from '../theme/Shapes';
@@ -19,18 +19,18 @@ export function Frame({details, actions = [], lastActions = [], notice, inert, c
     paddingBottom: phone ? 0 : insets.bottom,
   };
   return (
-    <View inert={inert} style={[styles.frame, !phone && styles.beside]}>
-      <View role="main" style={[shapes.fill, clear]}>
-        <View style={shapes.fill}>{children}</View>
-        {phone && <View>{notice}</View>}
+    <Box inert={inert} style={[styles.frame, !phone && styles.beside]}>
+      <Box role="main" style={[shapes.fill, clear]}>
+        <Box style={shapes.fill}>{children}</Box>
+        {phone && <Box>{notice}</Box>}
         <Banner training={phone && details?.training} behind={inert} />
-      </View>
+      </Box>
       {phone ? (
         <Bar layout={layout} actions={[...actions, ...lastActions]} />
       ) : (
         <Rail {...{layout, details, actions, lastActions}}>{notice}</Rail>
       )}
-    </View>
+    </Box>
   );
 }
 

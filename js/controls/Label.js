@@ -1,5 +1,4 @@
-import {StyleSheet} from 'react-native';
-import {PlainText} from '../device/plain';
+import {PlainText, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {fonts} from '../theme/Shapes';
 import {enlarged, useTextScale} from '../theme/TextScale';

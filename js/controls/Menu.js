@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
 import {Icon} from '../device/icons';
+import {Box, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {shapes} from '../theme/Shapes';
 import {words} from '../wording';
@@ -56,8 +56,8 @@ export function Rail({layout, details, actions, lastActions, children}) {
     paddingBottom: insets.bottom + 12,
   };
   return (
-    <View role="navigation" aria-label={words.common.menu} style={[styles.rail, frame]}>
-      <View style={styles.caption}>
+    <Box role="navigation" aria-label={words.common.menu} style={[styles.rail, frame]}>
+      <Box style={styles.caption}>
         {caption && (
           <Label
             strong
@@ -72,11 +72,11 @@ export function Rail({layout, details, actions, lastActions, children}) {
           </Label>
         )}
         {details?.training && <TrainingTag />}
-      </View>
+      </Box>
       {actions.map(show)}
-      <View style={styles.middle}>{children}</View>
+      <Box style={styles.middle}>{children}</Box>
       {lastActions.map(show)}
-    </View>
+    </Box>
   );
 }
 
@@ -84,11 +84,11 @@ export function Rail({layout, details, actions, lastActions, children}) {
 export function Bar({layout: {insets}, actions}) {
   const frame = {paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right};
   return (
-    <View role="navigation" aria-label={words.common.menu} style={[styles.bar, frame]}>
+    <Box role="navigation" aria-label={words.common.menu} style={[styles.bar, frame]}>
       {actions.map((action) => (
         <StackedAction key={action.text} action={{...action, main: action.mainOnBar}} style={shapes.fill} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {Box, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {Label} from './Label';
 
 /** Fills a screen or a list that has nothing else to show. The children are what to do next. */
 export function Message({title, body, testID, style, children}) {
   return (
-    <View style={[styles.message, style]} testID={testID}>
+    <Box style={[styles.message, style]} testID={testID}>
       {title && (
         <Label strong centred role="heading" aria-level={2} size={26}>
           {title}
@@ -17,7 +17,7 @@ export function Message({title, body, testID, style, children}) {
         </Label>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Box, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {Label} from './Label';
 
@@ -8,14 +8,14 @@ export const Heading = (props) => (
 
 export function OutlinedSection({title, style, children, ...props}) {
   return (
-    <View {...props} style={[styles.section, style]}>
+    <Box {...props} style={[styles.section, style]}>
       {title && (
         <Heading centred dense style={styles.title}>
           {title}
         </Heading>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 

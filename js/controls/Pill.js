@@ -1,5 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {Icon} from '../device/icons';
+import {StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {Label} from './Label';
 import {Target} from './Target';

@@ -1,6 +1,6 @@
 import {Fragment, useDeferredValue, useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {selfContained} from '../device/plain';
+import {View} from 'react-native';
+import {Box, Scroller, selfContained, StyleSheet} from '../device/plain';
 import {useWindowSize} from '../device/window';
 import {shapes} from '../theme/Shapes';
 
@@ -30,7 +30,7 @@ function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) 
   }
 
   return (
-    <ScrollView ref={scroller} {...props}>
+    <Scroller ref={scroller} {...props}>
       {header}
       {rows.length === 0 && empty}
       {drawn.map((row) => (
@@ -39,7 +39,7 @@ function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) 
           {renderRow(row)}
         </Fragment>
       ))}
-    </ScrollView>
+    </Scroller>
   );
 }
 
@@ -57,10 +57,10 @@ export function RowList({focusable, ...props}) {
   // Legend List's modules run when a long list is first shown, which keeps them out of the launch.
   const List = isLong ? require('./LongList').LongList : ShortList;
   return (
-    <View style={shapes.fill}>
-      <View style={[StyleSheet.absoluteFill, selfContained]}>
+    <Box style={[shapes.fill, shapes.anchor]}>
+      <Box style={[StyleSheet.absoluteFill, selfContained]}>
         <List {...props} tabIndex={focusable ? 0 : undefined} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

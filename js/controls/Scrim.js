@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {TARGET} from '../theme/Shapes';
 import {Target} from './Target';

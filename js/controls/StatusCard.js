@@ -1,5 +1,4 @@
-import {StyleSheet} from 'react-native';
-import {Box} from '../device/plain';
+import {Box, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {shapes} from '../theme/Shapes';
 import {Label} from './Label';

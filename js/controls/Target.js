@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Box, StyleSheet} from '../device/plain';
 import {TouchArea} from '../device/touch';
 import {colours} from '../theme/Colours';
 import {TARGET} from '../theme/Shapes';
@@ -46,7 +46,7 @@ export function Target({
     // Presses that are under way stay with the old control, so none of them can become a tap.
     control.current.disabled = true;
     control.current = {};
-    return <View accessible aria-disabled {...shared} style={[styles.target, style, styles.disabled]} />;
+    return <Box accessible aria-disabled {...shared} style={[styles.target, style, styles.disabled]} />;
   }
   const action = `${props.testID}/${name}/${props['aria-checked']}`;
   Object.assign(control.current, {onTap, onTouch, action, single, reach});

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Box, StyleSheet} from '../device/plain';
 import {colours} from '../theme/Colours';
 import {shapes} from '../theme/Shapes';
 import {words} from '../wording';
@@ -16,14 +16,14 @@ export function Toggle({label, hint, value, onChange, testID}) {
       onTap={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={shapes.fill}>
+      <Box style={shapes.fill}>
         <Label strong>{label}</Label>
         {hint && <Hint>{hint}</Hint>}
-      </View>
+      </Box>
       <Hint>{value ? words.common.on : words.common.off}</Hint>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
+      <Box style={[styles.track, value && styles.trackOn]}>
+        <Box style={styles.thumb} />
+      </Box>
     </Target>
   );
 }

@@ -1,9 +1,10 @@
 import './Start';
 import {useEffect} from 'react';
-import {StatusBar, StyleSheet} from 'react-native';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {StatusBar} from 'react-native';
 import {guardLeaving} from '../device/back';
+import {StyleSheet} from '../device/plain';
 import {TouchRoot} from '../device/touch/Root';
+import {WindowProvider} from '../device/window';
 import {useLaunchStage} from '../state/Launch';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
@@ -20,13 +21,13 @@ export function App() {
   return (
     <TouchRoot style={styles.app}>
       <StatusBar barStyle="dark-content" />
-      <SafeAreaProvider>
+      <WindowProvider>
         <TextScaleProvider>
           <AppGuard>
             <Stage />
           </AppGuard>
         </TextScaleProvider>
-      </SafeAreaProvider>
+      </WindowProvider>
     </TouchRoot>
   );
 }

@@ -1,5 +1,4 @@
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWindowSize} from '../device/window';
+import {useInsets, useWindowSize} from '../device/window';
 import {isPhone, widths} from './Breakpoints';
 import {SMALL_TEXT} from './Shapes';
 import {enlarged, useTextScale} from './TextScale';
@@ -10,7 +9,7 @@ import {enlarged, useTextScale} from './TextScale';
  */
 export function useLayout() {
   const window = useWindowSize();
-  const insets = useSafeAreaInsets();
+  const insets = useInsets();
   const phone = isPhone(window);
   const menu = phone ? 'bar' : window.width < widths.labelledRail ? 'narrowRail' : 'rail';
   const railWidth = {bar: 0, narrowRail: 88, rail: 156}[menu];

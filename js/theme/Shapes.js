@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet} from '../device/plain';
 import {colours} from './Colours';
 
 export const fonts = {regular: 'Roboto-Regular', medium: 'Roboto-Medium'};
@@ -15,6 +15,7 @@ export const clamp = (size, least, most) => Math.round(Math.min(most, Math.max(l
 /** Styles that many screens share. */
 export const shapes = StyleSheet.create({
   fill: {flex: 1},
+  anchor: {position: 'relative'},
   shrink: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
   wrap: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},

@@ -1,5 +1,5 @@
 import {useSyncExternalStore} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {attributesFor} from '../plain/Attributes.web';
 
 const reducedMotion = window.matchMedia('(prefers-reduced-motion: reduce)');
 
@@ -12,14 +12,9 @@ export const useReducedMotion = () => useSyncExternalStore(subscribe, () => redu
 
 /** As in index.js, with the browser's own keyframes, so that the Live panel does not wait for Reanimated to load. */
 export function animatedView({frames, durationMs, count, easing}) {
-  const {animation} = StyleSheet.create({
-    animation: {
-      animationKeyframes: [frames],
-      animationDuration: `${durationMs}ms`,
-      animationIterationCount: count,
-      animationTimingFunction: easing,
-      animationFillMode: 'both',
-    },
-  });
-  return ({style, ...props}) => <View {...props} style={[style, animation]} />;
+  const keyframes = Object.entries(frames).map(([at, style]) => ({...style, offset: parseFloat(at) / 100, easing}));
+  function play(element) {
+    element?.animate(keyframes, {duration: durationMs, iterations: count, fill: 'both'});
+  }
+  return (props) => <div {...attributesFor('box', props)} ref={play} />;
 }

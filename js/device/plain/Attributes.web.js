@@ -1,37 +1,19 @@
-import {StyleSheet} from 'react-native';
+import {classOf} from './Classes.web';
 
-// The compiled form of each list of styles seen so far, as a tree keyed by the style objects.
-const compiled = {};
-
-function compile(style) {
-  let node = compiled;
-  for (const part of [style].flat(Infinity).filter(Boolean)) {
-    node.next ??= new WeakMap();
-    if (!node.next.has(part)) {
-      node.next.set(part, {});
-    }
-    node = node.next.get(part);
-  }
-  return (node.result ??= StyleSheet(style));
-}
+const sameInBrowser = new Set(['children', 'role', 'inert', 'tabIndex', 'onKeyDownCapture']);
 
 // These mean nothing in a browser, and react-native-web drops them too.
-const nativeOnly = new Set(['accessible', 'allowFontScaling']);
+const nativeOnly = new Set(['accessible', 'allowFontScaling', 'alwaysBounceVertical', 'collapsable']);
 
 /** The DOM attributes for React Native props, on an element of a class from web/Page.css. Throws at any other prop. */
-export function attributesFor(baseClass, {style, testID, children, role, ...props}) {
-  const [className, inlineStyle] = compile(style);
-  const attributes = {
-    className: `${baseClass} ${className}`,
-    style: inlineStyle,
-    'data-testid': testID,
-    role,
-    children,
-  };
+export function attributesFor(baseClass, props) {
+  const attributes = {className: `${baseClass} ${classOf(props.style)}`};
   for (const name in props) {
-    if (name.startsWith('aria-')) {
+    if (name === 'testID') {
+      attributes['data-testid'] = props.testID;
+    } else if (sameInBrowser.has(name) || name.startsWith('aria-')) {
       attributes[name] = props[name];
-    } else if (props[name] !== undefined && !nativeOnly.has(name)) {
+    } else if (name !== 'style' && props[name] !== undefined && !nativeOnly.has(name)) {
       throw new Error(`A plain element cannot honour "${name}". Use React Native's View or Text.`);
     }
   }

@@ -1,5 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {present} from '../clock';
+import {StyleSheet} from '../plain';
 import {attributesFor} from '../plain/Attributes.web';
 import {stopsFling} from './Coasting.web';
 import {beginPress, followsTap, isInMargin} from './Presses';

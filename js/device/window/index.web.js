@@ -1,5 +1,7 @@
 import {create} from 'zustand';
 
+export {Fragment as WindowProvider} from 'react';
+
 const measure = ({clientWidth, clientHeight} = document.documentElement) => ({
   width: clientWidth,
   height: clientHeight,
@@ -19,6 +21,19 @@ window.addEventListener('resize', () => {
     useWindowSize.setState(now);
   }
 });
+
+const safeArea = document.getElementById('safe-area');
+
+function measureInsets() {
+  const {paddingTop, paddingRight, paddingBottom, paddingLeft} = getComputedStyle(safeArea);
+  const [top, right, bottom, left] = [paddingTop, paddingRight, paddingBottom, paddingLeft].map(parseFloat);
+  return {top, right, bottom, left};
+}
+
+/** Returns the `{top, right, bottom, left}` that the system's bars and a notch take from the window. */
+export const useInsets = create(measureInsets);
+
+safeArea.addEventListener('transitionend', () => useInsets.setState(measureInsets()));
 
 const USUAL_FONT_SIZE = 16;
 const fontScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_SIZE;

@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
+import {Box, StyleSheet} from '../../device/plain';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {useAlertStatus} from '../common/notices/AlertStatus';
@@ -12,12 +12,12 @@ export function AlertOffer() {
     return null;
   }
   return (
-    <View style={[shapes.row, shapes.ruled, styles.offer]}>
+    <Box style={[shapes.row, shapes.ruled, styles.offer]}>
       <Hint dense size={15} style={shapes.shrink}>
         {words.alerts.offer}
       </Hint>
       <Pill testID="allow-alerts" icon="bell-outline" text={words.alerts.allow} onTap={request} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
-import {ScrollView, StyleSheet} from 'react-native';
 import {Message} from '../../controls/Message';
 import {Pill} from '../../controls/Pill';
+import {Scroller, StyleSheet} from '../../device/plain';
 import {useRecords} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
 import {words} from '../../wording';
@@ -16,13 +16,13 @@ export function NoCases({start, short, children}) {
     <Pill {...start} kind="filled" size={24} style={[styles.start, !short && styles.tall, atFoot && styles.foot]} />
   );
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <Scroller contentContainerStyle={styles.content}>
       <Message title={unread ? words.cases.noneRead : words.cases.empty} body={!short && words.cases.emptyHint}>
         {!atFoot && button}
       </Message>
       {atFoot && button}
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
 

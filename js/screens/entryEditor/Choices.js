@@ -1,9 +1,9 @@
-import {StyleSheet, View} from 'react-native';
 import {detailChoices} from '../../catalog/Details';
 import {tileRows} from '../../catalog/EventTypes';
 import {EventIcon} from '../../controls/EventIcon';
 import {Field, Labelled, Problem} from '../../controls/Field';
 import {Tile} from '../../controls/Tile';
+import {Box, StyleSheet} from '../../device/plain';
 import {groupPhrases} from '../../record/Phrases';
 import {useRecords, useSettings} from '../../state/Records';
 import {colours} from '../../theme/Colours';
@@ -20,7 +20,7 @@ export function EventChoice({value, problem, onChange}) {
   return (
     <Labelled label={words.entryEditor.event}>
       <Problem problem={problem} />
-      <View role="radiogroup" aria-label={words.entryEditor.event} style={shapes.wrap}>
+      <Box role="radiogroup" aria-label={words.entryEditor.event} style={shapes.wrap}>
         {addable.map((type) => (
           <Tile
             key={type}
@@ -34,7 +34,7 @@ export function EventChoice({value, problem, onChange}) {
             <EventIcon type={type} size={22} />
           </Tile>
         ))}
-      </View>
+      </Box>
     </Labelled>
   );
 }
@@ -51,7 +51,7 @@ export function EnergyChoice({value, problem, onChange}) {
         onChangeText={onChange}
         {...{value, problem}}
       />
-      <View role="radiogroup" aria-label={words.settings.presets} style={shapes.wrap}>
+      <Box role="radiogroup" aria-label={words.settings.presets} style={shapes.wrap}>
         {[...presets.map(String), ''].map((joules) => (
           <Tile
             key={joules}
@@ -62,7 +62,7 @@ export function EnergyChoice({value, problem, onChange}) {
             style={styles.energy}
           />
         ))}
-      </View>
+      </Box>
     </>
   );
 }
@@ -70,7 +70,7 @@ export function EnergyChoice({value, problem, onChange}) {
 function TextChoice({label, texts, value, onChange, testID}) {
   return (
     <Labelled label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.texts}>
+      <Box role="radiogroup" aria-label={label} style={styles.texts}>
         {[...new Set(texts)].map((text) => (
           <Tile
             key={text}
@@ -81,7 +81,7 @@ function TextChoice({label, texts, value, onChange, testID}) {
             style={styles.text}
           />
         ))}
-      </View>
+      </Box>
     </Labelled>
   );
 }

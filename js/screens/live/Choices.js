@@ -1,8 +1,7 @@
-import {StyleSheet} from 'react-native';
 import {detailChoices} from '../../catalog/Details';
 import {SECOND} from '../../catalog/Limits';
 import {Tile} from '../../controls/Tile';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {inChunksOf} from '../../record/Chunks';
 import {useTickingNow} from '../../state/Clock';
 import {chooseDetail} from '../../state/EntryActions';

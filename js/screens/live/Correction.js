@@ -1,9 +1,8 @@
-import {StyleSheet} from 'react-native';
 import {SECOND} from '../../catalog/Limits';
 import {IconButton, Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
 import {present} from '../../device/clock';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {entryTimeLimits} from '../../record/Cases';
 import {toMs} from '../../record/Instants';
 import {setUndone, shiftEntry} from '../../state/EntryActions';

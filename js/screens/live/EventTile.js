@@ -1,8 +1,7 @@
-import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Label} from '../../controls/Label';
 import {Tile} from '../../controls/Tile';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {logEvent} from '../../state/EntryActions';
 import {useOffers} from '../../state/Offers';
 import {useSettings} from '../../state/Records';

@@ -1,9 +1,9 @@
 import {useRef, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
 import {tileRows} from '../../catalog/EventTypes';
 import {Label} from '../../controls/Label';
 import {Target} from '../../controls/Target';
 import {Icon} from '../../device/icons';
+import {Box, Scroller, StyleSheet} from '../../device/plain';
 import {inChunksOf} from '../../record/Chunks';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
@@ -40,10 +40,10 @@ export function PhonePanel({metrics, caseId}) {
     setAtEntries(!atEntries);
   };
   return (
-    <View style={shapes.fill}>
+    <Box style={shapes.fill}>
       <Header />
-      <View style={[styles.body, landscape && styles.beside]}>
-        <ScrollView
+      <Box style={[styles.body, landscape && styles.beside]}>
+        <Scroller
           style={[styles.dock, !landscape && shapes.ruled, {width: dockWidth}]}
           contentContainerStyle={[styles.dockContent, {paddingHorizontal: gap}]}
           alwaysBounceVertical={false}
@@ -52,30 +52,29 @@ export function PhonePanel({metrics, caseId}) {
           <NewestEntry metrics={metrics}>
             <Jump toTiles={atEntries} onTap={jump} />
           </NewestEntry>
-        </ScrollView>
-        <ScrollView
+        </Scroller>
+        <Scroller
           ref={scroller}
           testID="tile-scroller"
           onScroll={onScroll}
-          scrollEventThrottle={100}
           style={shapes.fill}
           contentContainerStyle={{gap, paddingHorizontal: gap, paddingTop: gap}}
         >
           {inChunksOf(2, tileRows.flat()).map((types) => (
-            <View
+            <Box
               key={types[0]}
               style={[styles.tiles, {gap, minHeight: types.some(recalls) ? tileHeight : plainTileHeight}]}
             >
               {types.map((type) => (
                 <EventTile key={type} type={type} metrics={metrics} style={shapes.fill} />
               ))}
-            </View>
+            </Box>
           ))}
           <QuickPhrases metrics={metrics} columns={2} />
           <EarlierEntries metrics={metrics} />
-        </ScrollView>
-      </View>
-    </View>
+        </Scroller>
+      </Box>
+    </Box>
   );
 }
 

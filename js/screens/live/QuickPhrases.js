@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {quickPhraseCount} from '../../catalog/Defaults';
 import {Tile} from '../../controls/Tile';
+import {Box, StyleSheet} from '../../device/plain';
 import {inChunksOf} from '../../record/Chunks';
 import {logNote} from '../../state/EntryActions';
 import {useRecords} from '../../state/Records';
@@ -13,9 +13,9 @@ const SHARE = 32;
 export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, columns, style}) {
   const phrases = useRecords((data) => data.phrases).slice(0, quickPhraseCount);
   return (
-    <View style={[{gap}, style]}>
+    <Box style={[{gap}, style]}>
       {inChunksOf(columns, phrases).map((row) => (
-        <View key={row[0].id} style={[styles.row, {gap, minHeight: phraseHeight}]}>
+        <Box key={row[0].id} style={[styles.row, {gap, minHeight: phraseHeight}]}>
           {row.map(({id, text}) => (
             <Tile
               key={id}
@@ -32,9 +32,9 @@ export function QuickPhrases({metrics: {gap, width, phraseHeight, phraseLines}, 
               style={[styles.phrase, {flex: Math.max(1, text.length / SHARE)}]}
             />
           ))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

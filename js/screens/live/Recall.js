@@ -1,8 +1,7 @@
-import {StyleSheet} from 'react-native';
 import {tileRows} from '../../catalog/EventTypes';
 import {Hint, leadings} from '../../controls/Label';
 import {present} from '../../device/clock';
-import {Box, selfContained} from '../../device/plain';
+import {Box, selfContained, StyleSheet} from '../../device/plain';
 import {countsUpTo, stateEntry} from '../../record/Counters';
 import {hasChoices} from '../../record/Offers';
 import {rhythmOf} from '../../record/Rhythms';

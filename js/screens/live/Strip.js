@@ -1,8 +1,7 @@
-import {StyleSheet, View} from 'react-native';
 import {detailChoices} from '../../catalog/Details';
 import {Hint, Label} from '../../controls/Label';
 import {useSleepRisk} from '../../device/awake';
-import {Box, selfContained} from '../../device/plain';
+import {Box, selfContained, StyleSheet} from '../../device/plain';
 import {hasChoices} from '../../record/Offers';
 import {useOffers} from '../../state/Offers';
 import {useRecords, useSettings} from '../../state/Records';
@@ -60,7 +59,7 @@ export function TabletStrip({metrics: {stripWidth, stripHeight}}) {
   const open = hasChoices(slot.type);
   const captioned = open && rowWidthOf(choicesOf(slot.type, presets)) + CAPTION_WIDTH <= room;
   return (
-    <View
+    <Box
       testID="energy-strip"
       style={[
         styles.place,
@@ -89,7 +88,7 @@ export function TabletStrip({metrics: {stripWidth, stripHeight}}) {
           <SleepRisk />
         </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -123,7 +122,7 @@ export function PhoneStrip({metrics: {stripWidth}, notice}) {
   const Question = stripQuestions[slot.question];
   const open = hasChoices(slot.type);
   return (
-    <View
+    <Box
       testID="energy-strip"
       style={[styles.place, selfContained, {height}, styles[slot.question], open && stripTints(slot.type).strip]}
     >
@@ -145,7 +144,7 @@ export function PhoneStrip({metrics: {stripWidth}, notice}) {
           {slot.entryId && <TimeLeft slot={slot} />}
         </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,6 @@
-import {StyleSheet} from 'react-native';
 import {Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {useSpokenAlert} from '../../device/speech';
 import {useQuestion} from '../../prompts/Questions';
 import {totalJump} from '../../record/ClockJumps';

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet} from '../../device/plain';
 import {colours} from '../../theme/Colours';
 
 const tints = (fill, ink) =>

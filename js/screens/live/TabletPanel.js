@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {quickPhraseCount} from '../../catalog/Defaults';
 import {tileRows} from '../../catalog/EventTypes';
+import {Box, StyleSheet} from '../../device/plain';
 import {unscrolled} from '../../device/touch';
 import {shapes} from '../../theme/Shapes';
 import {Header} from '../common/header/Header';
@@ -14,18 +14,18 @@ function Grid({metrics}) {
   const {gap, tileWidth} = metrics;
   const column = {width: tileWidth};
   const [first, ...others] = tileRows.map((types) => (
-    <View key={types[0]} style={[styles.tiles, {gap}]}>
+    <Box key={types[0]} style={[styles.tiles, {gap}]}>
       {types.map((type) => (
         <EventTile key={type} type={type} metrics={metrics} style={type === 'rosc' ? shapes.fill : column} />
       ))}
-    </View>
+    </Box>
   ));
   return (
-    <View style={[shapes.fill, {gap}]}>
+    <Box style={[shapes.fill, {gap}]}>
       {first}
       <TabletStrip metrics={metrics} />
       {others}
-    </View>
+    </Box>
   );
 }
 
@@ -35,26 +35,26 @@ export function TabletPanel({metrics}) {
   const body = [shapes.fill, {gap, paddingHorizontal: gap, paddingBottom: gap}];
   const ticker = <Ticker metrics={metrics} style={{width: tickerWidth}} />;
   return (
-    <View style={[shapes.fill, unscrolled]}>
+    <Box style={[shapes.fill, unscrolled]}>
       <Header />
       {landscape ? (
-        <View style={body}>
-          <View style={[styles.tiles, {gap}]}>
+        <Box style={body}>
+          <Box style={[styles.tiles, {gap}]}>
             <Grid metrics={metrics} />
             {ticker}
-          </View>
+          </Box>
           <QuickPhrases metrics={metrics} columns={quickPhraseCount} />
-        </View>
+        </Box>
       ) : (
-        <View style={body}>
+        <Box style={body}>
           <Grid metrics={metrics} />
-          <View style={[styles.lower, {gap, height: tickerHeight}]}>
+          <Box style={[styles.lower, {gap, height: tickerHeight}]}>
             <QuickPhrases metrics={metrics} columns={2} style={shapes.fill} />
             {ticker}
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

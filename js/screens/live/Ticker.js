@@ -1,9 +1,8 @@
 import {useEffect, useMemo, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {tickerLength} from '../../catalog/Defaults';
 import {Hint} from '../../controls/Label';
 import {OutlinedSection} from '../../controls/OutlinedSection';
-import {selfContained} from '../../device/plain';
+import {Box, selfContained, StyleSheet} from '../../device/plain';
 import {announce} from '../../device/speech';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
@@ -33,11 +32,11 @@ function useAnnouncedRows() {
 }
 
 const Nothing = ({text, style}) => (
-  <View style={[shapes.centre, style]}>
+  <Box style={[shapes.centre, style]}>
     <Hint dense centred size={15}>
       {text}
     </Hint>
-  </View>
+  </Box>
 );
 
 function TabletRows({metrics: {noteLines, tickerTitled}}) {
@@ -70,11 +69,11 @@ export const Ticker = ({metrics, style}) => (
     title={metrics.tickerTitled && words.live.lastEntries}
     style={[styles.panel, style]}
   >
-    <View style={shapes.fill}>
-      <View style={[StyleSheet.absoluteFill, selfContained]}>
+    <Box style={[shapes.fill, shapes.anchor]}>
+      <Box style={[StyleSheet.absoluteFill, selfContained]}>
         <TabletRows metrics={metrics} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   </OutlinedSection>
 );
 
@@ -83,7 +82,7 @@ export function NewestEntry({metrics: {noteLines, tickerRowHeight}, children}) {
   const [[newest], corrected] = useAnnouncedRows();
   const style = useMemo(() => ({flex: 1, height: tickerRowHeight}), [tickerRowHeight]);
   return (
-    <View style={styles.newest}>
+    <Box style={styles.newest}>
       {corrected ? (
         <Correction compact row={corrected} style={style} />
       ) : (
@@ -96,7 +95,7 @@ export function NewestEntry({metrics: {noteLines, tickerRowHeight}, children}) {
           {children}
         </>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -110,9 +109,9 @@ function EarlierRows({lines}) {
 
 /** The rest of a phone's ticker. */
 export const EarlierEntries = ({metrics: {noteLines, tickerHeight}}) => (
-  <View role="group" aria-label={words.live.earlierEntries} style={[selfContained, {height: tickerHeight}]}>
+  <Box role="group" aria-label={words.live.earlierEntries} style={[selfContained, {height: tickerHeight}]}>
     <EarlierRows lines={noteLines} />
-  </View>
+  </Box>
 );
 
 const fifth = {height: `${100 / tickerLength}%`, marginHorizontal: 4};

@@ -1,9 +1,8 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Target} from '../../controls/Target';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {openCorrection, setUndone} from '../../state/EntryActions';
 import {useOffers} from '../../state/Offers';
 import {colours} from '../../theme/Colours';

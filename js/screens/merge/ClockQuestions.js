@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {Callout} from '../../controls/Callout';
 import {Tile} from '../../controls/Tile';
+import {Box, StyleSheet} from '../../device/plain';
 import {groupBy} from '../../record/merge/Lists';
 import {colours} from '../../theme/Colours';
 import {words} from '../../wording';
@@ -24,10 +24,10 @@ function Question({clocks, isOptional, onAnswer}) {
     : words.clocks.reasons[offer.reason](offer.count);
   return (
     <Callout testID="clock-question" icon="clock-alert-outline" title={title} body={body}>
-      <View role="radiogroup" aria-label={title} style={styles.answers}>
+      <Box role="radiogroup" aria-label={title} style={styles.answers}>
         {choice('clock-move', words.clocks.move(offer.moveMs), 'move')}
         {choice('clock-keep', words.clocks.keep, 'keep')}
-      </View>
+      </Box>
     </Callout>
   );
 }

@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {StatusCard} from '../../controls/StatusCard';
+import {Box, StyleSheet} from '../../device/plain';
 import {inTimelineOrder} from '../../record/Entries';
 import {isConfirmed} from '../../record/measures/Gaps';
 import {surplusOf} from '../../record/merge/Caution';
@@ -23,7 +23,7 @@ function CountCard({type, count, plan, narrow}) {
   const isInDoubt = plan.caution?.reason === 'clocks' || plan.caution?.types.includes(type) || hasRepeat(plan, type);
   const here = countOf(record.entries, type);
   return (
-    <View accessible testID={`outcome-${type}`} style={[shapes.card, styles.outcome, isInDoubt && styles.inDoubt]}>
+    <Box accessible testID={`outcome-${type}`} style={[shapes.card, styles.outcome, isInDoubt && styles.inDoubt]}>
       <Label strong centred dense size={14}>
         {words.merge.counted[type]}
       </Label>
@@ -38,7 +38,7 @@ function CountCard({type, count, plan, narrow}) {
       <Hint centred dense colour={isInDoubt ? colours.text : colours.muted}>
         {file ? words.merge.inEach(here, countOf(file.entries, type), narrow) : words.merge.countedNow(here)}
       </Hint>
-    </View>
+    </Box>
   );
 }
 
@@ -53,8 +53,8 @@ export const Outcome = memo(function Counts({plan}) {
     ['merge-flagged', words.merge.flagged, surplusOf(plan.pairs.filter(({isParted}) => !isParted))],
   ];
   return (
-    <View style={[styles.whole, width >= widths.sideBySide && styles.beside]}>
-      <View
+    <Box style={[styles.whole, width >= widths.sideBySide && styles.beside]}>
+      <Box
         role="group"
         aria-label={words.merge.outcome}
         style={[styles.row, width >= widths.sideBySide && styles.wider]}
@@ -62,9 +62,9 @@ export const Outcome = memo(function Counts({plan}) {
         {countsOf(plan.entries, plan.copyIds).map((counted) => (
           <CountCard key={counted.type} {...counted} plan={plan} narrow={narrow} />
         ))}
-      </View>
+      </Box>
       {plan.comparison.file && (
-        <View style={[styles.row, styles.tallies, width >= widths.sideBySide && styles.narrower]}>
+        <Box style={[styles.row, styles.tallies, width >= widths.sideBySide && styles.narrower]}>
           {tallies.map(([valueTestID, title, value]) => (
             <StatusCard
               key={title}
@@ -73,9 +73,9 @@ export const Outcome = memo(function Counts({plan}) {
               style={[styles.tally, (narrow || width >= widths.sideBySide) && styles.half]}
             />
           ))}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });
 

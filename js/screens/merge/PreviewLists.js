@@ -1,9 +1,9 @@
 import {createElement, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Message} from '../../controls/Message';
 import {OutlinedSection} from '../../controls/OutlinedSection';
 import {RowList} from '../../controls/RowList';
 import {Target} from '../../controls/Target';
+import {Box, StyleSheet} from '../../device/plain';
 import {compareEntries} from '../../record/Entries';
 import {countedTypes} from '../../record/merge/Pairs';
 import {useSettings} from '../../state/Records';
@@ -51,7 +51,7 @@ const banded = (sections) => sections.flatMap(({title, rows}) => [{key: title, k
 const Band = ({item}) => <ListBand text={item} />;
 
 function InQuestionRow({item: entry, view, onEdit}) {
-  const [Holder, access] = onEdit ? [Target, {onTap: () => onEdit(entry.id)}] : [View, {accessible: true}];
+  const [Holder, access] = onEdit ? [Target, {onTap: () => onEdit(entry.id)}] : [Box, {accessible: true}];
   return (
     <Holder testID="in-question-row" {...access}>
       <EntryLine entry={entry} marks={[{text: recorderName(entry)}]} view={view} />
@@ -60,13 +60,13 @@ function InQuestionRow({item: entry, view, onEdit}) {
 }
 
 const IncomingRow = ({item: entry, view, cautionsFor}) => (
-  <View accessible testID="incoming-row">
+  <Box accessible testID="incoming-row">
     <EntryLine
       entry={entry}
       marks={[entry.deleted && marks.deleted, ...cautionsFor(entry)].filter(Boolean)}
       view={view}
     />
-  </View>
+  </Box>
 );
 
 const rowTypes = {
@@ -117,13 +117,13 @@ export function PreviewLists({plan, overview, emptyText, ...handlers}) {
   return (
     <>
       {overview}
-      <View style={styles.panels}>
+      <Box style={styles.panels}>
         {columns.map(({title, rows}) => (
           <OutlinedSection key={title} title={title} style={styles.panel}>
             <Rows {...handlers} {...{plan, rows}} width={(width - GAP) / columns.length - GAP - 2} />
           </OutlinedSection>
         ))}
-      </View>
+      </Box>
     </>
   );
 }

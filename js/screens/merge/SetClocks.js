@@ -1,10 +1,10 @@
 import {useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {SECOND} from '../../catalog/Limits';
 import {Field, Labelled} from '../../controls/Field';
 import {Hint} from '../../controls/Label';
 import {RowList} from '../../controls/RowList';
 import {Tile} from '../../controls/Tile';
+import {Box, StyleSheet} from '../../device/plain';
 import {sharedEvents} from '../../record/merge/SharedEvents';
 import {useSettings} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
@@ -20,9 +20,9 @@ export const settableClocks = ({clocks}) =>
 
 const Choices = ({label, children}) => (
   <Labelled label={label}>
-    <View role="radiogroup" aria-label={label} style={shapes.wrap}>
+    <Box role="radiogroup" aria-label={label} style={shapes.wrap}>
       {children}
-    </View>
+    </Box>
   </Labelled>
 );
 
@@ -48,10 +48,10 @@ function Amount({clock, typed, onType}) {
       onChangeText={(text) => onType({...typed, text})}
       style={styles.amount}
     >
-      <View role="radiogroup" aria-label={words.clocks.direction} style={shapes.row}>
+      <Box role="radiogroup" aria-label={words.clocks.direction} style={shapes.row}>
         {direction('clock-earlier', words.clocks.earlier, -1)}
         {direction('clock-later', words.clocks.later, 1)}
-      </View>
+      </Box>
     </Field>
   );
 }
@@ -85,7 +85,7 @@ export function SetClocks({plan, answers, onAnswer, overview}) {
     index,
   }));
   const renderRow = ({index}) => (
-    <View style={styles.sides}>
+    <Box style={styles.sides}>
       {[stays, clock].map((owner, side) => {
         const timed = sides[side][index];
         return timed ? (
@@ -98,17 +98,17 @@ export function SetClocks({plan, answers, onAnswer, overview}) {
             style={styles.side}
           />
         ) : (
-          <View key={side} style={styles.noSide} />
+          <Box key={side} style={styles.noSide} />
         );
       })}
-    </View>
+    </Box>
   );
   const answer = answers.get(clock.id);
   const untyped = clock.shiftMs === null ? {text: '', sign: -1} : asTyped(clock.shiftMs - clock.baseMs);
   const header = (
     <>
       {overview}
-      <View testID="set-clocks" style={styles.form}>
+      <Box testID="set-clocks" style={styles.form}>
         {settable.length > 1 && (
           <Choices label={words.clocks.whichDevice}>
             {settable.map((other) => (
@@ -139,7 +139,7 @@ export function SetClocks({plan, answers, onAnswer, overview}) {
           </Choices>
         )}
         {shared.size > 0 && <Hint>{words.clocks.sharedHint}</Hint>}
-      </View>
+      </Box>
     </>
   );
   return <RowList {...{rows, renderRow, header}} focusable />;

@@ -1,8 +1,7 @@
-import {StyleSheet} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {Tile} from '../../controls/Tile';
 import {Icon} from '../../device/icons';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {colours} from '../../theme/Colours';
 import {useRoomForText} from '../../theme/TextScale';
 

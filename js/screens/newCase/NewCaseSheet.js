@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {showProblems} from '../../controls/Field';
 import {Pill} from '../../controls/Pill';
 import {TimeEntry, useTimeDraft} from '../../controls/TimeEntry';
 import {onDeviceClock, present} from '../../device/clock';
+import {StyleSheet} from '../../device/plain';
 import {newStartLimits} from '../../record/Cases';
 import {startCase} from '../../state/CaseActions';
 import {useSettings} from '../../state/Records';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {limits} from '../../catalog/Limits';
 import {Field, showProblems} from '../../controls/Field';
 import {Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
+import {Box} from '../../device/plain';
 import {ask} from '../../prompts/Questions';
 import {groupPhrases, isSameGroup} from '../../record/Phrases';
 import {readText} from '../../record/TypedInput';
@@ -68,7 +68,7 @@ export function PhraseFormSheet({navigation, route}) {
     >
       <Field {...field('text', text)} autoFocus={!original.id} />
       <Field {...field('group', group)} />
-      <View role="radiogroup" aria-label={words.phrases.groups} style={shapes.wrap}>
+      <Box role="radiogroup" aria-label={words.phrases.groups} style={shapes.wrap}>
         {groups.map((name) => (
           <Tile
             key={name}
@@ -78,7 +78,7 @@ export function PhraseFormSheet({navigation, route}) {
             style={shapes.shrink}
           />
         ))}
-      </View>
+      </Box>
     </RouteSheet>
   );
 }

@@ -1,11 +1,10 @@
 import {memo, useDeferredValue, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Heading} from '../../controls/OutlinedSection';
 import {Pill} from '../../controls/Pill';
 import {useSteady} from '../../controls/Steady';
 import {Tile} from '../../controls/Tile';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {groupPhrases} from '../../record/Phrases';
 import {keepDraftNote, logNote, logTypedNote} from '../../state/EntryActions';
 import {activeRecord, useRecords} from '../../state/Records';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
 import {Callout} from '../../controls/Callout';
 import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
+import {Box, StyleSheet} from '../../device/plain';
 import {confirmGap} from '../../state/ReportActions';
 import {words} from '../../wording';
 import {CountCaution} from '../common/notices/CountCaution';
@@ -56,12 +56,12 @@ const keyOf = ({kind, at}, index) => `${kind}/${at}/${index}`;
 export function GapList({record, gaps, confirmed}) {
   const takeBack = (confirmKey) => confirmGap(record.details.id, confirmKey, false);
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       {gaps.slice(0, MOST_SHOWN).map((gap, index) =>
         gap.caution ? (
-          <View key={gap.kind} testID="record-gap">
+          <Box key={gap.kind} testID="record-gap">
             <CountCaution record={record} />
-          </View>
+          </Box>
         ) : (
           <Gap key={keyOf(gap, index)} gap={gap} record={record} />
         ),
@@ -72,7 +72,7 @@ export function GapList({record, gaps, confirmed}) {
           <Pill single testID="take-back-gap" text={text.takeBack} onTap={() => takeBack(confirmKey)} />
         </Callout>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,9 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {Heading} from '../../controls/OutlinedSection';
 import {Tag} from '../../controls/Tag';
 import {Drawing} from '../../device/drawing';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {fonts, shapes} from '../../theme/Shapes';
@@ -50,13 +49,13 @@ const Fact = ({fact, narrow}) => (
 );
 
 const MeasureTile = ({tile: {testID, name, value, absent, definition}, width}) => (
-  <View accessible testID={testID} style={[styles.tile, {width}]}>
+  <Box accessible testID={testID} style={[styles.tile, {width}]}>
     <Label size={15}>{name}</Label>
     <Label strong size={absent ? 17 : 22} colour={absent ? colours.muted : colours.text} style={styles.value}>
       {value}
     </Label>
     <Hint>{definition}</Hint>
-  </View>
+  </Box>
 );
 
 /** All of the report that comes before its entries. */

@@ -1,6 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {Label} from '../../controls/Label';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {ListBand} from '../common/parts/EntryLine';

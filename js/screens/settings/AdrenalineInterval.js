@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {intervalPresetsS} from '../../catalog/Defaults';
 import {limits} from '../../catalog/Limits';
 import {Tile} from '../../controls/Tile';
+import {Box} from '../../device/plain';
 import {readSeconds} from '../../record/TypedInput';
 import {changeSettings} from '../../state/PreferenceActions';
 import {useSettings} from '../../state/Records';
@@ -21,7 +21,7 @@ export function AdrenalineInterval() {
   };
   return (
     <>
-      <View role="radiogroup" aria-label={words.settings.interval} style={shapes.row}>
+      <Box role="radiogroup" aria-label={words.settings.interval} style={shapes.row}>
         {intervalPresetsS.map((seconds) => (
           <Tile
             key={seconds}
@@ -33,7 +33,7 @@ export function AdrenalineInterval() {
             style={shapes.fill}
           />
         ))}
-      </View>
+      </Box>
       <SettingField
         key={picks}
         testID="adrenaline-interval"

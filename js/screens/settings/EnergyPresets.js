@@ -1,11 +1,11 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Field} from '../../controls/Field';
 import {Label} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
 import {Icon} from '../../device/icons';
+import {Box, StyleSheet} from '../../device/plain';
 import {ask} from '../../prompts/Questions';
 import {readAddedPreset, readEnergy, withoutPreset} from '../../record/TypedInput';
 import {changeSettings} from '../../state/PreferenceActions';
@@ -71,7 +71,7 @@ export function EnergyPresets() {
 
   return (
     <>
-      <View style={shapes.wrap}>
+      <Box style={shapes.wrap}>
         {presets.map((joules) => (
           <Tile
             key={joules}
@@ -85,7 +85,7 @@ export function EnergyPresets() {
             <Icon name="close" size={18} color={colours.muted} />
           </Tile>
         ))}
-      </View>
+      </Box>
       <Field
         testID="new-preset"
         label={words.settings.newPreset}
@@ -99,12 +99,12 @@ export function EnergyPresets() {
         <Pill testID="add-preset" text={words.settings.addPreset} onTap={add} />
       </Field>
       {lastRemoved && (
-        <View style={shapes.row}>
+        <Box style={shapes.row}>
           <Label role="status" style={shapes.fill}>
             {words.settings.presetRemoved(words.common.joules(lastRemoved))}
           </Label>
           <Pill testID="restore-preset" icon="undo" text={words.settings.undoRemoval} single onTap={undo} />
-        </View>
+        </Box>
       )}
     </>
   );

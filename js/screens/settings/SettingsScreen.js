@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {limits} from '../../catalog/Limits';
 import {FormScroller} from '../../controls/FormScroller';
 import {Hint, Label} from '../../controls/Label';
 import {OutlinedSection} from '../../controls/OutlinedSection';
 import {Pill} from '../../controls/Pill';
 import {Toggle} from '../../controls/Toggle';
+import {Box, StyleSheet} from '../../device/plain';
 import {playTone, prepareTone} from '../../device/tone';
 import {readText} from '../../record/TypedInput';
 import {changeSettings} from '../../state/PreferenceActions';
@@ -22,7 +22,7 @@ import {SettingField} from './SettingField';
 
 const SettingsGroup = ({title, children}) => (
   <OutlinedSection title={title} style={styles.section}>
-    <View style={styles.fields}>{children}</View>
+    <Box style={styles.fields}>{children}</Box>
   </OutlinedSection>
 );
 
@@ -35,14 +35,14 @@ function BackgroundAlerts() {
   const {status, request} = useAlertStatus();
   const canChange = ['unasked', 'inexact', 'denied'].includes(status);
   return (
-    <View style={styles.alerts}>
+    <Box style={styles.alerts}>
       <Label strong>{words.alerts.title}</Label>
       <Hint testID="alert-status">{words.alerts.status[status]}</Hint>
       {canChange && !request && <Hint>{words.alerts.afterCase}</Hint>}
       {canChange && request && (
         <Pill icon="bell-outline" text={words.alerts.allow} onTap={request} style={styles.button} />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -2,7 +2,6 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Label} from '../../controls/Label';
-import {Box} from '../../device/plain';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 import {showSpan} from '../../time/Display';
@@ -49,21 +48,21 @@ export const PhaseBar = memo(function Bar({summary: {start, end, phases, events,
       style={shapes.fill}
     >
       {placeIcons([...events('shock'), ...events('adrenaline')], xOf, width).map(({entry, left}) => (
-        <Box key={entry.id} style={[styles.icon, {left}]}>
+        <View key={entry.id} style={[styles.icon, {left}]}>
           <EventIcon type={entry.type} size={ICON} />
-        </Box>
+        </View>
       ))}
       {drawn.map((phase) => {
         const place = {left: xOf(phase.from), width: xOf(phase.to) - xOf(phase.from)};
         const text = labelsOf(phase, arrestTime).find((name) => (name.length + 1) * LETTER <= place.width);
         return (
-          <Box key={phase.from} style={[styles.phase, place, {backgroundColor: fills[phase.kind]}]}>
+          <View key={phase.from} style={[styles.phase, place, {backgroundColor: fills[phase.kind]}]}>
             {text && (
               <Label strong dense size={14} lines={1}>
                 {text}
               </Label>
             )}
-          </Box>
+          </View>
         );
       })}
     </View>

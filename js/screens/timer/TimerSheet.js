@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {cycleS, intervalPresetsS} from '../../catalog/Defaults';
 import {limits} from '../../catalog/Limits';
 import {Field} from '../../controls/Field';
@@ -8,6 +7,7 @@ import {Pill} from '../../controls/Pill';
 import {Tile} from '../../controls/Tile';
 import {Toggle} from '../../controls/Toggle';
 import {present} from '../../device/clock';
+import {Box, StyleSheet} from '../../device/plain';
 import {readSeconds} from '../../record/TypedInput';
 import {takeDeviceClock} from '../../state/ClockActions';
 import {changeSettings} from '../../state/PreferenceActions';
@@ -77,7 +77,7 @@ export function TimerSheet({navigation}) {
   );
   return (
     <LiveSheet title={words.timer.title} footer={footer}>
-      <View role="radiogroup" aria-label={words.timer.title} style={styles.presets}>
+      <Box role="radiogroup" aria-label={words.timer.title} style={styles.presets}>
         {[cycleS, ...intervalPresetsS].map((seconds) => (
           <Tile
             key={seconds}
@@ -93,7 +93,7 @@ export function TimerSheet({navigation}) {
             <Hint centred>{captionOf(seconds, intervalS)}</Hint>
           </Tile>
         ))}
-      </View>
+      </Box>
       <Field
         testID="timer-custom"
         label={words.timer.custom(limits.timerS)}

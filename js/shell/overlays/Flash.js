@@ -1,5 +1,5 @@
-import {StyleSheet} from 'react-native';
 import {animatedView, useReducedMotion} from '../../device/motion';
+import {StyleSheet} from '../../device/plain';
 import {useAlarmCount} from '../../state/TimerActions';
 import {colours} from '../../theme/Colours';
 

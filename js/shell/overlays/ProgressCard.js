@@ -1,18 +1,19 @@
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator} from 'react-native';
 import {Label} from '../../controls/Label';
+import {Box, StyleSheet} from '../../device/plain';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
 
 export function ProgressCard({text}) {
   return (
-    <View style={[StyleSheet.absoluteFill, shapes.centre]}>
-      <View role="status" testID="progress" style={[shapes.card, styles.card]}>
+    <Box style={[StyleSheet.absoluteFill, shapes.centre]}>
+      <Box role="status" testID="progress" style={[shapes.card, styles.card]}>
         <ActivityIndicator aria-label={text} size="large" color={colours.teal} />
         <Label strong size={18}>
           {text}
         </Label>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

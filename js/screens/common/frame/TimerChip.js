@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
 import {Pill} from '../../../controls/Pill';
 import {Tag} from '../../../controls/Tag';
+import {StyleSheet} from '../../../device/plain';
 import {useIsInFront} from '../../../device/stack';
 import {activeRecord, useRecords} from '../../../state/Records';
 import {words} from '../../../wording';

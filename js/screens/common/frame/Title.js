@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../../controls/Label';
+import {Box, StyleSheet} from '../../../device/plain';
 import {widths} from '../../../theme/Breakpoints';
 import {colours} from '../../../theme/Colours';
 import {useLayout} from '../../../theme/Layout';
@@ -10,8 +10,8 @@ import {TimerChip} from './TimerChip';
 export function Title({text, detail, children}) {
   const narrow = useLayout().width < widths.sideBySide;
   return (
-    <View style={styles.title}>
-      <View style={shapes.shrink}>
+    <Box style={styles.title}>
+      <Box style={shapes.shrink}>
         <Label strong centred dense role="heading" aria-level={1} size={20}>
           {text}
           {detail && !narrow && <Label dense size={20} colour={colours.muted}>{` · ${detail}`}</Label>}
@@ -21,10 +21,10 @@ export function Title({text, detail, children}) {
             {detail}
           </Hint>
         )}
-      </View>
+      </Box>
       {children}
       <TimerChip />
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
 import {StatusCard} from '../../../controls/StatusCard';
 import {Tile} from '../../../controls/Tile';
 import {present} from '../../../device/clock';
 import {Icon} from '../../../device/icons';
+import {StyleSheet} from '../../../device/plain';
 import {countsUpTo, intervalWarning, standingEnd} from '../../../record/Counters';
 import {toMs} from '../../../record/Instants';
 import {useTickingNow} from '../../../state/Clock';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
 import {StatusCard} from '../../../controls/StatusCard';
 import {Target} from '../../../controls/Target';
+import {Box, StyleSheet} from '../../../device/plain';
 import {useActive} from '../../../state/Records';
 import {shapes} from '../../../theme/Shapes';
 import {words} from '../../../wording';
@@ -37,7 +37,7 @@ export function CountCards({gap, ...look}) {
       {cards}
     </Target>
   ) : (
-    <View style={style}>{cards}</View>
+    <Box style={style}>{cards}</Box>
   );
 }
 

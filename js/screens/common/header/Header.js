@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Box, StyleSheet} from '../../../device/plain';
 import {useIsInFront} from '../../../device/stack';
 import {useLayout} from '../../../theme/Layout';
 import {Countdown, Elapsed, SinceAdrenaline} from './ClockCards';
@@ -23,13 +23,13 @@ export const Header = memo(function ClocksAndCounts() {
   const counts = [<SinceAdrenaline key="since" {...small} />, <CountCards key="counts" gap={gap} {...small} />];
   const rows = rowHeights.length === 1 ? [[...clocks, ...counts]] : [clocks, counts];
   return (
-    <View style={{gap, padding: gap}}>
+    <Box style={{gap, padding: gap}}>
       {rows.map((cards, index) => (
-        <View key={index} style={[styles.row, {gap, height: rowHeights[index]}]}>
+        <Box key={index} style={[styles.row, {gap, height: rowHeights[index]}]}>
           {inFront && cards}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Label} from '../../../controls/Label';
+import {Box, StyleSheet} from '../../../device/plain';
 import {requestPersistence} from '../../../device/store';
 import {useRecords} from '../../../state/Records';
 import {colours} from '../../../theme/Colours';
@@ -21,11 +21,11 @@ export function EvictionNotice() {
   }, [betweenCases]);
   return (
     !isKept && (
-      <View testID="eviction-notice" style={styles.notice}>
+      <Box testID="eviction-notice" style={styles.notice}>
         <Label dense centred size={14}>
           {words.storage.mayEvict}
         </Label>
-      </View>
+      </Box>
     )
   );
 }

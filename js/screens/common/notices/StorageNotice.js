@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {Label} from '../../../controls/Label';
 import {Pill} from '../../../controls/Pill';
+import {Box, StyleSheet} from '../../../device/plain';
 import {useSpokenAlert} from '../../../device/speech';
 import {dismissErasure, readAgain, useStrandedElsewhere} from '../../../state/Launch';
 import {useRecords} from '../../../state/Records';
@@ -47,12 +47,12 @@ export function StorageNotice({caseId, offersRetry}) {
     return null;
   }
   return (
-    <View role="alert" testID="storage-notice" style={[styles.notice, styles[menu], isUrgent && styles.unsaved]}>
+    <Box role="alert" testID="storage-notice" style={[styles.notice, styles[menu], isUrgent && styles.unsaved]}>
       <Label dense centred strong size={14} colour={isUrgent ? colours.page : colours.text} style={styles.text}>
         {text}
       </Label>
       {action && offersRetry && <Pill {...action} size={14} style={styles.retry} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,7 @@
-import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../../controls/EventIcon';
 import {Hint, Label} from '../../../controls/Label';
 import {Tag} from '../../../controls/Tag';
-import {Box} from '../../../device/plain';
+import {Box, StyleSheet} from '../../../device/plain';
 import {widths} from '../../../theme/Breakpoints';
 import {colours} from '../../../theme/Colours';
 import {shapes} from '../../../theme/Shapes';
