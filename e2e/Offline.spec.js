@@ -89,7 +89,7 @@ test('an update leaves an Active case alone, and takes over at a later launch', 
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
 
   await logDose(page, 2);
-  const oldScript = (await page.locator('meta[name="later-scripts"]').getAttribute('content')).split(' ')[0];
+  const oldScript = await page.locator('script').first().getAttribute('src');
   expect((await context.request.get(server.url + oldScript)).status()).toBe(404);
   expect(await page.evaluate(async (script) => (await fetch(script)).status, oldScript)).toBe(200);
   expect(await endAndExport(page)).toEqual(['adrenaline', 'adrenaline']);

@@ -14,10 +14,6 @@
     <meta name="theme-color" content="#147b7b" />
     <meta name="format-detection" content="telephone=no" />
     <meta name="referrer" content="no-referrer" />
-    <meta
-      name="later-scripts"
-      content="<%= Object.keys(compilation.assets).filter((name) => name.endsWith('.js') && !htmlWebpackPlugin.files.js.includes(name)).join(' ') %>"
-    />
     <title>Cardiac Arrest Record</title>
     <link rel="manifest" href="manifest.webmanifest" />
     <link rel="icon" href="icon-192.png" />

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {dayOf, showClock, showElapsed, showPreset, showSpan, showZone} from '../time/Display';
+import {dayOf, showZone} from '../time/Dates';
+import {showClock, showElapsed, showPreset, showSpan} from '../time/Display';
 import {readTime} from '../time/Reading';
 
 // The tests run in Europe/London, where clocks went forward on 29 March 2026 and back on 25 October 2026, at 01:00 UTC.

@@ -1,10 +1,11 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {SECOND} from '../catalog/Limits';
 import {DatePicker} from '../device/datePicker';
+import {Box, StyleSheet} from '../device/plain';
 import {shapes} from '../theme/Shapes';
 import {useRoomForText} from '../theme/TextScale';
-import {dayOf, showClock, showDate, showDay} from '../time/Display';
+import {dayOf, showDate, showDay} from '../time/Dates';
+import {showClock} from '../time/Display';
 import {brokenLimit} from '../time/Limiting';
 import {readTime} from '../time/Reading';
 import {words} from '../wording';
@@ -50,8 +51,8 @@ export function TimeEntry({label = words.timeEntry.time, draft, onNow = draft.mo
   const tile = (text, onTap) => <Tile key={text} text={text} onTap={onTap} style={styles.step} textProps={stepText} />;
   const step = (seconds) => tile(words.timeEntry.step(seconds), () => draft.moveTo(draft.instant + seconds * SECOND));
   return (
-    <View role="group" aria-label={label} style={styles.entry}>
-      <View style={styles.boxes}>
+    <Box role="group" aria-label={label} style={styles.entry}>
+      <Box style={styles.boxes}>
         <Field
           label={label}
           testID={`${testIDPrefix}time-input`}
@@ -74,16 +75,16 @@ export function TimeEntry({label = words.timeEntry.time, draft, onNow = draft.mo
             style={boxStyle}
           />
         </Labelled>
-      </View>
+      </Box>
       <Problem problem={draft.refusal} />
-      <View style={shapes.wrap}>
-        <View style={[shapes.row, styles.steps]}>
+      <Box style={shapes.wrap}>
+        <Box style={[shapes.row, styles.steps]}>
           {tile(words.timeEntry.now, onNow)}
           {largeStepsS.map(step)}
-        </View>
-        <View style={[shapes.row, styles.steps]}>{smallStepsS.map(step)}</View>
-      </View>
-    </View>
+        </Box>
+        <Box style={[shapes.row, styles.steps]}>{smallStepsS.map(step)}</Box>
+      </Box>
+    </Box>
   );
 }
 

@@ -10,7 +10,7 @@ import {followTimerWithAlert} from '../state/BackgroundAlert';
 import {listCasesAhead} from '../state/CaseActions';
 import {useRecords} from '../state/Records';
 import {words} from '../wording';
-import {useWarmUp} from './WarmUp';
+import {useWarmUp} from './later/WarmUp';
 
 function reportTrouble({troubled}, before) {
   if (troubled !== before.troubled) {

@@ -6,27 +6,23 @@ import {sheetNames, showCases, showLive} from '../screens/common/frame/Routes';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {CrashGuard} from './CrashGuard';
+import {useLaterParts} from './later';
+import {Arriving} from './Waiting';
 
 const Stack = createStackNavigator();
 
-// A screen's modules run when it is first shown, which keeps them out of the launch.
+function LaterScreen(props) {
+  const Component = useLaterParts()?.routes[props.route.name]() ?? Arriving;
+  return <Component {...props} />;
+}
+
+const laterNames = [...sheetNames, 'Timeline', 'Merge', 'CountCheck', 'Report', 'Settings', 'PhraseEditor'];
+
+// A launch runs the modules of only one of the two first screens.
 const routes = {
   Cases: () => require('../screens/cases/CasesScreen').CasesScreen,
-  NewCase: () => require('../screens/newCase/NewCaseSheet').NewCaseSheet,
   Live: () => require('../screens/live/LiveScreen').LiveScreen,
-  Phrases: () => require('../screens/phrases/PhrasesSheet').PhrasesSheet,
-  Timer: () => require('../screens/timer/TimerSheet').TimerSheet,
-  Timeline: () => require('../screens/timeline/TimelineScreen').TimelineScreen,
-  EntryEditor: () => require('../screens/entryEditor/EntryEditorSheet').EntryEditorSheet,
-  CaseDetails: () => require('../screens/caseDetails/CaseDetailsSheet').CaseDetailsSheet,
-  Merge: () => require('../screens/merge/MergeScreen').MergeScreen,
-  CountCheck: () => require('../screens/merge/CountCheckScreen').CountCheckScreen,
-  Report: () => require('../screens/report/ReportRoute').ReportRoute,
-  GroupForm: () => require('../screens/phraseEditor/GroupFormSheet').GroupFormSheet,
-  CaseMonths: () => require('../screens/cases/MonthSheet').MonthSheet,
-  Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
-  PhraseEditor: () => require('../screens/phraseEditor/PhraseEditorScreen').PhraseEditorScreen,
-  PhraseForm: () => require('../screens/phraseEditor/PhraseFormSheet').PhraseFormSheet,
+  ...Object.fromEntries(laterNames.map((name) => [name, () => LaterScreen])),
 };
 
 const theme = {...DefaultTheme, colors: {...DefaultTheme.colors, primary: colours.teal, background: colours.page}};

@@ -1,28 +1,25 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {beneathCover} from '../device/cover';
+import {Box, StyleSheet} from '../device/plain';
 import {useProgress} from '../prompts/Progress';
 import {useQuestion} from '../prompts/Questions';
 import {useMessage} from '../prompts/Toasts';
 import {shapes} from '../theme/Shapes';
 import {backgroundTasks} from './BackgroundTasks';
 import {PartGuard} from './CrashGuard';
+import {useLaterParts} from './later';
 import {Navigator} from './Navigator';
 import {Flash} from './overlays/Flash';
-import {ProgressCard} from './overlays/ProgressCard';
 
-// Paper's modules run when the first question is asked, which keeps them out of the launch.
-function Question(props) {
-  const {QuestionDialog} = require('./overlays/QuestionDialog');
-  return <QuestionDialog {...props} />;
+function Overlay({name, ...props}) {
+  const Component = useLaterParts()?.overlays[name]();
+  return Component && <Component {...props} />;
 }
 
 function Toasts() {
   const message = useMessage();
   useEffect(() => () => useMessage.setState(null, true), []);
-  // The toast library's modules run at the first message, for the same reason.
-  const Host = message && require('./overlays/ToastHost').ToastHost;
-  return message && <Host message={message} />;
+  return message && <Overlay name="toast" message={message} />;
 }
 
 function BackgroundTask({useTask}) {
@@ -40,7 +37,7 @@ export function Workspace() {
   const asking = question !== null;
   return (
     <>
-      <View
+      <Box
         inert={asking}
         aria-hidden={asking || working !== null}
         collapsable={false}
@@ -48,18 +45,18 @@ export function Workspace() {
         {...(working && beneathCover)}
       >
         <Navigator />
-      </View>
+      </Box>
       <PartGuard>
         <Toasts />
       </PartGuard>
       {working && (
         <PartGuard>
-          <ProgressCard text={working} />
+          <Overlay name="progress" text={working} />
         </PartGuard>
       )}
       {question && (
         <PartGuard onCrash={dropQuestion}>
-          <Question question={question} />
+          <Overlay name="question" question={question} />
         </PartGuard>
       )}
       <PartGuard>

@@ -5,12 +5,12 @@ import {toIso} from '../record/Instants';
 import {addCase, editCase} from '../storage/Changes';
 import {repository} from './Records';
 
-// The file schema's modules run when a file is first read or written, which keeps them out of the launch.
+// The file schema's modules load when a file is first read or written, which keeps them out of the launch.
 
 /** Reads a file from `pickFile`, unless it is too large. Resolves with `{record, part}` or `{problem}`. */
 export async function readPickedFile(file) {
   try {
-    const {partNamed, readRecordFile, sizeProblem} = require('../record/file/ReadRecordFile');
+    const {partNamed, readRecordFile, sizeProblem} = await import('../record/file/ReadRecordFile');
     const problem = sizeProblem(file.size);
     return problem ? {problem} : {...readRecordFile(await file.read()), part: partNamed(file.name)};
   } finally {
@@ -52,7 +52,7 @@ function noteHandOver(exported) {
  * files have been taken, which may be long after this resolves, or never.
  */
 export async function exportCase(caseId, onHandedOver) {
-  const {writeRecordFiles} = require('../record/file/WriteRecordFiles');
+  const {writeRecordFiles} = await import('../record/file/WriteRecordFiles');
   const record = repository().latest().records[caseId];
   const files = writeRecordFiles({case: record.details, entries: record.entries}, present());
   const delivery = await deliverFiles(files);

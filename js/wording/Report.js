@@ -20,7 +20,6 @@ export const report = {
   exportTable: 'Export table',
   exportTableShort: 'Table',
   preparing: 'Preparing the report…',
-  unloadable: 'The report could not be loaded. Connect this device once, and try again.',
   printFailed: 'The report could not be printed. Try again.',
   copied: 'The report was copied as text.',
   copyFailed: 'The text could not be copied. Print can save the report as a PDF instead.',

@@ -12,7 +12,7 @@ const paper = Object.assign(document.createElement('div'), {id: 'paper'});
 
 // The document stays after printing, because Safari lays it out again while its dialog is open.
 function fillPaper() {
-  const write = offers.findLast((offer) => offer.write)?.write;
+  const write = offers.at(-1);
   if (write) {
     paper.innerHTML = inPlaceOfApp + write();
     document.body.append(paper);
@@ -24,18 +24,13 @@ window.addEventListener('beforeprint', fillPaper);
 window.matchMedia('print').addEventListener('change', ({matches}) => matches && !paper.isConnected && fillPaper());
 
 /**
- * Has the browser's own Print give a document in place of the screen. `load()` resolves with a function that returns
- * its HTML at the moment of printing. Returns a function that withdraws the offer.
+ * Has the browser's own Print give a document in place of the screen. `write()` returns its HTML at the moment of
+ * printing. Returns a function that withdraws the offer.
  */
-export function offerToPagePrint(load) {
-  const offer = {};
-  offers.push(offer);
-  load().then(
-    (write) => (offer.write = write),
-    () => {},
-  );
+export function offerToPagePrint(write) {
+  offers.push(write);
   return () => {
-    offers.splice(offers.indexOf(offer), 1);
+    offers.splice(offers.indexOf(write), 1);
     paper.remove();
     paper.replaceChildren();
   };

@@ -1,7 +1,7 @@
 import {createNavigatorFactory, StackRouter, useIsFocused, useNavigationBuilder} from '@react-navigation/native';
 import {createContext, useContext} from 'react';
-import {StyleSheet} from 'react-native';
-import {Box} from '../plain';
+import {afterPaint} from '../AfterPaint';
+import {Box, StyleSheet} from '../plain';
 
 // The app has no links to follow, and keeps the page's title.
 export {BaseNavigationContainer as NavigationContainer} from '@react-navigation/native';
@@ -52,11 +52,9 @@ export const createStackNavigator = createNavigatorFactory(Stack);
  * drops it, unless it has been shown.
  */
 export function buildAhead(navigation, name, params) {
-  let timeout = null;
-  const frame = requestAnimationFrame(() => (timeout = setTimeout(() => navigation.preload(name, params))));
+  const callOff = afterPaint(() => navigation.preload(name, params));
   return () => {
-    cancelAnimationFrame(frame);
-    clearTimeout(timeout);
+    callOff();
     const state = navigation.getState();
     if (state.preloadedRoutes.length > 0) {
       navigation.reset({...state, preloadedRoutes: []});

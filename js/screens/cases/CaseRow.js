@@ -1,20 +1,20 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Hint, Label} from '../../controls/Label';
 import {IconButton} from '../../controls/Pill';
 import {Tag, TrainingTag} from '../../controls/Tag';
 import {Target} from '../../controls/Target';
-import {Box} from '../../device/plain';
+import {Box, StyleSheet} from '../../device/plain';
 import {Swipe} from '../../device/swipe';
 import {durationOf} from '../../record/Cases';
 import {toMs} from '../../record/Instants';
 import {useTickingNow} from '../../state/Clock';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
-import {showDateAndTime, showSpan} from '../../time/Display';
+import {showDateAndTime} from '../../time/Dates';
+import {showSpan} from '../../time/Display';
 import {words} from '../../wording';
-import {nameCase} from '../common/parts/Naming';
+import {nameCase} from '../common/parts/CaseName';
 
 const REACH = 120;
 

@@ -1,9 +1,8 @@
 import {useEffect, useMemo, useState} from 'react';
-import {View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import {Message} from '../../controls/Message';
-import {Pill} from '../../controls/Pill';
-import {filterCases, monthsOf} from '../../record/CaseFilter';
+import {loadedLater} from '../../controls/LoadedLater';
+import {Box} from '../../device/plain';
+import {filterCases} from '../../record/CaseFilter';
 import {allCases, listCases} from '../../state/CaseActions';
 import {useRecords} from '../../state/Records';
 import {heights} from '../../theme/Breakpoints';
@@ -11,16 +10,14 @@ import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
 import {words} from '../../wording';
 import {offerNewCase} from '../common/flows/EndCase';
+import {exportTable} from '../common/flows/ExportTable';
 import {importFile} from '../common/flows/FileFlows';
 import {nextDrillAction} from '../common/flows/NextDrill';
 import {useOneAtATime} from '../common/flows/OneAtATime';
-import {exportTable} from '../common/flows/Reporting';
 import {Screen} from '../common/frame/Screen';
 import {Title} from '../common/frame/Title';
 import {EvictionNotice} from '../common/notices/EvictionNotice';
 import {AlertOffer} from './AlertOffer';
-import {CaseList} from './CaseList';
-import {FilterBar} from './FilterBar';
 import {NoCases} from './NoCases';
 
 /** Every case, or null until the list has been read. */
@@ -33,6 +30,14 @@ function useCases() {
     }
   }, [listing]);
   return useMemo(() => data.listing && allCases(data), [data]);
+}
+
+const listCode = loadedLater(() => import('./FilteredCases'));
+
+/** New case does not wait for the list's code. */
+function LaterCases(props) {
+  const FilteredCases = listCode.useLoaded()?.FilteredCases;
+  return FilteredCases && <FilteredCases {...props} />;
 }
 
 const unfiltered = {kind: 'all', month: null};
@@ -55,8 +60,6 @@ export function CasesScreen({navigation, route}) {
     }
   }
   const exportListed = useOneAtATime(() => exportTable(listed));
-  const chooseMonth = () =>
-    navigation.navigate('CaseMonths', {months: monthsOf(filterCases(cases, {kind, month: null})), chosen: month});
 
   const start = {
     text: words.cases.newCase,
@@ -91,42 +94,26 @@ export function CasesScreen({navigation, route}) {
     onTap: () => navigation.navigate('Settings'),
   };
 
-  // In a short window the filter and the notices scroll with the cases, which would else have no room.
-  const filterBar = cases?.length > 0 && (
-    <FilterBar
-      filter={{kind, month}}
-      count={listed.length}
-      onKind={(chosen) => navigation.setParams({kind: chosen})}
-      onMonths={chooseMonth}
-    />
-  );
   const notices = (
     <>
       <EvictionNotice />
       <AlertOffer />
     </>
   );
-  const footer = (
-    <>
-      {listed.length === 0 && (
-        <Message body={words.caseFilter.none}>
-          <Pill testID="show-all" text={words.caseFilter.showAll} onTap={showAll} />
-        </Message>
-      )}
-      {short && notices}
-    </>
-  );
   return (
     <Screen actions={actions.filter(Boolean)} lastActions={[settings]}>
       <Title text={words.cases.title} />
-      {!short && filterBar}
-      <View style={shapes.fill}>
+      <Box style={shapes.fill}>
         {empty ? (
           <NoCases {...{start, short}}>{short && notices}</NoCases>
         ) : (
-          cases && <CaseList cases={listed} header={short && filterBar} {...{arrivedId, navigation, footer}} />
+          cases && (
+            <LaterCases {...{cases, listed, short, arrivedId, navigation}} filter={{kind, month}} onShowAll={showAll}>
+              {short && notices}
+            </LaterCases>
+          )
         )}
-      </View>
+      </Box>
       {!short && notices}
     </Screen>
   );

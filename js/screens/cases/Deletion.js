@@ -2,7 +2,7 @@ import {ask} from '../../prompts/Questions';
 import {tellUntilDismissed} from '../../prompts/Toasts';
 import {deleteCase} from '../../state/CaseActions';
 import {useRecords} from '../../state/Records';
-import {showDateAndTime} from '../../time/Display';
+import {showDateAndTime} from '../../time/Dates';
 import {words} from '../../wording';
 
 function describeExports({unreadable, unexported, handedOverAt}) {

@@ -1,13 +1,13 @@
-import {StyleSheet, View} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Tile} from '../../controls/Tile';
 import {Icon} from '../../device/icons';
+import {Box, StyleSheet} from '../../device/plain';
 import {caseKinds} from '../../record/CaseFilter';
 import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
-import {showMonth} from '../../time/Display';
+import {showMonth} from '../../time/Dates';
 import {words} from '../../wording';
 
 const tileText = {dense: true};
@@ -17,8 +17,8 @@ export function FilterBar({filter: {kind, month}, count, onKind, onMonths}) {
   const wide = useLayout().width >= widths.fourColumns;
   const monthName = month === null ? words.caseFilter.anyMonth : showMonth(month);
   return (
-    <View style={[shapes.wrap, styles.bar]}>
-      <View role="radiogroup" aria-label={words.caseFilter.kind} style={[shapes.row, !wide && styles.grows]}>
+    <Box style={[shapes.wrap, styles.bar]}>
+      <Box role="radiogroup" aria-label={words.caseFilter.kind} style={[shapes.row, !wide && styles.grows]}>
         {caseKinds.map((name) => (
           <Tile
             key={name}
@@ -30,7 +30,7 @@ export function FilterBar({filter: {kind, month}, count, onKind, onMonths}) {
             style={wide ? styles.roomy : styles.grows}
           />
         ))}
-      </View>
+      </Box>
       <Tile
         testID="filter-month"
         name={words.caseFilter.chooseMonth(monthName)}
@@ -46,7 +46,7 @@ export function FilterBar({filter: {kind, month}, count, onKind, onMonths}) {
           {words.caseFilter.count(count)}
         </Hint>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
-import {StyleSheet, View} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Tile} from '../../controls/Tile';
+import {Box, StyleSheet} from '../../device/plain';
 import {shapes} from '../../theme/Shapes';
-import {showMonth} from '../../time/Display';
+import {showMonth} from '../../time/Dates';
 import {words} from '../../wording';
 import {RouteSheet} from '../common/frame/RouteSheet';
 
@@ -12,7 +12,7 @@ export function MonthSheet({navigation, route}) {
   const any = {month: null, count: months.reduce((sum, {count}) => sum + count, 0)};
   return (
     <RouteSheet title={words.caseFilter.month}>
-      <View role="radiogroup" aria-label={words.caseFilter.month} style={shapes.wrap}>
+      <Box role="radiogroup" aria-label={words.caseFilter.month} style={shapes.wrap}>
         {[any, ...months].map(({month, count}) => (
           <Tile
             key={month}
@@ -25,7 +25,7 @@ export function MonthSheet({navigation, route}) {
             <Hint>{words.caseFilter.count(count)}</Hint>
           </Tile>
         ))}
-      </View>
+      </Box>
     </RouteSheet>
   );
 }

@@ -1,10 +1,10 @@
-import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {Icon} from '../../device/icons';
+import {Box, StyleSheet} from '../../device/plain';
 import {firstLogged} from '../../record/History';
 import {colours} from '../../theme/Colours';
 import {shapes} from '../../theme/Shapes';
-import {showClockBeside, showDayAndClock} from '../../time/Display';
+import {showClockBeside, showDayAndClock} from '../../time/Dates';
 import {words} from '../../wording';
 import {isolated} from '../../wording/Isolation';
 import {detailOf} from '../common/parts/Naming';
@@ -14,7 +14,7 @@ export function FirstVersion({record, entry, clock24h}) {
   const first = firstLogged(record, entry);
   return (
     first && (
-      <View accessible testID="first-logged" style={[shapes.row, styles.first]}>
+      <Box accessible testID="first-logged" style={[shapes.row, styles.first]}>
         <Icon name="history" size={22} color={colours.muted} />
         <Label size={15} style={shapes.shrink}>
           <Label strong size={15}>
@@ -22,7 +22,7 @@ export function FirstVersion({record, entry, clock24h}) {
           </Label>
           {[showClockBeside(entry.at, first.at, clock24h), detailOf(first)].filter(Boolean).join(' · ')}
         </Label>
-      </View>
+      </Box>
     )
   );
 }

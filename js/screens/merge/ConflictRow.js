@@ -1,12 +1,12 @@
 import {Fragment, memo} from 'react';
-import {StyleSheet} from 'react-native';
 import {EventIcon} from '../../controls/EventIcon';
 import {Label} from '../../controls/Label';
 import {Tag} from '../../controls/Tag';
+import {StyleSheet} from '../../device/plain';
 import {stampOf} from '../../record/Entries';
 import {contentFields, showField} from '../../record/EntryFields';
 import {colours} from '../../theme/Colours';
-import {showClockBeside, showExactClock} from '../../time/Display';
+import {showClockBeside, showExactClock} from '../../time/Dates';
 import {words} from '../../wording';
 import {isolated} from '../../wording/Isolation';
 import {Side, SideBySide} from './SideBySide';

@@ -1,8 +1,9 @@
-import {useCallback, useEffect, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {useCallback} from 'react';
 import {quickPhraseCount} from '../../catalog/Defaults';
 import {Hint} from '../../controls/Label';
+import {loadedLater} from '../../controls/LoadedLater';
 import {Message} from '../../controls/Message';
+import {StyleSheet} from '../../device/plain';
 import {RevealingScroller} from '../../device/reveal';
 import {withHeadings} from '../../record/Phrases';
 import {useRecords} from '../../state/Records';
@@ -14,17 +15,11 @@ import {Title} from '../common/frame/Title';
 import {GroupRow, PhraseRow} from './EditorRows';
 
 /** Dragging needs Reanimated, which a browser loads only here. The arrows work without it. */
-function useDraggable() {
-  const [loaded, setLoaded] = useState({});
-  useEffect(() => {
-    import('./Draggable').then(setLoaded, () => {});
-  }, []);
-  return loaded.Draggable;
-}
+const dragging = loadedLater(() => import(/* webpackChunkName: "dragging", webpackPrefetch: true */ './Draggable'));
 
 /** The row whose key is `followed` (a phrase's id or a group's name) is kept in view. */
 export function PhraseEditorScreen({navigation, route}) {
-  const Draggable = useDraggable();
+  const Draggable = dragging.useLoaded()?.Draggable;
   const rows = withHeadings(useRecords((data) => data.phrases));
   const edit = useCallback((phraseId) => navigation.navigate('PhraseForm', {phraseId}), [navigation]);
   const rename = useCallback((group) => navigation.navigate('GroupForm', {group}), [navigation]);

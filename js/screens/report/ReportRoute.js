@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {Message} from '../../controls/Message';
 import {withProgress} from '../../prompts/Progress';
 import {useRecords} from '../../state/Records';
 import {words} from '../../wording';
@@ -7,21 +6,17 @@ import {isLarge} from '../common/flows/FileFlows';
 import {useBackAction} from '../common/frame/BackAction';
 import {leave} from '../common/frame/Leaving';
 import {Screen} from '../common/frame/Screen';
+import {ReportScreen} from './ReportScreen';
 
-const loadScreen = () => import(/* webpackChunkName: "report" */ './ReportScreen').catch(() => ({failed: true}));
-
-/** Loads the Report's code, which stays out of the launch. A large case shows progress until it is drawn. */
+/** A large case shows progress until its Report is drawn. */
 export function ReportRoute({navigation, route}) {
   const {caseId} = route.params;
-  const [{ReportScreen, failed}, setLoaded] = useState({});
+  const [waits, setWaits] = useState(() => isLarge(useRecords.getState().records[caseId].entries));
   useEffect(() => {
-    const large = isLarge(useRecords.getState().records[caseId].entries);
-    withProgress(words.report.preparing, large, () => loadScreen().then(setLoaded));
-  }, [caseId]);
+    if (waits) {
+      withProgress(words.report.preparing, true, () => setWaits(false));
+    }
+  }, [waits]);
   const back = useBackAction(() => leave(navigation));
-  return ReportScreen ? (
-    <ReportScreen caseId={caseId} back={back} />
-  ) : (
-    <Screen lastActions={[back]}>{failed && <Message body={words.report.unloadable} />}</Screen>
-  );
+  return waits ? <Screen lastActions={[back]} /> : <ReportScreen caseId={caseId} back={back} />;
 }

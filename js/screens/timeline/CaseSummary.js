@@ -1,13 +1,14 @@
 import {useDeferredValue, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Hint, Label} from '../../controls/Label';
 import {OutlinedSection} from '../../controls/OutlinedSection';
+import {Box, StyleSheet} from '../../device/plain';
 import {summariserOf} from '../../record/Summary';
 import {useTickingNow} from '../../state/Clock';
 import {widths} from '../../theme/Breakpoints';
 import {colours} from '../../theme/Colours';
 import {useRoomForText} from '../../theme/TextScale';
-import {dayOf, showClock, showDayAndClock, showElapsed, showSpan} from '../../time/Display';
+import {dayOf, showDayAndClock} from '../../time/Dates';
+import {showClock, showElapsed, showSpan} from '../../time/Display';
 import {wholeSecondOf} from '../../time/Seconds';
 import {words} from '../../wording';
 import {PhaseBar} from './PhaseBar';
@@ -19,7 +20,7 @@ const text = words.summary;
 
 function Figure({title, value, absent = text.none, caption, flagged, size, testID, width = 64, style}) {
   return (
-    <View accessible testID={testID} style={[useRoomForText(width), style]}>
+    <Box accessible testID={testID} style={[useRoomForText(width), style]}>
       <Label strong centred size={14}>
         {title}
       </Label>
@@ -37,7 +38,7 @@ function Figure({title, value, absent = text.none, caption, flagged, size, testI
           {caption}
         </Label>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -81,22 +82,22 @@ export function CaseSummary({record, ordered, view: {width, clock24h}}) {
   };
   return (
     <OutlinedSection testID="summary" role="region" aria-label={text.title} style={styles.panel}>
-      <View style={styles.figures}>
+      <Box style={styles.figures}>
         {Object.entries(figures).map(([id, figure]) => (
           <Figure key={id} testID={`summary-${id}`} size={size} {...figure} />
         ))}
-      </View>
-      <View style={styles.bar}>
+      </Box>
+      <Box style={styles.bar}>
         {charted && <PhaseBar summary={charted} width={width - 2 * (MARGIN + PADDING + 1)} />}
-      </View>
-      <View style={styles.edges}>
+      </Box>
+      <Box style={styles.edges}>
         <Hint testID="summary-start" style={styles.start}>
           {text.start(showEdge(start, clock24h))}
         </Hint>
         <Hint testID="summary-end" style={styles.end}>
           {active ? words.common.active : text.end(showEdge(end, clock24h))}
         </Hint>
-      </View>
+      </Box>
     </OutlinedSection>
   );
 }

@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
 import {Hint} from '../../controls/Label';
 import {Pill} from '../../controls/Pill';
+import {Box, StyleSheet} from '../../device/plain';
 import {withProgress} from '../../prompts/Progress';
 import {ask} from '../../prompts/Questions';
 import {tell} from '../../prompts/Toasts';
@@ -11,7 +11,7 @@ import {undoableMerge, undoMerge} from '../../record/merge/UndoMerge';
 import {deleteCopies, undoLatestMerge} from '../../state/MergeActions';
 import {useSettings} from '../../state/Records';
 import {shapes} from '../../theme/Shapes';
-import {showDateAndTime} from '../../time/Display';
+import {showDateAndTime} from '../../time/Dates';
 import {words} from '../../wording';
 import {isLarge, refuse} from '../common/flows/FileFlows';
 import {CountCaution} from '../common/notices/CountCaution';
@@ -48,11 +48,11 @@ export function MergeNotices({record}) {
     <>
       <CountCaution record={record}>{copies}</CountCaution>
       {(merge || offersCopies) && (
-        <View style={styles.line}>
+        <Box style={styles.line}>
           <Hint style={shapes.shrink}>{merge && words.merge.mergedAt(showDateAndTime(merge.at, clock24h))}</Hint>
           {offersCopies && copies}
           {merge && <Pill testID="undo-merge" icon="undo" text={words.merge.undo} onTap={undo} />}
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import {isLoggedHere} from '../../record/Entries';
 import {toIso} from '../../record/Instants';
 import {withinRepeatOf} from '../../record/Marks';
-import {dayOf, nextDayAfter, showDay} from '../../time/Display';
+import {dayOf, nextDayAfter, showDay} from '../../time/Dates';
 import {marks, marksIn} from '../common/parts/EntryMarks';
 import {namesIn} from '../common/parts/Naming';
 

@@ -1,23 +1,23 @@
 import {useDeferredValue} from 'react';
-import {StyleSheet} from 'react-native';
 import {IconButton, Pill} from '../../controls/Pill';
 import {useSteady} from '../../controls/Steady';
+import {StyleSheet} from '../../device/plain';
 import {useIsInFront} from '../../device/stack';
 import {reopenCase} from '../../state/CaseActions';
 import {useRecords, useSettings} from '../../state/Records';
 import {useLayout} from '../../theme/Layout';
-import {showDateAndTime} from '../../time/Display';
+import {showDateAndTime} from '../../time/Dates';
 import {words} from '../../wording';
 import {isolated} from '../../wording/Isolation';
+import {useBrowserPrint} from '../common/flows/BrowserPrint';
 import {askToMakeWay} from '../common/flows/EndCase';
-import {exportFile, mergeFile} from '../common/flows/FileFlows';
 import {nextDrillAction} from '../common/flows/NextDrill';
 import {useOneAtATime} from '../common/flows/OneAtATime';
-import {useBrowserPrint} from '../common/flows/Reporting';
 import {useBackAction} from '../common/frame/BackAction';
 import {showCases, showLive} from '../common/frame/Routes';
 import {Screen} from '../common/frame/Screen';
 import {Title} from '../common/frame/Title';
+import {exportFile, mergeFile} from './CaseFiles';
 import {TimelineList} from './TimelineList';
 
 export function TimelineScreen({navigation, route}) {

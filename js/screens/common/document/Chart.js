@@ -1,7 +1,8 @@
 import {HOUR, MINUTE, SECOND} from '../../../catalog/Limits';
 import {isEpisode} from '../../../record/measures/Phases';
 import {colours} from '../../../theme/Colours';
-import {showClock, showDay, showMinute} from '../../../time/Display';
+import {showDay, showMinute} from '../../../time/Dates';
+import {showClock} from '../../../time/Display';
 import {words} from '../../../wording';
 import {MARK, placeLanes} from './ChartLanes';
 import {markup} from './Markup';

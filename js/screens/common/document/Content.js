@@ -1,7 +1,8 @@
 import {inTimelineOrder} from '../../../record/Entries';
 import {spoiledBy} from '../../../record/measures/Gaps';
 import {measure} from '../../../record/measures/Measures';
-import {showClock, showDate, showDateAndTime, showZone} from '../../../time/Display';
+import {showDate, showDateAndTime, showZone} from '../../../time/Dates';
+import {showClock} from '../../../time/Display';
 import {words} from '../../../wording';
 import {rowDescriber, rowsOf} from './EntryRows';
 import {quoted} from './Facts';

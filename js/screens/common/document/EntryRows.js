@@ -1,6 +1,7 @@
 import {firstLogged} from '../../../record/History';
 import {toIso, toMs} from '../../../record/Instants';
-import {dayOf, nextDayAfter, showDate, showDay, showElapsed} from '../../../time/Display';
+import {dayOf, nextDayAfter, showDate, showDay} from '../../../time/Dates';
+import {showElapsed} from '../../../time/Display';
 import {words} from '../../../wording';
 import {marksIn} from '../parts/EntryMarks';
 import {namesIn} from '../parts/Naming';

@@ -2,7 +2,8 @@ import {stringify} from 'csv-stringify/browser/esm/sync';
 import {SECOND} from '../../../catalog/Limits';
 import {inTimelineOrder} from '../../../record/Entries';
 import {measure} from '../../../record/measures/Measures';
-import {dayOf, showClock, showZone} from '../../../time/Display';
+import {dayOf, showZone} from '../../../time/Dates';
+import {showClock} from '../../../time/Display';
 import {words} from '../../../wording';
 
 const {table: text} = words;

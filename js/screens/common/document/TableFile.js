@@ -2,7 +2,7 @@ import {present} from '../../../device/clock';
 import {deliverFiles} from '../../../device/files';
 import {APP_ID} from '../../../record/Schema';
 import {visitCases} from '../../../state/Records';
-import {dayOf} from '../../../time/Display';
+import {dayOf} from '../../../time/Dates';
 import {tableRowOf, writeTable} from './Table';
 
 /**

@@ -1,13 +1,9 @@
 import {pickFile} from '../../../device/files';
 import {withProgress} from '../../../prompts/Progress';
-import {ask} from '../../../prompts/Questions';
 import {dropMessage, tell, tellUntilDismissed} from '../../../prompts/Toasts';
-import {cautionIfMerged} from '../../../record/merge/LazyCaution';
-import {hasNamesakes} from '../../../record/merge/Recorders';
 import {openCase} from '../../../state/CaseActions';
-import {exportCase, holdsCase, importCase, readPickedFile} from '../../../state/FileActions';
+import {holdsCase, importCase, readPickedFile} from '../../../state/FileActions';
 import {useRecords} from '../../../state/Records';
-import {showClock, showDate} from '../../../time/Display';
 import {words} from '../../../wording';
 
 // Work on less than this is over before a spinner could be read.
@@ -17,7 +13,7 @@ export const isLarge = (...entryLists) => entryLists.reduce((count, entries) => 
 export const refuse = (cause) => tellUntilDismissed(words.files.unchanged(cause));
 
 /** Has the user pick a file. Resolves with its `{case, entries, part}`, or with null after a cancel or a refusal. */
-async function pickRecord() {
+export async function pickRecord() {
   dropMessage();
   try {
     const file = await pickFile();
@@ -37,7 +33,7 @@ async function pickRecord() {
   }
 }
 
-function preview(navigation, caseId, file) {
+export function preview(navigation, caseId, file) {
   const large = isLarge(file.entries, useRecords.getState().records[caseId].entries);
   return withProgress(words.files.comparing, large, () => navigation.navigate('Merge', {caseId, file}));
 }
@@ -66,48 +62,5 @@ export async function importFile(navigation) {
   } catch {
     refuse(words.files.notStored);
     return null;
-  }
-}
-
-function askAboutOtherCase(here, there) {
-  const {clock24h} = useRecords.getState().settings;
-  const describe = ({label, training, startedAt, createdOn}) =>
-    words.merge.describeCase({
-      label,
-      training,
-      createdOn,
-      start: `${showDate(startedAt)}, ${showClock(startedAt, clock24h)}`,
-    });
-  const onlyTraining = here.training === there.training ? null : here.training ? 'here' : 'there';
-  return ask({
-    title: words.merge.otherCaseTitle,
-    body: words.merge.otherCaseBody({here: describe(here), there: describe(there), onlyTraining}),
-    confirm: words.merge.otherCaseConfirm,
-  });
-}
-
-/** Merge file: previews a file against the open case, after a question if it holds another case. */
-export async function mergeFile(navigation, details) {
-  const record = await pickRecord();
-  if (record && (record.case.id === details.id || (await askAboutOtherCase(details, record.case)))) {
-    await preview(navigation, details.id, record);
-  }
-}
-
-export async function exportFile(record) {
-  const {details, entries, faults} = record;
-  function onHandedOver(fileCount) {
-    if (faults.entries > 0) {
-      tellUntilDismissed(words.files.exportedDamaged);
-    } else if (fileCount > 1) {
-      tellUntilDismissed(words.files.exportedInParts(fileCount));
-    } else if (cautionIfMerged(record) && hasNamesakes(entries)) {
-      tellUntilDismissed(words.files.exportedNamesakes);
-    }
-  }
-  try {
-    await withProgress(words.files.exporting, isLarge(entries), () => exportCase(details.id, onHandedOver));
-  } catch {
-    tellUntilDismissed(words.files.exportFailed);
   }
 }

@@ -1,12 +1,5 @@
-import {showDateAndTime} from '../../../time/Display';
 import {words} from '../../../wording';
 import {isolated} from '../../../wording/Isolation';
-
-/** A case in one line: its label, its start and whether it is Training. */
-export const nameCase = ({label, startedAt, training}, clock24h) =>
-  [label && isolated(label), showDateAndTime(startedAt, clock24h), training && words.common.training]
-    .filter(Boolean)
-    .join(' · ');
 
 /** Takes entries in timeline order. Returns a function from one of them to its name, in which shocks are numbered. */
 export function namesIn(ordered) {

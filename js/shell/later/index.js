@@ -1,0 +1,3 @@
+import {loadedLater} from '../../controls/LoadedLater';
+
+export const {load: loadLaterParts, useLoaded: useLaterParts} = loadedLater(() => import('./Parts'));
