@@ -12,6 +12,8 @@ import {endTimerIfDue, timerDeadline} from './TimerActions';
 // A timeout stops during sleep and knows nothing of a changed clock, so none is trusted for longer than this.
 const LONGEST_WAIT_MS = SECOND / 2;
 
+const timeToDeadline = () => Math.min(offersDeadline(), timerDeadline()) - present();
+
 /** After a launch, gives the newest entries what is left of their time for Undo. */
 function resumeUndo() {
   const own = activeRecord(repository().latest()).entries.filter(isLoggedHere);
@@ -31,9 +33,10 @@ export function runActiveCase(describeJump) {
 
   function schedule() {
     clearTimeout(timeout);
-    const deadline = Math.min(offersDeadline(), timerDeadline());
-    timeout = setTimeout(meetDeadlines, Math.min(deadline - present(), LONGEST_WAIT_MS));
+    timeout = setTimeout(meetDeadlines, Math.min(timeToDeadline(), LONGEST_WAIT_MS));
   }
+
+  const scheduleIfSoon = () => timeToDeadline() < LONGEST_WAIT_MS && schedule();
 
   function meetDeadlines() {
     expireOffers();
@@ -52,9 +55,9 @@ export function runActiveCase(describeJump) {
   const resume = AppState.addEventListener('change', meetDeadlines);
   const onRecordChange = () => {
     tellOffers({type: 'timePassed'});
-    schedule();
+    scheduleIfSoon();
   };
-  const unsubscribes = [useOffers.subscribe(schedule), useRecords.subscribe(onRecordChange)];
+  const unsubscribes = [useOffers.subscribe(scheduleIfSoon), useRecords.subscribe(onRecordChange)];
   return () => {
     unsubscribes.forEach((unsubscribe) => unsubscribe());
     resume?.remove();
