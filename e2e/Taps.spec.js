@@ -236,3 +236,13 @@ test.describe('on a phone', () => {
     await expectRows(page, 'timeline-row', ['CPR start']);
   });
 });
+
+test('the browser makes no gesture of a touch on a tablet’s tile, whose result would wait for it', async ({page}) => {
+  await launchIntoCase(page);
+  await page.evaluate(() =>
+    window.addEventListener('touchstart', (event) => (window.refused = event.defaultPrevented)),
+  );
+  await log(page, 'shock');
+  await expectStoredTypes(page, ['shock']);
+  expect(await page.evaluate(() => window.refused)).toBe(true);
+});

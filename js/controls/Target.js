@@ -7,7 +7,7 @@ import {TARGET} from '../theme/Shapes';
 /**
  * The base of everything that can be tapped. `onTap` gets the time of touch-down in ms. `name` is for screen readers,
  * where the visible text does not say enough. One that `waits` stays lit until the promise from `onTap` resolves, so
- * that the release and its result take one repaint. `whileHeld(at)` runs at touch-down and returns what to run when the
+ * that no repaint comes before its result. `whileHeld(at)` runs at touch-down and returns what to run when the
  * press is over. A double tap acts twice only where the second half finds the same action, and never on one that is
  * `single`.
  */

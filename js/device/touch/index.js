@@ -96,5 +96,5 @@ export function TouchArea({control, ...props}) {
   );
 }
 
-/** For a container that never scrolls. Only a browser needs telling. */
-export const unscrolled = null;
+/** A container that never scrolls. Only a browser needs telling. */
+export const UnscrolledArea = View;

@@ -9,7 +9,7 @@ const LONGEST_LAG_MS = 3000;
 
 const pointerEvents = ['pointermove', 'pointerup', 'pointercancel'];
 
-const preventDefault = (event) => event.preventDefault();
+const refuse = (event) => event.cancelable && event.preventDefault();
 
 const fingerOf = ({clientX, clientY, timeStamp}) => ({x: clientX, y: clientY, stamp: timeStamp});
 
@@ -52,16 +52,14 @@ function followPointer(down, control) {
   pointerEvents.forEach((type) => window.addEventListener(type, onEvent, true));
 }
 
-// The click that follows a touch would land on whatever the tap has just put under the finger.
-const dropClick = (event) => event.cancelable && event.preventDefault();
-
 /** A View whose touches go to a `control` (see Presses.js). Each finger is followed apart from the others. */
 export function TouchArea({control, style, ...props}) {
   const activate = () => control.onTap(present());
   const onPointerDown = (event) => {
     // A screen reader's pointer has no size, and is followed by a click like a keyboard's.
     if (event.button === 0 && event.width + event.height > 0) {
-      event.target.addEventListener('touchend', dropClick, {once: true});
+      // The click that follows a touch would land on whatever the tap has just put under the finger.
+      event.target.addEventListener('touchend', refuse, {once: true});
       followPointer(event, control);
     }
   };
@@ -83,15 +81,21 @@ export function TouchArea({control, style, ...props}) {
       onPointerDown={onPointerDown}
       onKeyDown={onKeyDown}
       onClick={(event) => event.detail === 0 && activate()}
-      onContextMenu={preventDefault}
+      onContextMenu={refuse}
     />
   );
 }
+
+// Any gesture, even a cancelled one, has Chromium draw a frame at the lift, and a tap's result then waits for the next.
+// React's own listeners for this event are passive.
+const refuseGestures = (element) => element?.addEventListener('touchstart', refuse, {passive: false});
+
+/** A container that never scrolls. The browser makes no gesture of a touch in it, however the finger wobbles. */
+export const UnscrolledArea = ({style, ...props}) => (
+  <div {...attributesFor('box', {...props, style: [styles.unscrolled, style]})} ref={refuseGestures} />
+);
 
 const styles = StyleSheet.create({
   area: {cursor: 'pointer', touchAction: 'pan-y', userSelect: 'none'},
   unscrolled: {touchAction: 'none'},
 });
-
-/** For a container that never scrolls: the browser then leaves a wobbling finger to the tile under it. */
-export const unscrolled = styles.unscrolled;

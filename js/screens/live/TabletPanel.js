@@ -1,7 +1,7 @@
 import {quickPhraseCount} from '../../catalog/Defaults';
 import {tileRows} from '../../catalog/EventTypes';
 import {Box, StyleSheet} from '../../device/plain';
-import {unscrolled} from '../../device/touch';
+import {UnscrolledArea} from '../../device/touch';
 import {shapes} from '../../theme/Shapes';
 import {Header} from '../common/header/Header';
 import {EventTile} from './EventTile';
@@ -35,7 +35,7 @@ export function TabletPanel({metrics}) {
   const body = [shapes.fill, {gap, paddingHorizontal: gap, paddingBottom: gap}];
   const ticker = <Ticker metrics={metrics} style={{width: tickerWidth}} />;
   return (
-    <Box style={[shapes.fill, unscrolled]}>
+    <UnscrolledArea style={shapes.fill}>
       <Header />
       {landscape ? (
         <Box style={body}>
@@ -54,7 +54,7 @@ export function TabletPanel({metrics}) {
           </Box>
         </Box>
       )}
-    </Box>
+    </UnscrolledArea>
   );
 }
 
