@@ -22,6 +22,14 @@ describe('a first launch', () => {
     expect(second.shown.phrases).toEqual(first.shown.phrases);
   });
 
+  it('knows at once that the case list is empty, and not once a case is stored', async () => {
+    const store = createMemoryStore();
+    const first = await launch(store);
+    expect(first.shown.listing).toEqual([]);
+    await first.saveWithRetry(addCase(sampleCase({status: 'closed'})));
+    expect((await relaunch(store)).shown.listing).toBeNull();
+  });
+
   it('does not fill a phrase list that the user has emptied', async () => {
     const store = createMemoryStore();
     await (await launch(store)).saveWithRetry(editPhrases(() => []));

@@ -31,6 +31,8 @@ export function indexKeys(initial) {
 
     keysOfCase: (caseId) => (byCase ? [...(byCase.get(caseId) ?? [])] : search(caseId)),
 
+    hasCases: () => [...keys].some(caseIdOf),
+
     caseIds() {
       if (!byCase) {
         byCase = new Map();

@@ -100,7 +100,7 @@ export function createRepository({driver, starting, onChange, mayWrite = () => t
         phrases: phrases.value ?? saved.phrases,
         activeId: current?.details.status === 'active' ? current.details.id : null,
         records,
-        listing: null,
+        listing: rows.hasCases() ? null : [],
         faults: {
           settings: settings.fault,
           phrases: phrases.fault,

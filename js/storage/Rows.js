@@ -50,6 +50,8 @@ export function createRows(driver) {
       return stored.has(slot) && (await driver.getMany([slot]).catch(() => ({})))[slot] === null;
     },
 
+    hasCases: () => stored.hasCases(),
+
     caseIds: () => stored.caseIds(),
 
     keysOfCase: (caseId) => stored.keysOfCase(caseId),
