@@ -1,6 +1,7 @@
 import {LegendList} from '@legendapp/list/react-native';
-import {Fragment, useDeferredValue, useImperativeHandle, useMemo, useRef, useState} from 'react';
+import {Fragment, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {Box, testIdProps} from '../device/plain';
+import {useOnceShown} from '../device/stack/Showing';
 import {shapes} from '../theme/Shapes';
 
 // Legend List places every item, and measures each that it draws, so it is given the rows a few to an item.
@@ -34,7 +35,7 @@ export function LongList({rows, renderRow, header, opensAtEnd, tabIndex, testID,
     [rows, renderRow],
   );
   // New rows fill the window first.
-  const drawDistance = useDeferredValue(rows, null) === rows ? DRAWN_AHEAD : FIRST_AHEAD;
+  const drawDistance = useOnceShown(rows) === rows ? DRAWN_AHEAD : FIRST_AHEAD;
   return (
     <LegendList
       ref={list}

@@ -1,6 +1,7 @@
-import {Fragment, useDeferredValue, useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
+import {Fragment, useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Box, Scroller, selfContained, StyleSheet} from '../device/plain';
+import {useOnceShown} from '../device/stack/Showing';
 import {useWindowSize} from '../device/window';
 import {shapes} from '../theme/Shapes';
 
@@ -14,7 +15,8 @@ function ShortList({rows, renderRow, header, empty, opensAtEnd, ref, ...props}) 
   const scroller = useRef(null);
   const [atEnd] = useState(opensAtEnd);
   // The first paint has only as many rows as can be in view.
-  const most = useDeferredValue(Infinity, Math.ceil(useWindowSize().height / LEAST_ROW_HEIGHT));
+  const screenful = Math.ceil(useWindowSize().height / LEAST_ROW_HEIGHT);
+  const most = useOnceShown(Infinity) ?? screenful;
   const drawn = atEnd ? rows.slice(-most) : rows.slice(0, most);
   useLayoutEffect(() => {
     if (atEnd) {

@@ -1,14 +1,13 @@
 import {createNavigatorFactory, StackRouter, useIsFocused, useNavigationBuilder} from '@react-navigation/native';
-import {createContext, useContext} from 'react';
+import {useContext} from 'react';
 import {afterPaint} from '../AfterPaint';
 import {Box, StyleSheet} from '../plain';
+import {IsComing} from './Showing.web';
 
 // The app has no links to follow, and keeps the page's title.
 export {BaseNavigationContainer as NavigationContainer} from '@react-navigation/native';
 
 const isSheet = ({options}) => options.presentation === 'transparentModal';
-
-const IsComing = createContext(false);
 
 /** Whether the caller's screen is in front, or is being built to be. */
 export function useIsInFront() {

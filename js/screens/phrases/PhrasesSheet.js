@@ -1,10 +1,11 @@
-import {memo, useDeferredValue, useState} from 'react';
+import {memo, useState} from 'react';
 import {Hint} from '../../controls/Label';
 import {Heading} from '../../controls/OutlinedSection';
 import {Pill} from '../../controls/Pill';
 import {useSteady} from '../../controls/Steady';
 import {Tile} from '../../controls/Tile';
 import {Box, StyleSheet} from '../../device/plain';
+import {useOnceShown} from '../../device/stack/Showing';
 import {groupPhrases} from '../../record/Phrases';
 import {keepDraftNote, logNote, logTypedNote} from '../../state/EntryActions';
 import {activeRecord, useRecords} from '../../state/Records';
@@ -25,7 +26,7 @@ const phraseText = {colour: colours.text};
 const Groups = memo(function PhraseGroups({onPick}) {
   const all = useRecords((data) => data.phrases);
   // The first paint has only as many as can be in view.
-  const groups = groupPhrases(all.slice(0, useDeferredValue(Infinity, SCREENFUL)));
+  const groups = groupPhrases(all.slice(0, useOnceShown(Infinity) ?? SCREENFUL));
   const {width, railWidth} = useLayout();
   const columns = clamp(Math.floor((width + railWidth) / (LEAST_WIDTH * useTextScale().free)), 1, 6);
   if (groups.length === 0) {

@@ -1,7 +1,8 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {Hint, Label} from '../../controls/Label';
 import {OutlinedSection} from '../../controls/OutlinedSection';
 import {Box, StyleSheet} from '../../device/plain';
+import {useOnceShown} from '../../device/stack/Showing';
 import {summariserOf} from '../../record/Summary';
 import {useTickingNow} from '../../state/Clock';
 import {widths} from '../../theme/Breakpoints';
@@ -49,7 +50,7 @@ export function CaseSummary({record, ordered, view: {width, clock24h}}) {
   const summaryAt = useMemo(() => summariserOf(record, ordered), [record, ordered]);
   const summary = useMemo(() => summaryAt(now), [summaryAt, now]);
   // The bar follows the first paint, in a place that is kept for it.
-  const charted = useDeferredValue(summary, null);
+  const charted = useOnceShown(summary);
   const {start, end, events, roscs, doubts, gaps, arrestTime} = summary;
   const size = width < widths.sideBySide ? 22 : 28;
   const showEdge = dayOf(start) === dayOf(end) ? showClock : showDayAndClock;
