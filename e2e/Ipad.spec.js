@@ -92,3 +92,13 @@ test('the keyboard does not give a tablet the phone’s layout', async ({page}) 
   await page.setViewportSize({width: 375, height: 820});
   await expect(phoneGrid).toHaveCount(1);
 });
+
+test('a touch on a tile is not refused, since VoiceOver would then send no click', async ({page}) => {
+  await runOnIpad(page);
+  await launchIntoCase(page);
+  await page.evaluate(() =>
+    window.addEventListener('touchstart', (event) => (window.refused = event.defaultPrevented)),
+  );
+  await log(page, 'shock');
+  expect(await page.evaluate(() => window.refused)).toBe(false);
+});

@@ -1,3 +1,4 @@
+import {isAppleTouch} from '../AppleTouch.web';
 import {present} from '../clock';
 import {StyleSheet} from '../plain';
 import {attributesFor} from '../plain/Attributes.web';
@@ -87,12 +88,15 @@ export function TouchArea({control, style, ...props}) {
 }
 
 // Any gesture, even a cancelled one, has Chromium draw a frame at the lift, and a tap's result then waits for the next.
-// React's own listeners for this event are passive.
+// React's own listeners for this event are passive. VoiceOver sends a touch first, and no click if that is refused.
 const refuseGestures = (element) => element?.addEventListener('touchstart', refuse, {passive: false});
 
-/** A container that never scrolls. The browser makes no gesture of a touch in it, however the finger wobbles. */
+/** A container that never scrolls. The browser leaves a wobbling finger to the tile under it. */
 export const UnscrolledArea = ({style, ...props}) => (
-  <div {...attributesFor('box', {...props, style: [styles.unscrolled, style]})} ref={refuseGestures} />
+  <div
+    {...attributesFor('box', {...props, style: [styles.unscrolled, style]})}
+    ref={isAppleTouch ? null : refuseGestures}
+  />
 );
 
 const styles = StyleSheet.create({
