@@ -40,3 +40,29 @@ test('the Live panel records without the later code, which is asked for again un
   await tap(page, 'phrase');
   expect(await endAndExport(page)).toEqual(['shock', 'adrenaline', 'note']);
 });
+
+test('without the later code, Cases and End case say so, lead back to the Live panel and end nothing', async ({
+  page,
+}) => {
+  await launch(page);
+  await beginCase(page);
+  const release = await holdLaterCode(page);
+  await launch(page);
+  for (const action of ['open-cases', 'end-case']) {
+    await tap(page, action);
+    await expect(control(page, 'arriving')).toBeVisible();
+    await tap(page, 'go-back');
+  }
+  await logDose(page, 1);
+
+  release();
+  await tap(page, 'open-phrases', 'phrase');
+  expect(await endAndExport(page)).toEqual(['adrenaline', 'note']);
+});
+
+test('after one failed fetch, the later code is fetched again before anything needs it', async ({page}) => {
+  await page.route(laterScript, (route) => route.abort(), {times: 1});
+  const arrived = page.waitForResponse(laterScript);
+  await launch(page);
+  expect((await arrived).ok()).toBe(true);
+});

@@ -33,30 +33,17 @@ const serviceWorker = () =>
 // `start` runs as soon as it has arrived, so that storage is read while the rest loads.
 const entries = {start: inRoot('js/shell/Start.js'), app: inRoot('index.web.js')};
 
-const from =
-  (...names) =>
-  (module) =>
-    packages(...names).some((folder) => module.resource?.startsWith(folder));
+const isReactDom = (module) => Boolean(module.resource?.startsWith(...packages('react-dom')));
 
-// Little of these ever runs, so they are not compiled ahead.
-const seldomRun = [
-  ...['react-native-paper', '@callstack', 'color', 'color-convert', 'color-name', 'color-string'],
-  ...['Animated', 'FlatList', 'VirtualizedList', 'VirtualizedSectionList'].map(
-    (part) => `react-native-web/dist/vendor/react-native/${part}`,
-  ),
-  ...['react-native-toast-message', 'csv-stringify'],
-];
-
-// All that `import()` brings, but for the dragging of phrases, is fetched at one go once the first screen is drawn.
+// All that `import()` brings, but for the dragging of phrases, is one script, so that none of it can come alone.
 const isLater = (chunk) => !chunk.canBeInitial() && chunk.name !== 'dragging';
 
 const scripts = {
   default: false,
   defaultVendors: false,
   // Apart from `app`, so that the two compile side by side.
-  dom: {name: 'dom', chunks: 'initial', test: from('react-dom'), enforce: true},
+  dom: {name: 'dom', chunks: 'initial', test: isReactDom, enforce: true},
   later: {name: 'later', chunks: isLater, enforce: true},
-  seldomRun: {name: 'seldom-run', chunks: isLater, test: from(...seldomRun), enforce: true, priority: 1},
 };
 
 // Has Chromium compile a script on another thread as it arrives, and not each function at its first call.

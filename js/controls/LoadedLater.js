@@ -2,28 +2,33 @@ import {useLayoutEffect} from 'react';
 import {create} from 'zustand';
 import {SECOND} from '../catalog/Limits';
 
+const pause = () => new Promise((resolve) => setTimeout(resolve, 2 * SECOND));
+
 /**
- * Takes a function that calls `import()`. `load()` resolves with the module, or with null if that fails. `useLoaded()`
- * returns it once it has arrived, and until then returns null and keeps trying.
+ * Takes a function that calls `import()`. `load()` keeps trying that until it can resolve with the module.
+ * `useLoaded()` does so too, and returns null meanwhile.
  */
 export function loadedLater(importModule) {
   const useModule = create(() => null);
-  const load = () =>
-    importModule()
-      .then((loaded) => useModule.setState(loaded, true), console.error)
-      .then(useModule.getState);
+  let arrival = null;
+
+  async function keepTrying() {
+    try {
+      useModule.setState(await importModule(), true);
+      return useModule.getState();
+    } catch (error) {
+      console.error(error);
+      return pause().then(keepTrying);
+    }
+  }
+
+  const load = () => (arrival ??= keepTrying());
 
   function useLoaded() {
-    const loaded = useModule();
     useLayoutEffect(() => {
-      if (loaded) {
-        return undefined;
-      }
       load();
-      const retries = setInterval(load, 2 * SECOND);
-      return () => clearInterval(retries);
-    }, [loaded]);
-    return loaded;
+    }, []);
+    return useModule();
   }
 
   return {load, useLoaded};

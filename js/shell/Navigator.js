@@ -2,17 +2,17 @@ import {DefaultTheme, useNavigationContainerRef} from '@react-navigation/native'
 import {memo, useEffect} from 'react';
 import {interceptBack} from '../device/back';
 import {createStackNavigator, NavigationContainer} from '../device/stack';
+import {ArrivingScreen} from '../screens/common/frame/Arriving';
 import {sheetNames, showCases, showLive} from '../screens/common/frame/Routes';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {CrashGuard} from './CrashGuard';
 import {useLaterParts} from './later';
-import {Arriving} from './Waiting';
 
 const Stack = createStackNavigator();
 
 function LaterScreen(props) {
-  const Component = useLaterParts()?.routes[props.route.name]() ?? Arriving;
+  const Component = useLaterParts()?.routes[props.route.name]() ?? ArrivingScreen;
   return <Component {...props} />;
 }
 
@@ -22,6 +22,7 @@ const laterNames = [...sheetNames, 'Timeline', 'Merge', 'CountCheck', 'Report', 
 const routes = {
   Cases: () => require('../screens/cases/CasesScreen').CasesScreen,
   Live: () => require('../screens/live/LiveScreen').LiveScreen,
+  Arriving: () => ArrivingScreen,
   ...Object.fromEntries(laterNames.map((name) => [name, () => LaterScreen])),
 };
 

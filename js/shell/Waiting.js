@@ -1,33 +1,12 @@
-import {useEffect, useState} from 'react';
 import {SECOND} from '../catalog/Limits';
+import {useHasWaited} from '../controls/HasWaited';
 import {Label} from '../controls/Label';
 import {Message} from '../controls/Message';
 import {Pill} from '../controls/Pill';
-import {leave} from '../screens/common/frame/Leaving';
 import {recordHere, stopWaiting} from '../state/Launch';
 import {useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {words} from '../wording';
-
-function useHasWaited(ms) {
-  const [hasWaited, setHasWaited] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setHasWaited(true), ms);
-    return () => clearTimeout(timeout);
-  }, [ms]);
-  return hasWaited;
-}
-
-/** Stands in for a screen whose code a browser is still fetching. */
-export function Arriving({navigation}) {
-  return (
-    useHasWaited(SECOND / 2) && (
-      <Message testID="arriving" body={words.shell.arriving} style={{backgroundColor: colours.page}}>
-        <Pill testID="go-back" kind="filled" size={20} text={words.common.back} onTap={() => leave(navigation)} />
-      </Message>
-    )
-  );
-}
 
 /** Blank while the records open. If storage does not answer, an arrest can still be recorded. */
 export function Opening() {

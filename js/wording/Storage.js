@@ -44,7 +44,7 @@ export const shell = {
   crashTitle: 'This screen stopped working',
   crash: 'What you recorded is saved.',
   crashUnsaved: 'Some changes are not saved yet. The app is retrying; keep it open.',
-  arriving: 'This screen is still loading. It needs a connection once; recording does not.',
+  arriving: 'This part of the app has not loaded yet. Check the connection.',
   partCrashed: 'Part of the app failed. Recording goes on.',
   toLive: 'Back to the Live panel',
   toCases: 'Back to the cases',

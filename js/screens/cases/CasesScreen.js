@@ -14,6 +14,8 @@ import {exportTable} from '../common/flows/ExportTable';
 import {importFile} from '../common/flows/FileFlows';
 import {nextDrillAction} from '../common/flows/NextDrill';
 import {useOneAtATime} from '../common/flows/OneAtATime';
+import {Arriving} from '../common/frame/Arriving';
+import {showLive} from '../common/frame/Routes';
 import {Screen} from '../common/frame/Screen';
 import {Title} from '../common/frame/Title';
 import {EvictionNotice} from '../common/notices/EvictionNotice';
@@ -37,7 +39,12 @@ const listCode = loadedLater(() => import('./FilteredCases'));
 /** New case does not wait for the list's code. */
 function LaterCases(props) {
   const FilteredCases = listCode.useLoaded()?.FilteredCases;
-  return FilteredCases && <FilteredCases {...props} />;
+  const recording = useRecords((data) => data.activeId !== null);
+  return FilteredCases ? (
+    <FilteredCases {...props} />
+  ) : (
+    <Arriving onBack={recording && (() => showLive(props.navigation))} />
+  );
 }
 
 const unfiltered = {kind: 'all', month: null};

@@ -37,7 +37,7 @@ export function TimelineScreen({navigation, route}) {
   const editCase = useSteady(() => navigation.navigate('CaseDetails', {caseId}));
   const exportJson = useOneAtATime(() => exportFile(record));
   const reopen = useOneAtATime(async (at) => {
-    if (await askToMakeWay(at)) {
+    if (await askToMakeWay(navigation, at)) {
       await reopenCase(caseId, at);
       showLive(navigation);
     }
