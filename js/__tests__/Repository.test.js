@@ -38,6 +38,17 @@ describe('a first launch', () => {
 });
 
 describe('a tap', () => {
+  it('is counted with every earlier page, also after one of those has changed', async () => {
+    const {app, id, entries, log} = await recording(250, {type: 'shock'});
+    const shocks = () => app.latest().records[id].counts.numbers.shock;
+    log();
+    expect(shocks()).toBe(251);
+    app.saveWithRetry(editCase(id, () => ({entries: [{...entries[0], deleted: true}]})));
+    expect(shocks()).toBe(250);
+    log();
+    expect(shocks()).toBe(251);
+  });
+
   it.each([
     [20, ''],
     [100, ':1'],

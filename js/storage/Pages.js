@@ -37,6 +37,16 @@ function contentsOfPage(page) {
   return contentsByPage.get(page);
 }
 
+const noCounts = countEvents([]);
+
+/** Adds a page's counts to those `before` it, and remembers the sum, which stands until an earlier page changes. */
+function countOn(before, contents) {
+  if (contents.before !== before) {
+    Object.assign(contents, {before, sum: addCounts(before, contents.counts)});
+  }
+  return contents.sum;
+}
+
 /**
  * The parts of a record that follow from its pages: the sound `entries` in the order of storing, their `counts`, and
  * the `damaged` ones as they are stored. Only a page that has changed is gone through again.
@@ -47,7 +57,7 @@ export function contentsOf(pages) {
     pages,
     entries: [].concat(...contents.map(({entries}) => entries)),
     damaged: [].concat(...contents.map(({damaged}) => damaged)),
-    counts: contents.map(({counts}) => counts).reduce(addCounts, countEvents([])),
+    counts: contents.reduce(countOn, noCounts),
   };
 }
 
