@@ -1,8 +1,7 @@
 import {useLayoutEffect} from 'react';
 import {create} from 'zustand';
 import {SECOND} from '../catalog/Limits';
-
-const pause = () => new Promise((resolve) => setTimeout(resolve, 2 * SECOND));
+import {pause} from '../device/Pause';
 
 /**
  * Takes a function that calls `import()`. `load()` keeps trying that until it can resolve with the module.
@@ -18,7 +17,7 @@ export function loadedLater(importModule) {
       return useModule.getState();
     } catch (error) {
       console.error(error);
-      return pause().then(keepTrying);
+      return pause(2 * SECOND).then(keepTrying);
     }
   }
 

@@ -1,4 +1,5 @@
 import {onDeviceClock, present} from '../device/clock';
+import {pause} from '../device/Pause';
 import {endsFor} from '../record/CaseEnds';
 import {closingAt, createCase, reopening, withOneActive} from '../record/Cases';
 import {stopped} from '../record/Countdown';
@@ -55,7 +56,7 @@ export async function openCase(caseId) {
 export const listCases = () => repository().listCases();
 
 /** Reads the case list ahead of need, a little at a time so that no tap waits for it. */
-export const listCasesAhead = () => repository().listCases(() => new Promise((resolve) => setTimeout(resolve, 5)));
+export const listCasesAhead = () => repository().listCases(() => pause(5));
 
 /** Every case's details, newest first, with unreadable ones last. */
 export function allCases({listing, records, activeId}) {

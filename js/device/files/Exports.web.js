@@ -1,4 +1,5 @@
 import {isAppleTouch} from '../AppleTouch.web';
+import {pause} from '../Pause';
 import {deliveryBy} from './Delivery';
 import {mediaTypeOf} from './MediaType';
 
@@ -11,7 +12,7 @@ const nothingShared = ['AbortError', 'InvalidStateError'];
 async function download(files) {
   for (const [index, file] of files.entries()) {
     if (index > 0) {
-      await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_GAP_MS));
+      await pause(DOWNLOAD_GAP_MS);
     }
     const href = URL.createObjectURL(file);
     Object.assign(document.createElement('a'), {href, download: file.name}).click();

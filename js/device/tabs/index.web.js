@@ -1,3 +1,4 @@
+import {pause} from '../Pause';
 import {readClaim, writeClaim} from './Claim.web';
 import {announce, answer, ask, isOpen, thisTab} from './Peers.web';
 
@@ -10,8 +11,6 @@ let role = 'starting';
 // The tab that the stored claim named once this one had claimed: itself, unless the browser refused the write.
 let claimedAs;
 let watchTimer;
-
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 function otherHolder() {
   const {tab, left} = readClaim();
