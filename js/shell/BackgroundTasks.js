@@ -8,7 +8,7 @@ import {tellClearOfTiles} from '../prompts/Toasts';
 import {runActiveCase} from '../state/ActiveCase';
 import {followTimerWithAlert} from '../state/BackgroundAlert';
 import {listCasesAhead} from '../state/CaseActions';
-import {useRecords} from '../state/Records';
+import {useIsRecording, useRecords} from '../state/Records';
 import {words} from '../wording';
 import {useWarmUp} from './later/WarmUp';
 
@@ -25,7 +25,7 @@ function useActiveCase() {
 }
 
 function useScreenAndTone() {
-  const recording = useRecords((data) => data.activeId !== null);
+  const recording = useIsRecording();
   useEffect(() => (recording ? keepAwake() : undefined), [recording]);
   useEffect(() => (recording ? prepareTone() : undefined), [recording]);
 }

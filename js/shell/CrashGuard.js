@@ -3,7 +3,7 @@ import {SECOND} from '../catalog/Limits';
 import {Message} from '../controls/Message';
 import {Pill} from '../controls/Pill';
 import {tellClearOfTiles} from '../prompts/Toasts';
-import {useRecords} from '../state/Records';
+import {useIsRecording, useRecords} from '../state/Records';
 import {colours} from '../theme/Colours';
 import {words} from '../wording';
 
@@ -30,7 +30,7 @@ class Boundary extends Component {
 }
 
 function WayBack({onLive, onCases}) {
-  const recording = useRecords((data) => data.activeId !== null);
+  const recording = useIsRecording();
   const troubled = useRecords((data) => data.troubled);
   return (
     <Message
@@ -52,7 +52,7 @@ function WayToScreens({navigation}) {
 }
 
 function WayToStart({restart}) {
-  const recording = useRecords((data) => data.activeId !== null);
+  const recording = useIsRecording();
   return <WayBack onLive={restart} onCases={recording ? null : restart} />;
 }
 

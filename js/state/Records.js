@@ -28,6 +28,8 @@ useRecords.subscribe = (listener) =>
 
 export const useSettings = (select) => useRecords((data) => select(data.settings));
 
+export const useIsRecording = () => useRecords((data) => data.activeId !== null);
+
 /** The Active case's record, if there is one. */
 export const activeRecord = (data) => data.records[data.activeId];
 

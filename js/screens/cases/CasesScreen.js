@@ -4,7 +4,7 @@ import {loadedLater} from '../../controls/LoadedLater';
 import {Box} from '../../device/plain';
 import {filterCases} from '../../record/CaseFilter';
 import {allCases, listCases} from '../../state/CaseActions';
-import {useRecords} from '../../state/Records';
+import {useIsRecording, useRecords} from '../../state/Records';
 import {heights} from '../../theme/Breakpoints';
 import {useLayout} from '../../theme/Layout';
 import {shapes} from '../../theme/Shapes';
@@ -39,7 +39,7 @@ const listCode = loadedLater(() => import('./FilteredCases'));
 /** New case does not wait for the list's code. */
 function LaterCases(props) {
   const FilteredCases = listCode.useLoaded()?.FilteredCases;
-  const recording = useRecords((data) => data.activeId !== null);
+  const recording = useIsRecording();
   return FilteredCases ? (
     <FilteredCases {...props} />
   ) : (

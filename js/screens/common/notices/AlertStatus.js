@@ -1,13 +1,13 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {alertStatus, requestAlerts} from '../../../device/alerts';
-import {useRecords} from '../../../state/Records';
+import {useIsRecording} from '../../../state/Records';
 
 /** Returns whether background alerts are allowed (see device/alerts), and `request` if asking is in order now. */
 export function useAlertStatus() {
   const [status, setStatus] = useState(null);
   // No permission prompt may appear while a case is Active.
-  const mayPrompt = useRecords((data) => data.activeId === null);
+  const mayPrompt = !useIsRecording();
   useEffect(() => {
     const refresh = () => alertStatus().then(setStatus);
     refresh();

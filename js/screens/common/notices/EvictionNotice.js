@@ -2,13 +2,13 @@ import {useEffect, useState} from 'react';
 import {Label} from '../../../controls/Label';
 import {Box, StyleSheet} from '../../../device/plain';
 import {requestPersistence} from '../../../device/store';
-import {useRecords} from '../../../state/Records';
+import {useIsRecording} from '../../../state/Records';
 import {colours} from '../../../theme/Colours';
 import {words} from '../../../wording';
 
 /** Asks the browser to keep the records, and says so for as long as it has not agreed. */
 export function EvictionNotice() {
-  const betweenCases = useRecords((data) => data.activeId === null);
+  const betweenCases = !useIsRecording();
   const [isKept, setKept] = useState(true);
   useEffect(() => {
     // A prompt can stay unanswered, and must not come during a case.
